@@ -1,0 +1,14 @@
+import type { ModelQuality } from './types.js';
+
+export interface QualitySettings {
+  maxTriangleCount: number;
+  /** Side of the square texture, in pixels. */
+  textureSize: number;
+  hasNormalMap: boolean;
+}
+
+export const QUALITY_SETTINGS: Record<ModelQuality, QualitySettings> = {
+  standard: { maxTriangleCount: 15_000, textureSize: 1024, hasNormalMap: false },
+  high: { maxTriangleCount: 40_000, textureSize: 2048, hasNormalMap: false },
+  max: { maxTriangleCount: 100_000, textureSize: 2048, hasNormalMap: true },
+};
