@@ -1,0 +1,31 @@
+import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { Toast } from '~/components/overlays/Toast';
+import { ToastContext, type ToastOptions } from '~/contexts/ToastContext';
+
+const SHORT_DURATION_MS = 3500;
+const LONG_DURATION_MS = 7000;
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<ToastOptions | null>(null);
+  const context = useMemo(() => ({ showToast: setToast }), []);
+
+  useEffect(() => {
+    if (!toast) {
+      return undefined;
+    }
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs =
+      toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timeout = setTimeout(() => setToast(null), durationMs);
+    return () => clearTimeout(timeout);
+  }, [toast]);
+
+  return (
+    <ToastContext value={context}>
+      {children}
+      {toast && <Toast {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
