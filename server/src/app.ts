@@ -1,0 +1,30 @@
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { registerAuthentication } from './auth/authentication.js';
+import type { Context } from './context.js';
+import { ROUTE_PLUGINS } from './routes.js';
+import { ApiError } from './shared/errors/ApiError.js';
+import { handleError } from './shared/errors/handleError.js';
+import { registerOpenApi } from './shared/http/registerOpenApi.js';
+
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const loggerInstance: FastifyBaseLogger = context.logger;
+  const app = Fastify({ loggerInstance, frameworkErrors: handleError });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No route matches this method and path');
+  });
+  app.addContentTypeParser(
+    'application/octet-stream',
+    { parseAs: 'buffer' },
+    (_request, body, done) => done(null, body)
+  );
+
+  await registerOpenApi(app);
+  registerAuthentication(app, context);
+  for (const plugin of ROUTE_PLUGINS) await app.register(plugin, { context });
+  return app;
+}

@@ -1,0 +1,59 @@
+import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { builds } from '../shared/database/tables/builds.js';
+import { blocks } from '../shared/database/tables/relationships.js';
+import { reports } from '../shared/database/tables/reports.js';
+import { users } from '../shared/database/tables/users.js';
+
+// The one rule for who sees a build or a user. Every list, count, link and media request applies
+// these conditions; a row that they exclude answers 404.
+
+export interface Viewer {
+  /** Null when signed out. */
+  userId: string | null;
+  /** The token of the unlisted link that the viewer opened. */
+  linkToken?: string;
+}
+
+/** Excludes deleted accounts, and users whom the viewer blocks or is blocked by. */
+export function matchVisibleUsers(userIdColumn: SQLWrapper, { userId }: Viewer): SQL {
+  return sql`${userIdColumn} not in (
+    select id from ${users} where deleted_at is not null
+    union all select blocked_id from ${blocks} where blocker_id = ${userId}
+    union all select blocker_id from ${blocks} where blocked_id = ${userId})`;
+}
+
+/** Matches the builds that appear in the viewer's feed, search results, themes and counts. */
+export function matchListedBuilds(viewer: Viewer): SQL {
+  return sql`(${builds.isPublished} and not ${builds.hidden} and ${matchVisibleUsers(builds.ownerId, viewer)})`;
+}
+
+/** Matches the builds that the viewer may open, with their model and thumbnails. */
+export function matchViewableBuilds(viewer: Viewer): SQL {
+  return sql`(${matchOwnBuilds(viewer)} or ${matchListedBuilds(viewer)}
+    or ${matchLinkedBuilds(viewer)} or ${matchModeratedBuilds(viewer)})`;
+}
+
+/** Matches the builds whose source photos the viewer may see. Links never show them. */
+export function matchBuildsWithViewablePhotos(viewer: Viewer): SQL {
+  if (viewer.userId === null) return sql`false`;
+  return sql`(${matchOwnBuilds(viewer)} or (${builds.showPhotos} and ${matchListedBuilds(viewer)})
+    or ${matchModeratedBuilds(viewer)})`;
+}
+
+function matchOwnBuilds({ userId }: Viewer): SQL {
+  return userId === null ? sql`false` : eq(builds.ownerId, userId);
+}
+
+function matchLinkedBuilds(viewer: Viewer): SQL {
+  if (!viewer.linkToken) return sql`false`;
+  return sql`(${eq(builds.linkToken, viewer.linkToken)} and not ${builds.hidden}
+    and ${matchVisibleUsers(builds.ownerId, viewer)})`;
+}
+
+/** A moderator inspects hidden builds and builds with an open report, but no other private build. */
+function matchModeratedBuilds({ userId }: Viewer): SQL {
+  return sql`(exists (select from ${users} where id = ${userId} and is_moderator)
+    and ${matchVisibleUsers(builds.ownerId, { userId: null })}
+    and (${builds.hidden} or ${builds.id} in (select build_id from ${reports} where status = 'open')))`;
+}

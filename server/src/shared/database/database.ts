@@ -1,0 +1,24 @@
+import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+/** A `Database` or one of its transactions. */
+export type Queryable = PgDatabase<NodePgQueryResultHKT>;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+export function connectDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without these listeners, a connection that PostgreSQL closes terminates the process.
+  const logConnectionError = (error: Error): void =>
+    logger.warn({ err: error }, 'PostgreSQL connection failed');
+  pool.on('error', logConnectionError);
+  pool.on('connect', (client) => client.on('error', logConnectionError));
+  return drizzle(pool, { casing: 'snake_case' });
+}
