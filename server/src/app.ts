@@ -2,15 +2,21 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAuthentication } from './auth/authentication.js';
+import { registerRateLimits } from './auth/rateLimits.js';
 import type { Context } from './context.js';
 import { ROUTE_PLUGINS } from './routes.js';
 import { ApiError } from './shared/errors/ApiError.js';
 import { handleError } from './shared/errors/handleError.js';
 import { registerOpenApi } from './shared/http/registerOpenApi.js';
+import { registerSecurityHeaders } from './shared/http/registerSecurityHeaders.js';
 
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
-  const app = Fastify({ loggerInstance, frameworkErrors: handleError });
+  const app = Fastify({
+    loggerInstance,
+    frameworkErrors: handleError,
+    trustProxy: context.config.TRUSTED_PROXIES,
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
@@ -23,8 +29,10 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     (_request, body, done) => done(null, body)
   );
 
+  await registerSecurityHeaders(app, context.config);
   await registerOpenApi(app);
   registerAuthentication(app, context);
+  registerRateLimits(app, context);
   for (const plugin of ROUTE_PLUGINS) await app.register(plugin, { context });
   return app;
 }

@@ -45,6 +45,8 @@ export interface ErrorDetails {
   fields?: Record<string, string>;
   /** The offset at which an upload resumes. */
   receivedBytes?: number;
+  /** The time until an exceeded rate limit resets. */
+  retryAfterSeconds?: number;
 }
 
 /** An expected failure. `message` is for developers; the app shows its own text for `code`. */

@@ -12,5 +12,6 @@ export const errorResponseSchema = z
     message: z.string(),
     fields: z.record(z.string(), z.string()).optional(),
     receivedBytes: z.int().optional(),
+    retryAfterSeconds: z.int().optional(),
   })
   .meta({ id: 'ErrorResponse' });

@@ -10,7 +10,7 @@ const ERROR_CODE_BY_FRAMEWORK_STATUS: Partial<Record<number, ErrorCode>> = {
   429: 'rate_limited',
 };
 
-export function convertToApiError(error: FastifyError): ApiError {
+function convertToApiError(error: FastifyError): ApiError {
   if (error instanceof ApiError) return error;
   const { statusCode = 500, message } = error;
   if (hasZodFastifySchemaValidationErrors(error)) {
@@ -24,12 +24,21 @@ export function convertToApiError(error: FastifyError): ApiError {
   return new ApiError('internal_error', 'Internal server error');
 }
 
+/** Sets the status and headers of the reply to `error`, and logs a server error. */
+export function prepareErrorReply(error: FastifyError, reply: FastifyReply): ApiError {
+  const apiError = convertToApiError(error);
+  const { statusCode, details } = apiError;
+  if (statusCode >= 500) reply.log.error({ err: error }, 'Request failed');
+  if (details.retryAfterSeconds) reply.header('retry-after', details.retryAfterSeconds);
+  reply.status(statusCode);
+  return apiError;
+}
+
 export function handleError(
   error: FastifyError,
-  request: FastifyRequest,
+  _request: FastifyRequest,
   reply: FastifyReply
 ): void {
-  const { statusCode, code, message, details } = convertToApiError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, 'Request failed');
-  reply.status(statusCode).send({ code, message, ...details });
+  const { code, message, details } = prepareErrorReply(error, reply);
+  reply.send({ code, message, ...details });
 }

@@ -1,0 +1,2 @@
+/** The URL scheme that the phone app registers. */
+export const APP_SCHEME = 'brickorbit';
