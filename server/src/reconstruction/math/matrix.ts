@@ -47,3 +47,11 @@ export function createRotation(rotationVector: Vector3): Matrix3 {
     [versine * x * z - sine * y, versine * y * z + sine * x, versine * z * z + cosine],
   ];
 }
+
+export function createScaling([x, y, z]: Vector3): Matrix3 {
+  return [
+    [x, 0, 0],
+    [0, y, 0],
+    [0, 0, z],
+  ];
+}

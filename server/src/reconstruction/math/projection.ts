@@ -1,4 +1,5 @@
-import type { Vector3 } from './vector.js';
+import type { Matrix3 } from './matrix.js';
+import { dotVectors, type Vector3 } from './vector.js';
 
 /** A row-major 3x4 matrix that maps (x, y, z, 1) to (u * depth, v * depth, depth). */
 export type Projection = readonly number[];
@@ -14,4 +15,9 @@ export function projectPoint(projection: Projection, point: Vector3): Vector3 {
     (projection[4] * x + projection[5] * y + projection[6] * z + projection[7]) / depth,
     depth,
   ];
+}
+
+/** Returns the projection of a camera at `position`: `matrix * (point - position)`. */
+export function createProjection(matrix: Matrix3, position: Vector3): Projection {
+  return matrix.flatMap((row) => [...row, -dotVectors(row, position)]);
 }

@@ -39,3 +39,11 @@ export function sampleRaster(raster: Raster, x: number, y: number, channel = 0):
 export function sampleCropMap(raster: Raster, u: number, v: number, channel = 0): number {
   return sampleRaster(raster, ((u + 1) * raster.width) / 2, ((v + 1) * raster.height) / 2, channel);
 }
+
+/** Applies `mapValue` to every channel value; `index` is the value's index in `data`. */
+export function mapRaster(
+  raster: FloatRaster,
+  mapValue: (value: number, index: number) => number
+): FloatRaster {
+  return { ...raster, data: raster.data.map(mapValue) };
+}

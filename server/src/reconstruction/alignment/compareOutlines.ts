@@ -1,0 +1,87 @@
+import { computeMean, findMinimum } from '../math/statistics.js';
+import {
+  addScaledVector,
+  addVectors,
+  crossVectors,
+  dotVectors,
+  normalizeVector,
+  scaleVector,
+  subtractVectors,
+  type Vector3,
+} from '../math/vector.js';
+import { createJacobian, getPixelRay, unprojectPixel, type PosedView } from './posedView.js';
+import { getCauchyCost, getCauchyWeight, SURFACE_DEVIATION, type Residual } from './residual.js';
+import { sampleSurface } from './viewSurface.js';
+
+/** Standard deviation of the residual once the views are aligned, in world units. */
+const TANGENCY_DEVIATION = 0.003;
+/** An outline that spans more than this around the baseline contains it, so no plane is tangent. */
+const MAX_OUTLINE_SPAN_RADIANS = 2.8;
+
+/** Two unit vectors perpendicular to the baseline; `forward` points at the build. */
+interface EpipolarFrame {
+  forward: Vector3;
+  sideways: Vector3;
+}
+
+interface TangentPoint {
+  point: Vector3;
+  /** Of the point's epipolar plane around the baseline, in radians. */
+  angle: number;
+}
+
+/** Epipolar tangency: the two planes through both cameras that touch the build touch both outlines. */
+export function compareOutlines(
+  source: PosedView,
+  target: PosedView,
+  tolerance: number
+): Residual[] {
+  const frame = createEpipolarFrame(source, target);
+  const sourceTangents = findTangentPoints(source, frame);
+  const targetTangents = findTangentPoints(target, frame);
+  const angles = [...sourceTangents, ...targetTangents].map(({ angle }) => angle);
+  if (Math.max(...angles) - Math.min(...angles) >= MAX_OUTLINE_SPAN_RADIANS) return [];
+
+  const variance = TANGENCY_DEVIATION ** 2 + tolerance ** 2 - SURFACE_DEVIATION ** 2;
+  return sourceTangents.map((own, index) => {
+    const other = targetTangents[index];
+    const angle = computeMean([own.angle, other.angle]);
+    const gradient = addScaledVector(
+      scaleVector(frame.sideways, Math.cos(angle)),
+      frame.forward,
+      -Math.sin(angle)
+    );
+    const value = dotVectors(subtractVectors(own.point, other.point), gradient);
+    const squaredError = value ** 2 / variance;
+    return {
+      value,
+      weight: getCauchyWeight(squaredError) / variance,
+      cost: getCauchyCost(squaredError),
+      sourceJacobian: createJacobian(own.point, gradient, [0, 0, 0]),
+      targetJacobian: createJacobian(other.point, scaleVector(gradient, -1), [0, 0, 0]),
+    };
+  });
+}
+
+function createEpipolarFrame(source: PosedView, target: PosedView): EpipolarFrame {
+  const points = [...source.points, ...target.points];
+  const centroid = scaleVector(points.reduce(addVectors), 1 / points.length);
+  const baseline = normalizeVector(subtractVectors(target.position, source.position));
+  const sideways = normalizeVector(
+    crossVectors(baseline, subtractVectors(centroid, source.position))
+  );
+  return { sideways, forward: crossVectors(sideways, baseline) };
+}
+
+/** Returns the outline points with the lowest and the highest angle. */
+function findTangentPoints(view: PosedView, { forward, sideways }: EpipolarFrame): TangentPoint[] {
+  const outline = view.surface.outline.map((coordinates) => {
+    const ray = getPixelRay(view, coordinates);
+    return { coordinates, angle: Math.atan2(dotVectors(ray, sideways), dotVectors(ray, forward)) };
+  });
+  return [1, -1].map((sign) => {
+    const { coordinates, angle } = findMinimum(outline, (candidate) => sign * candidate.angle);
+    const { depth } = sampleSurface(view.surface.maps, coordinates);
+    return { point: unprojectPixel(view, coordinates, depth), angle };
+  });
+}

@@ -1,0 +1,77 @@
+import {
+  createScaling,
+  multiplyMatrices,
+  transformVector,
+  transposeMatrix,
+  type Matrix3,
+} from '../math/matrix.js';
+import { createProjection, type Projection } from '../math/projection.js';
+import {
+  addScaledVector,
+  readVector,
+  scaleVector,
+  subtractVectors,
+  writeVector,
+  type Vector3,
+} from '../math/vector.js';
+import { createFloatRaster, mapRaster, type FloatRaster } from '../raster/raster.js';
+import { getPixelCoordinates } from '../views/mask.js';
+import { getCameraDepth, type PosedView } from './posedView.js';
+
+/** A coordinate frame: a world point has the coordinates `axes * (point - origin) / unit`. */
+export interface Frame {
+  origin: Vector3;
+  /** Orthonormal rows. */
+  axes: Matrix3;
+  /** World units per unit of the frame. */
+  unit: number;
+}
+
+/** A posed view's camera and maps in the coordinates and units of a frame. */
+export interface FrameView {
+  position: Vector3;
+  /** From the frame's axes to the crop camera's. */
+  frameToCamera: Matrix3;
+  /** To crop coordinates. */
+  projection: Projection;
+  /** Camera depth. */
+  depth: FloatRaster;
+  normal: FloatRaster;
+}
+
+export function convertPointToFrame(point: Vector3, { origin, axes, unit }: Frame): Vector3 {
+  return scaleVector(transformVector(axes, subtractVectors(point, origin)), 1 / unit);
+}
+
+export function convertPointToWorld(point: Vector3, { origin, axes, unit }: Frame): Vector3 {
+  return addScaledVector(origin, transformVector(transposeMatrix(axes), point), unit);
+}
+
+export function convertViewToFrame(posedView: PosedView, frame: Frame): FrameView {
+  const { axes, unit } = frame;
+  const {
+    tangent,
+    surface: { view },
+  } = posedView;
+  const cameraToFrame = multiplyMatrices(axes, posedView.rotation);
+  const frameToCamera = transposeMatrix(cameraToFrame);
+  const position = convertPointToFrame(posedView.position, frame);
+  const projection = createProjection(
+    multiplyMatrices(createScaling([1 / tangent, 1 / tangent, 1]), frameToCamera),
+    position
+  );
+  const side = view.depth.width;
+  const depth = mapRaster(
+    view.depth,
+    (value, index) => getCameraDepth(posedView, getPixelCoordinates(index, side), value) / unit
+  );
+  const normal = createFloatRaster(side, side, 3);
+  for (let index = 0; index < side * side; index++) {
+    writeVector(
+      normal.data,
+      index,
+      transformVector(cameraToFrame, readVector(view.normal.data, index))
+    );
+  }
+  return { position, frameToCamera, projection, depth, normal };
+}

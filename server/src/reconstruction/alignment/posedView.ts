@@ -1,0 +1,155 @@
+import {
+  createRotation,
+  createScaling,
+  multiplyMatrices,
+  transformVector,
+  transposeMatrix,
+  type Matrix3,
+} from '../math/matrix.js';
+import { createProjection, type Projection } from '../math/projection.js';
+import {
+  addScaledVector,
+  crossVectors,
+  dotVectors,
+  normalizeVector,
+  readVector,
+  scaleVector,
+  type Vector2,
+  type Vector3,
+} from '../math/vector.js';
+import type { CameraEstimate } from '../networks/viewNetwork.js';
+import type { View } from '../views/view.js';
+import type { ViewSurface } from './viewSurface.js';
+
+/**
+ * A view's parameters correct the network's estimate. Indices 0-2: rotation vector; 3-5: translation;
+ * 6: log scale, all about the origin; 7-9: depth added per unit of u, v and predicted depth.
+ */
+export const PARAMETER_COUNT = 10;
+
+/** Prior standard deviations, as multiples of the network's expected error of each field. */
+const PRIOR_ERROR_FACTORS = { up: 0.8, yaw: 0.3, center: 1.2, height: 1.9, logSize: 1.9 };
+const DEPTH_TERM_DEVIATIONS = [0.07, 0.07, 0.14];
+
+/**
+ * A view placed in the world frame: +Y up, the table near y = 0, X and Z along the brick lattice,
+ * and the build's longest side near 1.
+ */
+export interface PosedView {
+  surface: ViewSurface;
+  /** The network knows the azimuth only modulo 90 degrees; this selects one of the 4. */
+  quadrant: number;
+  parameters: Float64Array;
+  /** Radians, before the correction by `parameters`. */
+  azimuth: number;
+  /** From the crop camera's frame to the world frame. */
+  rotation: Matrix3;
+  position: Vector3;
+  /** From the world frame to crop coordinates. */
+  projection: Projection;
+  tangent: number;
+  /** The crop's half width at `distance`. */
+  halfWidth: number;
+  /** Camera depth of the reference point. */
+  distance: number;
+  /** World positions of `surface.samples`. */
+  points: Vector3[];
+}
+
+type ViewPose = Omit<PosedView, 'points'>;
+
+export function createPosedView(
+  surface: ViewSurface,
+  quadrant: number,
+  parameters: Float64Array = new Float64Array(PARAMETER_COUNT)
+): PosedView {
+  const { camera, crop } = surface.view;
+  const azimuth = Math.atan2(camera.yaw[1], camera.yaw[0]) / 4 + (quadrant * Math.PI) / 2;
+  const estimatedRotation = estimateRotation(camera, azimuth);
+  const center = transformVector(estimatedRotation, camera.center);
+
+  const correction = createRotation(readVector(parameters, 0));
+  const rotation = multiplyMatrices(correction, estimatedRotation);
+  const worldToCamera = transposeMatrix(rotation);
+  const { tangent } = crop;
+  const halfWidth = Math.exp(parameters[6] - camera.logSize);
+  const distance = halfWidth / tangent;
+  const referenceOffset = transformVector(correction, [-center[0], camera.height, -center[2]]);
+  const referencePoint = addScaledVector(readVector(parameters, 1), referenceOffset, halfWidth);
+  const position = addScaledVector(referencePoint, worldToCamera[2], -distance);
+  const projection = createProjection(
+    multiplyMatrices(createScaling([1 / tangent, 1 / tangent, 1]), worldToCamera),
+    position
+  );
+  const pose = {
+    surface,
+    quadrant,
+    parameters,
+    azimuth,
+    rotation,
+    position,
+    projection,
+    tangent,
+    halfWidth,
+    distance,
+  };
+  const points = surface.samples.map(({ coordinates, depth }) =>
+    unprojectPixel(pose, coordinates, depth)
+  );
+  return { ...pose, points };
+}
+
+function estimateRotation(camera: CameraEstimate, azimuth: number): Matrix3 {
+  const up = normalizeVector(camera.up);
+  const heading = normalizeVector(addScaledVector([1, 0, 0], up, -up[0]));
+  const xAxis = addScaledVector(
+    scaleVector(heading, Math.cos(azimuth)),
+    crossVectors(heading, up),
+    Math.sin(azimuth)
+  );
+  return [xAxis, up, crossVectors(xAxis, up)];
+}
+
+/** Converts a value of the view's `depth` map to camera depth in world units. */
+export function getCameraDepth(pose: ViewPose, coordinates: Vector2, depth: number): number {
+  const { parameters } = pose;
+  const corrected =
+    depth * (1 + parameters[9]) + coordinates[0] * parameters[7] + coordinates[1] * parameters[8];
+  return pose.distance * Math.exp(pose.tangent * corrected);
+}
+
+/** Returns the world direction of a pixel's ray, scaled to a camera depth of 1. */
+export function getPixelRay({ rotation, tangent }: ViewPose, coordinates: Vector2): Vector3 {
+  return transformVector(rotation, [coordinates[0] * tangent, coordinates[1] * tangent, 1]);
+}
+
+export function unprojectPixel(pose: ViewPose, coordinates: Vector2, depth: number): Vector3 {
+  return addScaledVector(
+    pose.position,
+    getPixelRay(pose, coordinates),
+    getCameraDepth(pose, coordinates, depth)
+  );
+}
+
+/** Returns the prior standard deviation of each parameter. */
+export function getPriorDeviations({ camera, cameraErrors }: View): number[] {
+  const getDeviation = (field: keyof typeof PRIOR_ERROR_FACTORS): number =>
+    PRIOR_ERROR_FACTORS[field] * cameraErrors[field];
+  const halfWidth = Math.exp(-camera.logSize);
+  return [
+    ...(['up', 'yaw', 'up'] as const).map(getDeviation),
+    ...(['center', 'height', 'center'] as const).map((field) => getDeviation(field) * halfWidth),
+    getDeviation('logSize'),
+    ...DEPTH_TERM_DEVIATIONS,
+  ];
+}
+
+/** Returns d(gradient . point) / d(parameters) for a point that moves with a view. */
+export function createJacobian(point: Vector3, gradient: Vector3, depthTerms: Vector3): number[] {
+  return [
+    ...crossVectors(point, gradient),
+    ...gradient,
+    dotVectors(point, gradient),
+    ...depthTerms,
+  ];
+}

@@ -1,0 +1,39 @@
+import { runViewNetwork, runViewNetworkWithMirror } from '../networks/viewNetwork.js';
+import { ReconstructionError } from '../ReconstructionError.js';
+import { aimCropCamera, createFullFrameCamera, type CropCamera } from './cropCamera.js';
+import type { Photo } from './decodePhoto.js';
+import { estimateFocalLength, MAIN_CAMERA_FOCAL_LENGTH_MM } from './focalLength.js';
+import { getPhotoOutline, predictView, type View } from './view.js';
+
+/** Crop width over the build's width. The first crop allows for errors of the full-frame mask. */
+const INITIAL_CROP_MARGIN = 1.2;
+const FINAL_CROP_MARGIN = 1.08;
+
+/** Locates and crops the build in each photo, with 4 runs of the view network per photo. */
+export async function predictViews(photos: Photo[]): Promise<View[]> {
+  const initialViews: View[] = [];
+  for (const photo of photos) initialViews.push(await locateBuild(photo));
+
+  const focalLengthMm = estimateFocalLength(initialViews);
+  const views: View[] = [];
+  for (const view of initialViews) {
+    const crop = aimAtBuild(view, focalLengthMm, FINAL_CROP_MARGIN);
+    views.push(await predictView(view.photo, crop, runViewNetworkWithMirror));
+  }
+  return views;
+}
+
+async function locateBuild(photo: Photo): Promise<View> {
+  const fullFrame = createFullFrameCamera(photo.pixels, MAIN_CAMERA_FOCAL_LENGTH_MM);
+  const fullFrameView = await predictView(photo, fullFrame, runViewNetwork);
+  const crop = aimAtBuild(fullFrameView, MAIN_CAMERA_FOCAL_LENGTH_MM, INITIAL_CROP_MARGIN);
+  return predictView(photo, crop, runViewNetwork);
+}
+
+function aimAtBuild(view: View, focalLengthMm: number, margin: number): CropCamera {
+  const outline = getPhotoOutline(view);
+  if (outline.length === 0) {
+    throw new ReconstructionError('no_build_found', view.photo.angle, 'The build mask is empty');
+  }
+  return aimCropCamera(view.photo.pixels, outline, focalLengthMm, margin);
+}
