@@ -6,12 +6,14 @@ import { initReactI18next } from 'react-i18next';
 
 import { resources } from '~/i18n/resources';
 
+export const LOCALE = 'en-GB';
+
 export const i18n = createInstance();
 
 // Initialisation is synchronous because the resources are bundled.
 i18n.use(initReactI18next).init({
   resources,
-  lng: 'en-GB',
+  lng: LOCALE,
   fallbackLng: 'en',
   ns: Object.keys(resources.en),
   defaultNS: 'common',

@@ -18,8 +18,12 @@ const darkColors = {
   /** Dims the screen under a sheet, or a photo under a status. */
   scrim: '#05080EA3',
   sheet: '#1D2535',
+  skeleton: '#9AA7BD24',
   /** Unfilled part of a progress bar or switch. */
   track: '#9AA7BD4D',
+  cubeTop: '#F2F5FA',
+  cubeLeft: '#9AA7BD',
+  cubeRight: '#5E687B',
 };
 
 export type ColorName = keyof typeof darkColors;
@@ -40,7 +44,11 @@ const lightColors: Record<ColorName, string> = {
   overlay: '#E8ECF4E0',
   scrim: '#05080E8F',
   sheet: '#F4F6FA',
+  skeleton: '#56627924',
   track: '#5662794D',
+  cubeTop: '#0F1623',
+  cubeLeft: '#566279',
+  cubeRight: '#A2A9B6',
 };
 
 /** Colours that are the same in both schemes. */
@@ -79,7 +87,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, screen: 
 
 export const radii = { input: 14, button: 16, card: 20, sheet: 28, pill: 999 } as const;
 
-export const sizes = { target: 44, input: 50, button: 54 } as const;
+export const sizes = { target: 44, input: 50, button: 54, header: 60 } as const;
 
 const sharedTokens = {
   palette,
@@ -107,4 +115,10 @@ export const lightTheme: AppTheme = { ...sharedTokens, scheme: 'light', colors: 
 export function applyOpacity(color: string, opacity: number): string {
   const alpha = Math.round(opacity * 255);
   return `${color}${alpha.toString(16).padStart(2, '0')}`;
+}
+
+/** A dark sheet has the colour of `surfaceRaised`, so raised controls on a sheet go one step up. */
+export function getSheetTheme(theme: AppTheme): AppTheme {
+  const { border } = theme.colors;
+  return { ...theme, colors: { ...theme.colors, surfaceRaised: border, overlay: border } };
 }

@@ -2,36 +2,48 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   createContext,
   useCallback,
+  useContext,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { styled } from 'styled-components/native';
 
-/** Registers an open sheet and returns the function that unregisters it. */
-type RegisterSheet = () => () => void;
+import { Fill } from '~/atoms/Flex';
 
-export const SheetRegistryContext = createContext<RegisterSheet | null>(null);
+type SheetStack = {
+  topSheetId: string | undefined;
+  /** Pushes `sheetId` on the stack and returns the function that removes it. */
+  registerSheet: (sheetId: string) => () => void;
+};
+
+const SheetStackContext = createContext<SheetStack | null>(null);
 
 /** Hosts the sheets, and hides `children` from screen readers while a sheet is open. */
 export function SheetProvider({ children }: PropsWithChildren): ReactElement {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const registerSheet = useCallback<RegisterSheet>(() => {
-    setOpenSheetCount((count) => count + 1);
-    return () => setOpenSheetCount((count) => count - 1);
+  const [sheetIds, setSheetIds] = useState<string[]>([]);
+  const registerSheet = useCallback((sheetId: string) => {
+    setSheetIds((ids) => [sheetId, ...ids]);
+    return () => setSheetIds((ids) => ids.filter((id) => id !== sheetId));
   }, []);
+  const [topSheetId] = sheetIds;
+  const stack = useMemo(() => ({ topSheetId, registerSheet }), [topSheetId, registerSheet]);
 
   return (
-    <SheetRegistryContext value={registerSheet}>
+    <SheetStackContext value={stack}>
       <BottomSheetModalProvider>
-        <Content aria-hidden={openSheetCount > 0} collapsable={false}>
+        <Fill aria-hidden={topSheetId !== undefined} collapsable={false}>
           {children}
-        </Content>
+        </Fill>
       </BottomSheetModalProvider>
-    </SheetRegistryContext>
+    </SheetStackContext>
   );
 }
 
-const Content = styled.View`
-  flex: 1;
-`;
+export function useSheetStack(): SheetStack {
+  const stack = useContext(SheetStackContext);
+  if (!stack) {
+    throw new Error('useSheetStack requires a SheetProvider ancestor');
+  }
+  return stack;
+}

@@ -38,7 +38,6 @@ export const common = {
   form: {
     optionalLabel: '{{label}} (optional)',
     characterCount: '{{length}} of {{limit}} characters',
-    selectedValue: '{{label}}, {{value}}',
   },
   discardChanges: {
     title: 'Discard changes?',
@@ -51,8 +50,10 @@ export const common = {
     favorites: 'Your favourites',
     others: 'More themes',
     pickerTitle: 'Choose a theme',
+    tagLabel: '{{name}} theme',
     selectionCount: '{{selected}} of {{limit}} chosen',
   },
+  sheet: { close: 'Close sheet', closeHint: 'Returns to the screen underneath' },
   loading: 'Loading',
   loadingMore: 'Loading more',
   loadMoreFailed: "Couldn't load more.",

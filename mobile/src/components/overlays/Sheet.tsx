@@ -1,0 +1,148 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useId,
+  useMemo,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled, ThemeProvider, useTheme } from 'styled-components/native';
+
+import { SheetContent } from '~/components/overlays/SheetContent';
+import { useSheetStack } from '~/components/overlays/SheetProvider';
+import { getSheetTheme, radii, spacing } from '~/styles/theme';
+
+export type SheetProps = PropsWithChildren<{
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet, not when `isOpen` becomes false. */
+  onClose: () => void;
+  title: string;
+  message?: string;
+  /** Ignores drags and backdrop taps, to protect typed text. The back button calls `onClose`. */
+  isLocked?: boolean;
+}>;
+
+/**
+ * Each opening mounts a new modal. An unmounted BottomSheetModal animates out with its last
+ * content, so a caller can clear the sheet's data as it closes.
+ */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({
+  isLocked = false,
+  onClose,
+  ...contentProps
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetId = useId();
+  const { registerSheet } = useSheetStack();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+  const sheetTheme = useMemo(() => getSheetTheme(theme), [theme]);
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const unregisterSheet = registerSheet(sheetId);
+    // BackHandler calls the newest listener first, so subscribing once keeps the stack order.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      isMountedRef.current = false;
+      subscription.remove();
+      unregisterSheet();
+    };
+  }, [registerSheet, sheetId]);
+
+  function handleDismiss(): void {
+    if (isMountedRef.current) {
+      onClose();
+    }
+  }
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={1}
+        // Snapping to index 0 absorbs the tap without closing the sheet.
+        pressBehavior={isLocked ? 0 : 'close'}
+        accessible={!isLocked}
+        accessibilityLabel={t('sheet.close')}
+        accessibilityHint={t('sheet.closeHint')}
+        style={[backdropProps.style, { backgroundColor: theme.colors.scrim }]}
+      />
+    ),
+    [isLocked, t, theme]
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xxl}
+      enablePanDownToClose={!isLocked}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      // The defaults merge all content into one "adjustable" accessibility element.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={{ backgroundColor: theme.colors.sheet }}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <ThemeProvider theme={sheetTheme}>
+          <SheetContent sheetId={sheetId} onClose={onClose} {...contentProps} />
+        </ThemeProvider>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <Background style={style} />;
+}
+
+function SheetHandle(): ReactElement {
+  return <HandleIndicator />;
+}
+
+const Background = styled.View`
+  border-top-left-radius: ${radii.sheet}px;
+  border-top-right-radius: ${radii.sheet}px;
+`;
+
+const HandleIndicator = styled.View`
+  align-self: center;
+  width: 40px;
+  height: 4px;
+  margin: 10px 0;
+  border-radius: ${radii.pill}px;
+  background-color: ${({ theme }) => theme.colors.textMuted};
+`;

@@ -1,0 +1,55 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { styled } from 'styled-components/native';
+
+import { AppText } from '~/atoms/AppText';
+import { Column } from '~/atoms/Flex';
+import { useSheetStack } from '~/components/overlays/SheetProvider';
+import { spacing } from '~/styles/theme';
+
+type SheetContentProps = PropsWithChildren<{
+  sheetId: string;
+  title: string;
+  message?: string;
+  onClose: () => void;
+}>;
+
+/** Inert unless its sheet is on top, so a second tap cannot reach a sheet that is closing. */
+export function SheetContent({
+  sheetId,
+  title,
+  message,
+  onClose,
+  children,
+}: SheetContentProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isTopSheet = useSheetStack().topSheetId === sheetId;
+
+  return (
+    <Container
+      role="dialog"
+      aria-label={title}
+      aria-hidden={!isTopSheet}
+      onAccessibilityEscape={onClose}
+      style={{ paddingBottom: insets.bottom + spacing.lg }}
+      $isInteractive={isTopSheet}>
+      <Column $gap="xs">
+        <AppText role="heading" variant="heading">
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="label" weight="regular" color="textMuted">
+            {message}
+          </AppText>
+        )}
+      </Column>
+      {children}
+    </Container>
+  );
+}
+
+const Container = styled.View<{ $isInteractive: boolean }>`
+  gap: ${spacing.lg}px;
+  padding: ${spacing.xs}px ${spacing.screen}px;
+  pointer-events: ${({ $isInteractive }) => ($isInteractive ? 'auto' : 'none')};
+`;

@@ -1,0 +1,5 @@
+declare module '*.webp' {
+  /** Metro asset id. */
+  const assetId: number;
+  export default assetId;
+}
