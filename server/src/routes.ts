@@ -1,4 +1,34 @@
+import { accountsRoutes } from './accounts/accounts.routes.js';
+import { authRoutes } from './auth/auth.routes.js';
+import { billingRoutes } from './billing/billing.routes.js';
+import { blocksRoutes } from './blocks/blocks.routes.js';
 import type { RoutePlugin } from './context.js';
+import { feedRoutes } from './feed/feed.routes.js';
+import { followsRoutes } from './follows/follows.routes.js';
 import { healthRoutes } from './health/health.routes.js';
+import { mediaRoutes } from './media/media.routes.js';
+import { moderationRoutes } from './moderation/moderation.routes.js';
+import { photosRoutes } from './photos/photos.routes.js';
+import { searchRoutes } from './search/search.routes.js';
+import { sharingRoutes } from './sharing/sharing.routes.js';
+import { themesRoutes } from './themes/themes.routes.js';
+import { ownProfileRoutes } from './users/ownProfile.routes.js';
+import { usersRoutes } from './users/users.routes.js';
 
-export const ROUTE_PLUGINS: RoutePlugin[] = [healthRoutes];
+export const ROUTE_PLUGINS: RoutePlugin[] = [
+  accountsRoutes,
+  authRoutes,
+  billingRoutes,
+  blocksRoutes,
+  feedRoutes,
+  followsRoutes,
+  healthRoutes,
+  mediaRoutes,
+  moderationRoutes,
+  photosRoutes,
+  searchRoutes,
+  sharingRoutes,
+  themesRoutes,
+  ownProfileRoutes,
+  usersRoutes,
+];

@@ -15,17 +15,31 @@ export interface Viewer {
   linkToken?: string;
 }
 
-/** Excludes deleted accounts, and users whom the viewer blocks or is blocked by. */
-export function matchVisibleUsers(userIdColumn: SQLWrapper, { userId }: Viewer): SQL {
-  return sql`${userIdColumn} not in (
-    select id from ${users} where deleted_at is not null
+/** Selects deleted accounts, and users whom the viewer blocks or is blocked by. */
+function selectExcludedUserIds({ userId }: Viewer): SQL {
+  return sql`(select id from ${users} where deleted_at is not null
     union all select blocked_id from ${blocks} where blocker_id = ${userId}
     union all select blocker_id from ${blocks} where blocked_id = ${userId})`;
+}
+
+export function matchVisibleUsers(userIdColumn: SQLWrapper, viewer: Viewer): SQL {
+  return sql`${userIdColumn} not in ${selectExcludedUserIds(viewer)}`;
+}
+
+/** The complement of `matchVisibleUsers` as an index condition, to subtract from stored totals. */
+export function matchExcludedUsers(userIdColumn: SQLWrapper, viewer: Viewer): SQL {
+  return sql`${userIdColumn} = any(array${selectExcludedUserIds(viewer)})`;
 }
 
 /** Matches the builds that appear in the viewer's feed, search results, themes and counts. */
 export function matchListedBuilds(viewer: Viewer): SQL {
   return sql`(${builds.isPublished} and not ${builds.hidden} and ${matchVisibleUsers(builds.ownerId, viewer)})`;
+}
+
+/** Matches the builds on a profile, where the owner also sees those that a moderator hid. */
+export function matchProfileBuilds(ownerId: string, viewer: Viewer): SQL {
+  const isShown = viewer.userId === ownerId ? builds.isPublished : matchListedBuilds(viewer);
+  return sql`(${eq(builds.ownerId, ownerId)} and ${isShown})`;
 }
 
 /** Matches the builds that the viewer may open, with their model and thumbnails. */

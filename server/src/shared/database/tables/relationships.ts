@@ -19,6 +19,7 @@ export const follows = pgTable(
     primaryKey({ columns: [table.followerId, table.followeeId] }),
     check('follows_distinct_users', sql`${table.followerId} <> ${table.followeeId}`),
     index('follows_followee_index').on(table.followeeId, table.createdAt, table.followerId),
+    index('follows_follower_index').on(table.followerId, table.createdAt, table.followeeId),
   ]
 );
 

@@ -17,6 +17,8 @@ export const users = pgTable(
     profileColor: profileColorEnum().notNull().default('violet'),
     bannerPattern: bannerPatternEnum().notNull().default('dots'),
     favoriteThemes: themeEnum().array().notNull().default([]),
+    // In display order. Readers skip builds that were unpublished or deleted since.
+    pinnedBuildIds: uuid().array().notNull().default([]),
     // The purchased plan; `getActivePlan` applies `planExpiresAt`.
     plan: planEnum().notNull().default('free'),
     planExpiresAt: timestamp(TIMESTAMP_OPTIONS),

@@ -1,0 +1,1 @@
+DROP INDEX "follower_counts_rank_index";

@@ -1,0 +1,78 @@
+import { and, desc, eq } from 'drizzle-orm';
+
+import type { BuildSummary } from '../builds/builds.schemas.js';
+import { listBuildSummaries } from '../builds/buildSummaries.js';
+import { matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
+import type { Context } from '../context.js';
+import { getFeed } from '../feed/feed.service.js';
+import { users } from '../shared/database/tables/users.js';
+import { createPage, DEFAULT_PAGE_SIZE, type Page } from '../shared/http/pagination.js';
+import { getBuilderColumns, mapBuilder } from '../users/builders.mapper.js';
+import { type Builder, handleSchema } from '../users/users.schemas.js';
+import type { SearchQuery, SearchResults } from './search.schemas.js';
+import { matchFoundBuilds, matchFoundUsers, type SearchCriteria } from './searchDocuments.js';
+
+const EMPTY_PAGE: Page<never> = { items: [], nextCursor: null };
+
+export async function getSearchResults(
+  context: Context,
+  userId: string,
+  { q: text = '', type, theme, cursor }: SearchQuery
+): Promise<SearchResults> {
+  const words = splitSearchText(text);
+  if (type === 'builders') {
+    const { items, nextCursor } = await searchBuilders(context, { userId }, { words, cursor });
+    return { builds: [], builders: items, nextCursor };
+  }
+  const { items, nextCursor } = await searchBuilds(context, userId, { words, theme, cursor });
+  return { builds: items, builders: [], nextCursor };
+}
+
+/** Case and accents stay: `fold_search_text` in PostgreSQL folds typed and stored text alike. */
+function splitSearchText(text: string): string[] {
+  return text
+    .split(' ')
+    .map((word) => word.replace(/^[@＠]/, ''))
+    .filter(Boolean);
+}
+
+async function searchBuilds(
+  context: Context,
+  userId: string,
+  criteria: SearchCriteria
+): Promise<Page<BuildSummary>> {
+  const { words, theme, cursor } = criteria;
+  if (words.length === 0) return theme ? getFeed(context, userId, { theme, cursor }) : EMPTY_PAGE;
+  const viewer = { userId };
+  return listBuildSummaries(context, viewer, { where: matchFoundBuilds(viewer, criteria) });
+}
+
+/** Lists the builder with exactly the typed handle first, then the newest accounts. */
+async function searchBuilders(
+  context: Context,
+  viewer: Viewer,
+  criteria: SearchCriteria
+): Promise<Page<Builder>> {
+  if (criteria.words.length === 0) return EMPTY_PAGE;
+  const typedHandle = handleSchema.safeParse(criteria.words.join(' ')).data;
+  const columns = { ...getBuilderColumns(viewer), createdAt: users.createdAt };
+  const [exactRows, foundRows] = await Promise.all([
+    typedHandle && !criteria.cursor
+      ? context.database
+          .select(columns)
+          .from(users)
+          .where(and(eq(users.handle, typedHandle), matchVisibleUsers(users.id, viewer)))
+      : [],
+    context.database
+      .select(columns)
+      .from(users)
+      .where(matchFoundUsers(viewer, criteria))
+      .orderBy(desc(users.createdAt), desc(users.id)),
+  ]);
+  const page = createPage(foundRows, DEFAULT_PAGE_SIZE, ({ createdAt, id }) => ({
+    time: createdAt,
+    id,
+  }));
+  const rows = [...exactRows, ...page.items.filter((row) => row.handle !== typedHandle)];
+  return { ...page, items: rows.map((row) => mapBuilder(context, viewer, row)) };
+}

@@ -1,0 +1,92 @@
+import { and, eq, type SQL, sql } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
+import { matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
+import { matchPageCandidates } from '../shared/database/pageCandidates.js';
+import { builds } from '../shared/database/tables/builds.js';
+import { buildSearchDocuments, userSearchDocuments } from '../shared/database/tables/derived.js';
+import { users } from '../shared/database/tables/users.js';
+import { matchRowsAfterCursor } from '../shared/http/pagination.js';
+import { THEME_NAMES, type ThemeSlug } from '../themes/themeCatalog.js';
+
+export interface SearchCriteria {
+  /** At least one typed word. */
+  words: string[];
+  theme?: ThemeSlug;
+  cursor?: string;
+}
+
+interface DocumentTable {
+  table: PgTable;
+  idColumn: PgColumn;
+  timeColumn: PgColumn;
+  /** The primary key that `idColumn` refers to. */
+  sourceIdColumn: PgColumn;
+  /** Both queries of `matchPageCandidates` cost about the same at sqrt(page size * row count). */
+  recentRowCount: number;
+}
+
+const BUILD_DOCUMENTS: DocumentTable = {
+  table: buildSearchDocuments,
+  idColumn: buildSearchDocuments.buildId,
+  timeColumn: buildSearchDocuments.publishedAt,
+  sourceIdColumn: builds.id,
+  recentRowCount: 5000,
+};
+
+const USER_DOCUMENTS: DocumentTable = {
+  table: userSearchDocuments,
+  idColumn: userSearchDocuments.userId,
+  timeColumn: userSearchDocuments.createdAt,
+  sourceIdColumn: users.id,
+  recentRowCount: 2000,
+};
+
+/** Matches the rows of `builds` on the next page of results. */
+export function matchFoundBuilds(viewer: Viewer, { words, theme, cursor }: SearchCriteria): SQL {
+  const isMatch = and(
+    theme && eq(buildSearchDocuments.theme, theme),
+    ...words.map(matchWord),
+    matchVisibleUsers(buildSearchDocuments.ownerId, viewer)
+  );
+  // A document contains its theme's name, so the prefix index narrows by theme too.
+  const indexedWords = theme ? [...words, THEME_NAMES[theme]] : words;
+  return matchDocuments(BUILD_DOCUMENTS, isMatch, { words: indexedWords, cursor });
+}
+
+/** Matches the rows of `users` on the next page of results. */
+export function matchFoundUsers(viewer: Viewer, { words, cursor }: SearchCriteria): SQL {
+  const isMatch = and(
+    ...words.map(matchWord),
+    matchVisibleUsers(userSearchDocuments.userId, viewer)
+  );
+  return matchDocuments(USER_DOCUMENTS, isMatch, { words, cursor });
+}
+
+function matchWord(word: string): SQL {
+  return sql`strpos(folded_text, fold_search_text(${word})) > 0`;
+}
+
+function matchDocuments(
+  { table, idColumn, timeColumn, sourceIdColumn, recentRowCount }: DocumentTable,
+  isMatch: SQL | undefined,
+  { words, cursor }: SearchCriteria
+): SQL {
+  const isAfterCursor = matchRowsAfterCursor(timeColumn, idColumn, cursor) ?? sql`true`;
+  const newestFirst = sql`order by ${timeColumn} desc, ${idColumn} desc`;
+  return matchPageCandidates(sourceIdColumn, {
+    recentIds: sql`
+      select ${idColumn} from (
+        select * from ${table} where ${isAfterCursor} ${newestFirst} limit ${recentRowCount}
+      ) as ${table}
+      where ${isMatch} ${newestFirst}`,
+    // `offset 0` makes PostgreSQL plan the subquery alone, where only the prefix index applies.
+    indexedIds: sql`
+      select ${idColumn} from (
+        select * from ${table}
+        where list_search_prefixes(folded_text) @> list_search_keys(fold_search_text(${words.join(' ')}))
+        offset 0
+      ) as ${table}
+      where ${isAfterCursor} and ${isMatch} ${newestFirst}`,
+  });
+}

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { buildSummarySchema } from '../builds/builds.schemas.js';
+import { userSummarySchema } from '../users/users.schemas.js';
+import { themeSlugSchema } from './themeCatalog.js';
+
+export const themeSummarySchema = z
+  .object({
+    slug: themeSlugSchema,
+    name: z.string(),
+    buildCount: z.int(),
+    builderCount: z.int(),
+    cover: buildSummarySchema.nullable(),
+  })
+  .meta({ id: 'ThemeSummary' });
+
+export const themeDetailSchema = themeSummarySchema
+  .extend({ topBuilders: z.array(userSummarySchema) })
+  .meta({ id: 'ThemeDetail' });
+
+export type ThemeSummary = z.infer<typeof themeSummarySchema>;
+export type ThemeDetail = z.infer<typeof themeDetailSchema>;

@@ -1,0 +1,108 @@
+import { and, count, desc, eq, sql, sum } from 'drizzle-orm';
+
+import { mapBuildSummary } from '../builds/builds.mapper.js';
+import type { BuildSummary } from '../builds/builds.schemas.js';
+import { selectBuildSummaries } from '../builds/buildSummaries.js';
+import {
+  matchExcludedUsers,
+  matchListedBuilds,
+  matchVisibleUsers,
+  type Viewer,
+} from '../builds/buildVisibility.js';
+import type { Context } from '../context.js';
+import { builds } from '../shared/database/tables/builds.js';
+import { builderThemeCounts, themeCounts } from '../shared/database/tables/derived.js';
+import { users } from '../shared/database/tables/users.js';
+import { mapUserSummary, USER_SUMMARY_COLUMNS } from '../users/users.mapper.js';
+import type { UserSummary } from '../users/users.schemas.js';
+import { THEME_NAMES, type ThemeSlug, themeSlugSchema } from './themeCatalog.js';
+import type { ThemeDetail, ThemeSummary } from './themes.schemas.js';
+
+const TOP_BUILDER_COUNT = 10;
+
+type ThemeCounts = Pick<ThemeSummary, 'slug' | 'buildCount' | 'builderCount'>;
+
+export async function listThemes(
+  context: Context,
+  viewer: Viewer,
+  slugs: ThemeSlug[] = themeSlugSchema.options
+): Promise<ThemeSummary[]> {
+  const [counts, covers] = await Promise.all([
+    listThemeCounts(context, viewer),
+    listThemeCovers(context, viewer, slugs),
+  ]);
+  return slugs.map((slug) => {
+    const { buildCount = 0, builderCount = 0 } = counts.find((row) => row.slug === slug) ?? {};
+    const cover = covers.find((build) => build.theme === slug) ?? null;
+    return { slug, name: THEME_NAMES[slug], buildCount, builderCount, cover };
+  });
+}
+
+export async function getTheme(
+  context: Context,
+  viewer: Viewer,
+  slug: ThemeSlug
+): Promise<ThemeDetail> {
+  const [[summary], topBuilders] = await Promise.all([
+    listThemes(context, viewer, [slug]),
+    listTopBuilders(context, viewer, slug),
+  ]);
+  return { ...summary, topBuilders };
+}
+
+/** Subtracts the few users whom the viewer cannot see from the stored totals. */
+function listThemeCounts({ database }: Context, viewer: Viewer): Promise<ThemeCounts[]> {
+  const excluded = database
+    .select({
+      theme: builderThemeCounts.theme,
+      buildCount: sum(builderThemeCounts.buildCount).as('excluded_build_count'),
+      builderCount: count().as('excluded_builder_count'),
+    })
+    .from(builderThemeCounts)
+    .where(matchExcludedUsers(builderThemeCounts.ownerId, viewer))
+    .groupBy(builderThemeCounts.theme)
+    .as('excluded');
+  return database
+    .select({
+      slug: themeCounts.theme,
+      buildCount: sql`${themeCounts.buildCount} - coalesce(${excluded.buildCount}, 0)`.mapWith(
+        Number
+      ),
+      builderCount:
+        sql`${themeCounts.builderCount} - coalesce(${excluded.builderCount}, 0)`.mapWith(Number),
+    })
+    .from(themeCounts)
+    .leftJoin(excluded, eq(excluded.theme, themeCounts.theme));
+}
+
+/** A theme's cover is its newest build. */
+async function listThemeCovers(
+  context: Context,
+  viewer: Viewer,
+  slugs: ThemeSlug[]
+): Promise<BuildSummary[]> {
+  const rows = await selectBuildSummaries(context.database).where(sql`${builds.id} = any(array(
+    select (
+      select id from ${builds} where theme = slug and ${matchListedBuilds(viewer)}
+      order by published_at desc, id desc limit 1
+    ) from unnest(${sql.param(slugs)}::theme[]) as slug))`);
+  return rows.map((row) => mapBuildSummary(context, viewer, row));
+}
+
+/** Ranks builders by their number of builds in the theme. */
+async function listTopBuilders(
+  context: Context,
+  viewer: Viewer,
+  slug: ThemeSlug
+): Promise<UserSummary[]> {
+  const rows = await context.database
+    .select(USER_SUMMARY_COLUMNS)
+    .from(builderThemeCounts)
+    .innerJoin(users, eq(users.id, builderThemeCounts.ownerId))
+    .where(
+      and(eq(builderThemeCounts.theme, slug), matchVisibleUsers(builderThemeCounts.ownerId, viewer))
+    )
+    .orderBy(desc(builderThemeCounts.buildCount), desc(builderThemeCounts.ownerId))
+    .limit(TOP_BUILDER_COUNT);
+  return rows.map((row) => mapUserSummary(context, viewer, row));
+}

@@ -1,0 +1,31 @@
+import { and, desc, eq, inArray, ne, not, sql } from 'drizzle-orm';
+
+import { matchListedBuilds } from '../builds/buildVisibility.js';
+import type { Context } from '../context.js';
+import { builds } from '../shared/database/tables/builds.js';
+import { followerCounts } from '../shared/database/tables/derived.js';
+import { users } from '../shared/database/tables/users.js';
+import { getBuilderColumns, mapBuilder, matchFollowedUsers } from './builders.mapper.js';
+import type { Builder } from './users.schemas.js';
+
+const RECENT_BUILD_COUNT = 200;
+const SUGGESTION_COUNT = 10;
+
+/** Returns the most followed among the builders who published recently and are not yet followed. */
+export async function listSuggestedBuilders(context: Context, userId: string): Promise<Builder[]> {
+  const viewer = { userId };
+  const recentOwnerIds = context.database
+    .select({ ownerId: builds.ownerId })
+    .from(builds)
+    .where(and(matchListedBuilds(viewer), ne(builds.ownerId, userId)))
+    .orderBy(desc(builds.publishedAt))
+    .limit(RECENT_BUILD_COUNT);
+  const rows = await context.database
+    .select(getBuilderColumns(viewer))
+    .from(users)
+    .leftJoin(followerCounts, eq(followerCounts.userId, users.id))
+    .where(and(inArray(users.id, recentOwnerIds), not(matchFollowedUsers(viewer))))
+    .orderBy(sql`${followerCounts.followerCount} desc nulls last`, users.handle)
+    .limit(SUGGESTION_COUNT);
+  return rows.map((row) => mapBuilder(context, viewer, row));
+}
