@@ -1,0 +1,49 @@
+import { MathUtils, PerspectiveCamera } from 'three';
+
+import { getCameraRotation, type OrbitPose } from './orbitPose';
+
+/** The canvas, in points. */
+export interface Viewport {
+  width: number;
+  height: number;
+  /** Height that controls cover at the top and again at the bottom. */
+  verticalInset: number;
+}
+
+// In model radii. Android's 16-bit depth buffer needs tight clipping planes.
+const CAMERA_DISTANCE = 4.5;
+const NEAR_DISTANCE = 1;
+const FAR_DISTANCE = 8;
+
+/** Perspective makes the bounding sphere's outline this much larger than its radius. */
+const OUTLINE_SCALE = CAMERA_DISTANCE / Math.sqrt(CAMERA_DISTANCE ** 2 - 1);
+const HORIZONTAL_MARGIN_POINTS = 8;
+
+/**
+ * Returns the points per model radius at which the model fits `viewport` from every direction.
+ * `footprintRatio` is the model's footprint radius divided by its radius.
+ */
+export function getFitScale(viewport: Viewport, footprintRatio: number): number {
+  const halfWidth = viewport.width / 2 - HORIZONTAL_MARGIN_POINTS;
+  const halfHeight = viewport.height / 2 - viewport.verticalInset;
+  return Math.min(halfWidth / footprintRatio, halfHeight) / OUTLINE_SCALE;
+}
+
+export function createOrbitCamera(viewport: Viewport, fitScale: number): PerspectiveCamera {
+  const fieldOfView = 2 * Math.atan(viewport.height / 2 / fitScale / CAMERA_DISTANCE);
+  const aspect = viewport.width / viewport.height;
+  return new PerspectiveCamera(
+    MathUtils.radToDeg(fieldOfView),
+    aspect,
+    NEAR_DISTANCE,
+    FAR_DISTANCE
+  );
+}
+
+export function applyPose(camera: PerspectiveCamera, pose: OrbitPose): void {
+  camera.rotation.copy(getCameraRotation(pose));
+  camera.position.set(0, 0, CAMERA_DISTANCE).applyEuler(camera.rotation).add(pose.target);
+  camera.zoom = pose.zoom;
+  camera.updateProjectionMatrix();
+  camera.updateMatrixWorld();
+}
