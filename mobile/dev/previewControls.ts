@@ -1,3 +1,5 @@
+import { DEFAULT_AR_CONTROLS, type ArControls } from './ar/arControls';
+
 /**
  * Everything that steers the stand-ins. Change it from
  * - the preview's browser console: `setPreviewControls({ isOnline: false })`, kept for that tab;
@@ -6,7 +8,7 @@
  *
  * Values must be JSON.
  */
-export interface PreviewControls {
+export interface PreviewControls extends ArControls {
   /** Overrides the server's address. Read once, when the page loads. */
   apiUrl: string | null;
   /** While false, the network stand-in reports offline, and requests and downloads fail. */
@@ -14,6 +16,7 @@ export interface PreviewControls {
 }
 
 export const DEFAULT_PREVIEW_CONTROLS: PreviewControls = {
+  ...DEFAULT_AR_CONTROLS,
   apiUrl: null,
   isOnline: true,
 };

@@ -1,4 +1,5 @@
-import { Platform } from 'react-native';
+import { Camera } from 'expo-camera';
+import { Linking, Platform } from 'react-native';
 
 import type { ArService } from './ArService';
 import { ArPlacementView, arViewModule } from '../../../modules/ar-view';
@@ -9,5 +10,8 @@ export function createDeviceAr(): ArService {
     SceneView: ArPlacementView,
     getAvailability: () => arViewModule.getAvailability(),
     requestInstall: () => arViewModule.requestInstall(),
+    hasCameraPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
+    requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
+    openSettings: () => Linking.openSettings(),
   };
 }
