@@ -1,0 +1,126 @@
+import { type Projection, projectPoint } from '../math/projection.js';
+import { transformMesh, type TriangleMesh } from '../mesh/triangleMesh.js';
+
+export const NO_TRIANGLE = -1;
+
+/** The nearest surface at each pixel centre. */
+export interface Fragments {
+  /** Side of the square image, in pixels. */
+  size: number;
+  /** Triangle index per pixel, or `NO_TRIANGLE`. */
+  triangles: Int32Array;
+  /** 1 / depth per pixel; 0 where there is no triangle. */
+  inverseDepths: Float32Array;
+  /** Perspective-correct barycentric weights of the triangle's second and third vertex. */
+  weights: Float32Array;
+}
+
+export function rasterizeProjection(
+  mesh: TriangleMesh,
+  projection: Projection,
+  size: number
+): Fragments {
+  return rasterizeMesh(
+    transformMesh(mesh, (point) => projectPoint(projection, point)),
+    size
+  );
+}
+
+/** Rasterises both faces of a mesh whose positions are pixel x, pixel y and a positive depth. */
+export function rasterizeMesh(mesh: TriangleMesh, size: number): Fragments {
+  const fragments = {
+    size,
+    triangles: new Int32Array(size * size).fill(NO_TRIANGLE),
+    inverseDepths: new Float32Array(size * size),
+    weights: new Float32Array(2 * size * size),
+  };
+  for (let triangle = 0; triangle < mesh.indices.length / 3; triangle++) {
+    rasterizeTriangle(mesh, triangle, fragments);
+  }
+  return fragments;
+}
+
+/** Returns the x at which an edge crosses the scan line `y`, or NaN if it does not cross it. */
+function intersectEdge(positions: Float32Array, first: number, second: number, y: number): number {
+  // Both triangles of an edge order its ends alike, so they compute the same x and leave no gap.
+  const top = positions[first + 1] < positions[second + 1] ? first : second;
+  const bottom = first + second - top;
+  if (y < positions[top + 1] || y >= positions[bottom + 1]) return NaN;
+  const fraction = (y - positions[top + 1]) / (positions[bottom + 1] - positions[top + 1]);
+  return positions[top] + fraction * (positions[bottom] - positions[top]);
+}
+
+function rasterizeTriangle(
+  { positions, indices }: TriangleMesh,
+  triangle: number,
+  fragments: Fragments
+): void {
+  const { size, triangles, inverseDepths, weights } = fragments;
+  const a = 3 * indices[3 * triangle];
+  const b = 3 * indices[3 * triangle + 1];
+  const c = 3 * indices[3 * triangle + 2];
+  const abX = positions[b] - positions[a];
+  const abY = positions[b + 1] - positions[a + 1];
+  const acX = positions[c] - positions[a];
+  const acY = positions[c + 1] - positions[a + 1];
+  const determinant = abX * acY - abY * acX;
+  if (determinant === 0 || Math.min(positions[a + 2], positions[b + 2], positions[c + 2]) <= 0)
+    return;
+
+  const inverseDepthA = 1 / positions[a + 2];
+  const inverseDepthB = 1 / positions[b + 2];
+  const inverseDepthC = 1 / positions[c + 2];
+  const startRow = Math.round(Math.min(positions[a + 1], positions[b + 1], positions[c + 1]));
+  const endRow = Math.round(Math.max(positions[a + 1], positions[b + 1], positions[c + 1]));
+  for (let row = Math.max(startRow, 0); row < Math.min(endRow, size); row++) {
+    const y = row + 0.5;
+    const crossingAb = intersectEdge(positions, a, b, y);
+    const crossingBc = intersectEdge(positions, b, c, y);
+    const crossingCa = intersectEdge(positions, c, a, y);
+    const firstX = Number.isNaN(crossingAb) ? crossingCa : crossingAb;
+    const secondX = Number.isNaN(crossingBc) ? crossingCa : crossingBc;
+    const startColumn = Math.max(Math.round(Math.min(firstX, secondX)), 0);
+    const endColumn = Math.min(Math.round(Math.max(firstX, secondX)), size);
+    const offsetY = y - positions[a + 1];
+    for (let column = startColumn; column < endColumn; column++) {
+      const offsetX = column + 0.5 - positions[a];
+      const weightB = (offsetX * acY - offsetY * acX) / determinant;
+      const weightC = (abX * offsetY - abY * offsetX) / determinant;
+      const inverseDepth =
+        (1 - weightB - weightC) * inverseDepthA + weightB * inverseDepthB + weightC * inverseDepthC;
+      const pixel = row * size + column;
+      if (inverseDepth <= inverseDepths[pixel]) continue;
+      triangles[pixel] = triangle;
+      inverseDepths[pixel] = inverseDepth;
+      weights[2 * pixel] = (weightB * inverseDepthB) / inverseDepth;
+      weights[2 * pixel + 1] = (weightC * inverseDepthC) / inverseDepth;
+    }
+  }
+}
+
+/**
+ * Interpolates a vertex attribute of `output.length` components at a covered pixel.
+ * It writes to `output` because it runs millions of times per model.
+ */
+export function interpolateAttribute(
+  fragments: Fragments,
+  pixel: number,
+  indices: Uint32Array,
+  attribute: Float32Array,
+  output: Float32Array
+): void {
+  const componentCount = output.length;
+  const corner = 3 * fragments.triangles[pixel];
+  const a = componentCount * indices[corner];
+  const b = componentCount * indices[corner + 1];
+  const c = componentCount * indices[corner + 2];
+  const weightB = fragments.weights[2 * pixel];
+  const weightC = fragments.weights[2 * pixel + 1];
+  const weightA = 1 - weightB - weightC;
+  for (let component = 0; component < componentCount; component++) {
+    output[component] =
+      weightA * attribute[a + component] +
+      weightB * attribute[b + component] +
+      weightC * attribute[c + component];
+  }
+}

@@ -1,0 +1,96 @@
+import type { Atlas } from '../atlas/createAtlas.js';
+import { ATLAS_GRID_SIZE } from '../atlas/layOutCharts.js';
+import { locateEdgePoint, measureEdge } from '../atlas/rasterizeAtlas.js';
+import { NO_SURFEL, type Surfels } from './createSurfels.js';
+
+/** Symmetric adjacency lists. The links of surfel `i` are `offsets[i]` up to `offsets[i + 1]`. */
+export interface SurfelGraph {
+  offsets: Int32Array;
+  /** Per link, the surfel that it leads to. */
+  neighbors: Int32Array;
+}
+
+export function createGraph(adjacencyLists: number[][]): SurfelGraph {
+  const offsets = new Int32Array(adjacencyLists.length + 1);
+  adjacencyLists.forEach((list, surfel) => {
+    offsets[surfel + 1] = offsets[surfel] + list.length;
+  });
+  const neighbors = new Int32Array(offsets[adjacencyLists.length]);
+  adjacencyLists.forEach((list, surfel) => neighbors.set(list, offsets[surfel]));
+  return { offsets, neighbors };
+}
+
+/** Links the surfels that touch on the surface, within a chart and across chart borders. */
+export function linkSurfels(atlas: Atlas, { count, charts, cellSurfels }: Surfels): SurfelGraph {
+  const adjacencyLists = Array.from({ length: count }, (): number[] => []);
+  const addLink = (first: number, second: number): void => {
+    if (first === NO_SURFEL || second === NO_SURFEL || adjacencyLists[first].includes(second))
+      return;
+    adjacencyLists[first].push(second);
+    adjacencyLists[second].push(first);
+  };
+
+  cellSurfels.forEach((surfel, cell) => {
+    if (surfel === NO_SURFEL) return;
+    const left = cell % ATLAS_GRID_SIZE > 0 ? cellSurfels[cell - 1] : NO_SURFEL;
+    const above = cell >= ATLAS_GRID_SIZE ? cellSurfels[cell - ATLAS_GRID_SIZE] : NO_SURFEL;
+    if (left !== NO_SURFEL && charts[left] === charts[surfel]) addLink(surfel, left);
+    if (above !== NO_SURFEL && charts[above] === charts[surfel]) addLink(surfel, above);
+  });
+  for (const [edge, opposite] of atlas.borderEdges) {
+    const stepCount =
+      Math.floor(
+        Math.max(
+          measureEdge(atlas, edge, ATLAS_GRID_SIZE),
+          measureEdge(atlas, opposite, ATLAS_GRID_SIZE)
+        )
+      ) + 1;
+    for (let step = 0; step < stepCount; step++) {
+      const fraction = (step + 0.5) / stepCount;
+      addLink(
+        cellSurfels[locateEdgePoint(atlas, edge, fraction, ATLAS_GRID_SIZE)],
+        cellSurfels[locateEdgePoint(atlas, opposite, 1 - fraction, ATLAS_GRID_SIZE)]
+      );
+    }
+  }
+  return createGraph(adjacencyLists);
+}
+
+/** Returns one value per link. */
+export function mapLinks(
+  { offsets, neighbors }: SurfelGraph,
+  getValue: (surfel: number, neighbor: number) => number
+): Float32Array {
+  const values = new Float32Array(neighbors.length);
+  for (let surfel = 0; surfel < offsets.length - 1; surfel++) {
+    for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
+      values[link] = getValue(surfel, neighbors[link]);
+    }
+  }
+  return values;
+}
+
+/** Replaces each surfel's interleaved `values` by their mean with its neighbours', `passCount` times. */
+export function smoothValues(
+  { offsets, neighbors }: SurfelGraph,
+  values: Float32Array,
+  passCount: number
+): Float32Array {
+  const surfelCount = offsets.length - 1;
+  const channelCount = values.length / surfelCount;
+  let input = values.slice();
+  let output = values.slice();
+  for (let pass = 0; pass < passCount; pass++) {
+    for (let surfel = 0; surfel < surfelCount; surfel++) {
+      for (let channel = 0; channel < channelCount; channel++) {
+        let sum = input[surfel * channelCount + channel];
+        for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
+          sum += input[neighbors[link] * channelCount + channel];
+        }
+        output[surfel * channelCount + channel] = sum / (1 + offsets[surfel + 1] - offsets[surfel]);
+      }
+    }
+    [input, output] = [output, input];
+  }
+  return input;
+}
