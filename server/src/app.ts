@@ -4,8 +4,8 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import { registerAuthentication } from './auth/authentication.js';
 import { registerRateLimits } from './auth/rateLimits.js';
 import type { Context } from './context.js';
+import { pageRoutes } from './pages/pages.routes.js';
 import { ROUTE_PLUGINS } from './routes.js';
-import { ApiError } from './shared/errors/ApiError.js';
 import { handleError } from './shared/errors/handleError.js';
 import { registerOpenApi } from './shared/http/registerOpenApi.js';
 import { registerSecurityHeaders } from './shared/http/registerSecurityHeaders.js';
@@ -20,9 +20,6 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler(() => {
-    throw new ApiError('not_found', 'No route matches this method and path');
-  });
   app.addContentTypeParser(
     'application/octet-stream',
     { parseAs: 'buffer' },
@@ -34,5 +31,6 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   registerAuthentication(app, context);
   registerRateLimits(app, context);
   for (const plugin of ROUTE_PLUGINS) await app.register(plugin, { context });
+  await app.register(pageRoutes, { context });
   return app;
 }

@@ -18,15 +18,23 @@ declare module 'fastify' {
   }
 }
 
+export async function findUserBySubject(
+  { database }: Context,
+  authSubject: string
+): Promise<UserRow | undefined> {
+  const [user] = await database
+    .select()
+    .from(users)
+    .where(and(eq(users.authSubject, authSubject), isNull(users.deletedAt)));
+  return user;
+}
+
 async function authenticateUser(context: Context, authorization = ''): Promise<UserRow> {
   const accessToken = /^Bearer (.+)$/i.exec(authorization)?.[1];
   if (!accessToken)
     throw new ApiError('unauthorized', 'The Authorization header has no bearer token');
   const authSubject = await verifyAccessToken(context, accessToken);
-  const [user] = await context.database
-    .select()
-    .from(users)
-    .where(and(eq(users.authSubject, authSubject), isNull(users.deletedAt)));
+  const user = await findUserBySubject(context, authSubject);
   if (!user) throw new ApiError('unauthorized', 'The subject of the access token has no account');
   return user;
 }

@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
 import { hashPassword, verifyPassword } from './passwords.js';
+import { consumeRateLimit, resetRateLimit } from './rateLimits.js';
 import { logins } from '../shared/database/tables/auth.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
 
@@ -36,10 +37,11 @@ export async function createLogin(
 
 /** Returns the user's `authSubject`, or null when the email or the password is wrong. */
 export async function verifyCredentials(
-  { database }: Context,
+  context: Context,
   { email, password }: Credentials
 ): Promise<string | null> {
-  const [login] = await database
+  await consumeRateLimit(context, 'signInByEmail', email);
+  const [login] = await context.database
     .select({ passwordHash: logins.passwordHash, authSubject: users.authSubject })
     .from(logins)
     .innerJoin(users, eq(users.id, logins.userId))
@@ -49,5 +51,7 @@ export async function verifyCredentials(
     await hashPassword(password);
     return null;
   }
-  return (await verifyPassword(password, login.passwordHash)) ? login.authSubject : null;
+  if (!(await verifyPassword(password, login.passwordHash))) return null;
+  await resetRateLimit(context, 'signInByEmail', email);
+  return login.authSubject;
 }

@@ -1,7 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-export function generateToken(byteCount = 32): string {
-  return randomBytes(byteCount).toString('base64url');
+const TOKEN_BYTES = 16;
+
+/** Hexadecimal, because mail and chat apps cut a trailing `-` or `_` off a link. */
+export function generateToken(): string {
+  return randomBytes(TOKEN_BYTES).toString('hex');
 }
 
 /** A generated token is unguessable, so its stored hash needs no salt or key stretching. */

@@ -40,14 +40,9 @@ export function getClientAddress({ ip }: FastifyRequest): string {
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
-/** Counts one request of `subject` in PostgreSQL, and throws `rate_limited` above the limit. */
-export async function consumeRateLimit(
-  { config, database }: Context,
-  name: RateLimitName,
-  subject: string
-): Promise<void> {
+function createLimiter({ config, database }: Context, name: RateLimitName): RateLimiterPostgres {
   const { requestCount, windowMinutes } = RATE_LIMITS[name];
-  const limiter = new RateLimiterPostgres({
+  return new RateLimiterPostgres({
     storeClient: database.$client,
     tableName: getTableName(rateLimits),
     tableCreated: true,
@@ -56,10 +51,29 @@ export async function consumeRateLimit(
     points: requestCount * config.RATE_LIMIT_MULTIPLIER,
     duration: windowMinutes * 60,
   });
-  // The keyed hash keeps email addresses, client addresses and user ids out of the table.
-  const key = createHmac('sha256', deriveKey(config, 'rate-limit')).update(subject).digest('hex');
+}
+
+/** Keeps email addresses, client addresses and user ids out of the table. */
+function hashSubject({ config }: Context, subject: string): string {
+  return createHmac('sha256', deriveKey(config, 'rate-limit')).update(subject).digest('hex');
+}
+
+export async function resetRateLimit(
+  context: Context,
+  name: RateLimitName,
+  subject: string
+): Promise<void> {
+  await createLimiter(context, name).delete(hashSubject(context, subject));
+}
+
+/** Counts one request of `subject` in PostgreSQL, and throws `rate_limited` above the limit. */
+export async function consumeRateLimit(
+  context: Context,
+  name: RateLimitName,
+  subject: string
+): Promise<void> {
   try {
-    await limiter.consume(key);
+    await createLimiter(context, name).consume(hashSubject(context, subject));
   } catch (rejection) {
     if (!(rejection instanceof RateLimiterRes)) throw rejection;
     throw new ApiError('rate_limited', `The ${name} rate limit is exceeded`, {

@@ -14,6 +14,10 @@ const MAX_CODE_UNITS_PER_GRAPHEME = 16;
 
 const graphemeSegmenter = new Intl.Segmenter('en', { granularity: 'grapheme' });
 
+export function splitGraphemes(text: string): string[] {
+  return Array.from(graphemeSegmenter.segment(text), ({ segment }) => segment);
+}
+
 /** Composes accents, removes control characters and lone surrogates, and collapses white space. */
 export function normalizeText(text: string, isMultiline = false): string {
   const lines = text
@@ -30,7 +34,7 @@ export function normalizeText(text: string, isMultiline = false): string {
 
 function hasValidLength(text: string, { minLength, maxLength }: TextRule): boolean {
   if (text.length > maxLength * MAX_CODE_UNITS_PER_GRAPHEME) return false;
-  const graphemeCount = [...graphemeSegmenter.segment(text)].length;
+  const graphemeCount = splitGraphemes(text).length;
   return graphemeCount >= minLength && graphemeCount <= maxLength;
 }
 
