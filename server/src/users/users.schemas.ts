@@ -11,9 +11,6 @@ import {
   normalizeHandle,
 } from './handles.js';
 
-const MAX_FAVORITE_THEME_COUNT = 3;
-const MAX_PINNED_BUILD_COUNT = 3;
-
 export const profileColorSchema = z.enum(profileColorEnum.enumValues).meta({ id: 'ProfileColor' });
 export const bannerPatternSchema = z
   .enum(bannerPatternEnum.enumValues)
@@ -34,6 +31,8 @@ export const userIdSchema = z.object({ userId: z.uuid().toLowerCase() });
 
 const displayNameSchema = createTextSchema({ id: 'DisplayName', minLength: 1, maxLength: 40 });
 const bioSchema = createTextSchema({ id: 'Bio', minLength: 0, maxLength: 160, isMultiline: true });
+const favoriteThemesSchema = z.array(themeSlugSchema).max(3).meta({ id: 'FavoriteThemes' });
+const pinnedBuildIdsSchema = z.array(z.uuid().toLowerCase()).max(3).meta({ id: 'PinnedBuildIds' });
 
 /** An omitted optional field keeps its stored value. */
 export const profileUpdateSchema = z
@@ -43,8 +42,8 @@ export const profileUpdateSchema = z
     bio: bioSchema.nullable().optional(),
     profileColor: profileColorSchema.optional(),
     bannerPattern: bannerPatternSchema.optional(),
-    favoriteThemes: z.array(themeSlugSchema).max(MAX_FAVORITE_THEME_COUNT).optional(),
-    pinnedBuildIds: z.array(z.uuid().toLowerCase()).max(MAX_PINNED_BUILD_COUNT).optional(),
+    favoriteThemes: favoriteThemesSchema.optional(),
+    pinnedBuildIds: pinnedBuildIdsSchema.optional(),
   })
   .meta({ id: 'ProfileUpdate' });
 
