@@ -14,8 +14,18 @@ import { createOidcProvider } from '../auth/oidc/oidcProvider.js';
 import type { RoutePlugin } from '../context.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { handleError, prepareErrorReply } from '../shared/errors/handleError.js';
+import { associationFileRoutes } from '../sharing/web/associationFiles.routes.js';
+import { buildPageRoutes, galleryPageRoutes } from '../sharing/web/sharePages.routes.js';
 
 const MAX_FORM_BYTES = 16 * 1024;
+
+const PAGE_PLUGINS = [
+  associationFileRoutes,
+  buildPageRoutes,
+  galleryPageRoutes,
+  newPasswordPageRoutes,
+  resetRequestPageRoutes,
+];
 
 const TEMPLATE_BY_PATH = {
   '/': 'information/home',
@@ -52,9 +62,8 @@ export const pageRoutes: RoutePlugin = async (app, { context }) => {
   const provider = createOidcProvider(context, () => app.view('auth/signInExpired'));
   await app.register(oidcRoutes, { provider });
   await app.register(signInPageRoutes, { context, provider, prefix: getSignInPath(':uid') });
-  await app.register(resetRequestPageRoutes, { context });
-  await app.register(newPasswordPageRoutes, { context });
   await app.register(assetRoutes);
+  for (const plugin of PAGE_PLUGINS) await app.register(plugin, { context });
   for (const [path, template] of Object.entries(TEMPLATE_BY_PATH))
     app.get(path, (_request, reply) => reply.viewAsync(template));
 };

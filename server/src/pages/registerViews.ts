@@ -21,6 +21,12 @@ declare module 'fastify' {
 
 const TEMPLATES_DIRECTORY = fileURLToPath(new URL('../../templates', import.meta.url));
 
+const numberFormat = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 1 });
+
+function formatCount(count: number, singularNoun: string): string {
+  return `${numberFormat.format(count)} ${singularNoun}${count === 1 ? '' : 's'}`;
+}
+
 export async function registerViews(app: FastifyInstance, config: Config): Promise<void> {
   await app.register(view, {
     engine: { eta: new Eta({ autoTrim: false }) },
@@ -43,7 +49,8 @@ export async function registerViews(app: FastifyInstance, config: Config): Promi
       themeNames: THEME_NAMES,
       themeStyles: THEME_STYLES,
       dateFormat: new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' }),
-      numberFormat: new Intl.NumberFormat('en-GB', { maximumFractionDigits: 1 }),
+      numberFormat,
+      formatCount,
       splitGraphemes,
     },
   });

@@ -1,5 +1,5 @@
 import { linkTokenParamsSchema, shareLinkSchema } from './sharing.schemas.js';
-import { createShareLink, getLinkedBuildId, revokeShareLink } from './sharing.service.js';
+import { createShareLink, resolveLinkToken, revokeShareLink } from './sharing.service.js';
 import { getBuild } from '../builds/buildQueries.js';
 import { buildSchema, linkTokenQuerySchema } from '../builds/builds.schemas.js';
 import type { RoutePlugin } from '../context.js';
@@ -51,7 +51,7 @@ export const sharingRoutes: RoutePlugin = async (app, { context }) => {
       },
     },
     async ({ user, params: { token } }) => {
-      const buildId = await getLinkedBuildId(context, token);
+      const { buildId } = await resolveLinkToken(context, token);
       return getBuild(context, { userId: user.id, linkToken: token }, buildId);
     }
   );

@@ -2,7 +2,11 @@ import { eq, sql } from 'drizzle-orm';
 
 import type { ShareLink } from './sharing.schemas.js';
 import { generateToken } from '../auth/opaqueTokens.js';
-import { getOwnedBuild, getViewableBuild } from '../builds/buildQueries.js';
+import {
+  createBuildNotFoundError,
+  getOwnedBuild,
+  getViewableBuild,
+} from '../builds/buildQueries.js';
 import type { Viewer } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import { builds } from '../shared/database/tables/builds.js';
@@ -10,13 +14,30 @@ import { ApiError } from '../shared/errors/ApiError.js';
 
 const LINK_TOKEN_PATTERN = /^[\w-]+$/;
 
+/** A public link, or an unlisted one when it has `linkToken`. */
+export interface BuildLink {
+  buildId: string;
+  linkToken?: string;
+}
+
+/** Has no leading slash, so that it can follow both the server's origin and the app's scheme. */
+export function getBuildLinkPath({ buildId, linkToken }: BuildLink): string {
+  return linkToken ? `s/${linkToken}` : `b/${buildId}`;
+}
+
+function mapShareLink({ config }: Context, link: BuildLink, isOwner: boolean): ShareLink {
+  const isUnlisted = link.linkToken !== undefined;
+  const url = `${config.PUBLIC_URL}/${getBuildLinkPath(link)}`;
+  return { url, isUnlisted, canRevoke: isUnlisted && isOwner };
+}
+
 async function ensureLinkToken({ database }: Context, buildId: string): Promise<string> {
   const [build] = await database
     .update(builds)
     .set({ linkToken: sql`coalesce(${builds.linkToken}, ${generateToken()})` })
     .where(eq(builds.id, buildId))
     .returning({ linkToken: builds.linkToken });
-  if (!build?.linkToken) throw new ApiError('not_found', `Build ${buildId} was deleted`);
+  if (!build?.linkToken) throw createBuildNotFoundError(buildId);
   return build.linkToken;
 }
 
@@ -26,19 +47,17 @@ export async function createShareLink(
   viewer: Viewer,
   buildId: string
 ): Promise<ShareLink> {
-  const { PUBLIC_URL } = context.config;
   const { build } = await getViewableBuild(context, viewer, buildId);
   if (build.status !== 'ready')
     throw new ApiError('build_not_ready', `A build with status ${build.status} has no link`);
   if (build.hidden) throw new ApiError('build_hidden', 'A hidden build has no link');
-  if (build.isPublished)
-    return { url: `${PUBLIC_URL}/b/${build.id}`, isUnlisted: false, canRevoke: false };
-
   const isOwner = build.ownerId === viewer.userId;
-  if (!isOwner && viewer.linkToken !== build.linkToken)
-    throw new ApiError('not_found', `Build ${buildId} has no link that the viewer holds`);
-  const linkToken = build.linkToken ?? (await ensureLinkToken(context, build.id));
-  return { url: `${PUBLIC_URL}/s/${linkToken}`, isUnlisted: true, canRevoke: isOwner };
+  if (build.isPublished) return mapShareLink(context, { buildId }, isOwner);
+
+  // A moderator can view a reported build without holding its link.
+  if (!isOwner && viewer.linkToken !== build.linkToken) throw createBuildNotFoundError(buildId);
+  const linkToken = build.linkToken ?? (await ensureLinkToken(context, buildId));
+  return mapShareLink(context, { buildId, linkToken }, isOwner);
 }
 
 export async function revokeShareLink(
@@ -51,10 +70,13 @@ export async function revokeShareLink(
 }
 
 /** Does not check visibility: the caller loads the build with `linkToken` in its `Viewer`. */
-export async function getLinkedBuildId({ database }: Context, linkToken: string): Promise<string> {
+export async function resolveLinkToken(
+  { database }: Context,
+  linkToken: string
+): Promise<BuildLink> {
   const [build] = LINK_TOKEN_PATTERN.test(linkToken)
     ? await database.select({ id: builds.id }).from(builds).where(eq(builds.linkToken, linkToken))
     : [];
   if (!build) throw new ApiError('not_found', 'No build has this link token');
-  return build.id;
+  return { buildId: build.id, linkToken };
 }

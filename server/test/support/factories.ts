@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { logins } from '../../src/shared/database/tables/auth.js';
 import { collections } from '../../src/shared/database/tables/collections.js';
 import { users } from '../../src/shared/database/tables/users.js';
 
@@ -17,6 +18,9 @@ export async function createUser(server, overrides = {}) {
       ...overrides,
     })
     .returning();
+  await server.context.database
+    .insert(logins)
+    .values({ userId: user.id, email: `${user.id}@example.com`, passwordHash: 'unused' });
   return user;
 }
 
