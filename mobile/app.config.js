@@ -26,6 +26,10 @@ module.exports = {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // Required by "Save Image" in the share sheet.
+      NSPhotoLibraryAddUsageDescription: 'Brickorbit saves the AR photos you choose to keep.',
+    },
   },
   android: {
     package: APPLICATION_ID,

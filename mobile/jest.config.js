@@ -20,7 +20,7 @@ module.exports = {
   testMatch: ['**/*.test.ts?(x)'],
   // The first render of a test file includes transforming the modules that it loads lazily.
   testTimeout: 60_000,
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

@@ -1,0 +1,41 @@
+import Bugsnag, { type Client, type Event } from '@bugsnag/expo';
+
+import type { CrashReportingService } from './CrashReportingService';
+import { redactUrls } from './redactUrls';
+
+/** Without `apiKey` Bugsnag is not started and every method does nothing. */
+export function createBugsnagCrashReporting(apiKey: string | undefined): CrashReportingService {
+  let currentUserId: string | undefined;
+
+  function removePersonalData(event: Event): void {
+    event.device = {};
+    event.clearMetadata('device');
+    // Bugsnag substitutes a persistent device id when there is no user id.
+    event.setUser(currentUserId);
+    for (const error of event.errors) {
+      error.errorMessage = redactUrls(error.errorMessage);
+    }
+  }
+
+  const client: Client | undefined = apiKey
+    ? Bugsnag.start({
+        apiKey,
+        autoTrackSessions: false,
+        // Automatic breadcrumbs would include console output and full request URLs.
+        enabledBreadcrumbTypes: [],
+        logger: null,
+        onError: removePersonalData,
+      })
+    : undefined;
+
+  return {
+    setUserId(userId) {
+      currentUserId = userId ?? undefined;
+    },
+    recordNavigation: (routeName) => client?.leaveBreadcrumb(routeName, {}, 'navigation'),
+    recordApiFailure: (failure) =>
+      client?.leaveBreadcrumb('API request failed', { ...failure }, 'request'),
+    reportError: (error) =>
+      client?.notify(error instanceof Error ? error : new Error(JSON.stringify(error))),
+  };
+}

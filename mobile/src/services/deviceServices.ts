@@ -1,0 +1,38 @@
+import type { Services } from './Services';
+import { createApiClient } from './api/axiosApiClient';
+import { createDeviceAuth } from './auth/deviceAuth';
+import { createBugsnagCrashReporting } from './crashReporting/bugsnagCrashReporting';
+import { createDeviceFiles } from './files/deviceFiles';
+import { createModelCache } from './files/modelCache';
+import { createDeviceNetwork } from './network/deviceNetwork';
+import { createDeviceSharing } from './sharing/deviceSharing';
+import { plainStorage } from './storage/plainStorage';
+import { secureStorage } from './storage/secureStorage';
+
+interface DeviceSettings {
+  apiUrl: string;
+  bugsnagApiKey?: string;
+}
+
+/** Every service but those on the app's own native modules, which the entry point adds. */
+export function createDeviceServices({
+  apiUrl,
+  bugsnagApiKey,
+}: DeviceSettings): Omit<Services, 'ar' | 'billing'> {
+  const baseUrl = new URL(apiUrl).origin;
+  // Configuring NetInfo drops its listeners, so it comes before Bugsnag adds one.
+  const network = createDeviceNetwork(baseUrl);
+  const crashReporting = createBugsnagCrashReporting(bugsnagApiKey);
+  const files = createDeviceFiles();
+
+  return {
+    api: createApiClient({ baseUrl, secureStorage, crashReporting }),
+    auth: createDeviceAuth(baseUrl),
+    crashReporting,
+    files,
+    modelCache: createModelCache({ fileStore: files.cache, storage: plainStorage }),
+    network,
+    sharing: createDeviceSharing(files.cache),
+    storage: plainStorage,
+  };
+}
