@@ -1,0 +1,8 @@
+import { api } from '~/store/api';
+
+/** Keeps loaded, and so saved, what Capture and My Builds need offline before their first visit. */
+export function useOfflinePrefetch(): void {
+  api.endpoints.listThemes.useQuerySubscription();
+  api.endpoints.listCollections.useQuerySubscription();
+  api.endpoints.listOwnBuildsPages.useInfiniteQuerySubscription();
+}

@@ -1,0 +1,68 @@
+import { useCallback, useMemo } from 'react';
+
+import { type QueryResult, type QueryState, useQueryState } from '~/hooks/useQueryState';
+
+/** The fields that are read from the result of a generated `use...PagesInfiniteQuery` hook. */
+interface PagedQueryResult<Page> extends QueryResult<{ pages: Page[] }> {
+  hasNextPage: boolean;
+  isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
+  fetchNextPage: () => unknown;
+}
+
+export interface PagedListState<Item> extends Omit<QueryState<unknown>, 'data'> {
+  items: Item[];
+  /** Tells an empty list from one that has not been loaded. */
+  hasData: boolean;
+  hasNextPage: boolean;
+  /** Spread these onto `PagedList`. */
+  listProps: {
+    isRefreshing: boolean;
+    onRefresh: () => void;
+    isLoadingMore: boolean;
+    /** The failure of a next page is reported here, and not in `error`. */
+    hasLoadMoreError: boolean;
+    /** Does nothing on the last page or during a request. */
+    onLoadMore: () => void;
+  };
+}
+
+export function getPageItems<Item>(page: { items: Item[] }): Item[] {
+  return page.items;
+}
+
+/**
+ * Flattens an infinite query. `getItems` must be a stable function, usually `getPageItems`.
+ *
+ * @example usePagedList(useGetFeedPagesInfiniteQuery({ theme }), getPageItems)
+ */
+export function usePagedList<Page, Item>(
+  result: PagedQueryResult<Page>,
+  getItems: (page: Page) => Item[]
+): PagedListState<Item> {
+  const { data, error, ...queryState } = useQueryState(result);
+  const { hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, fetchNextPage } =
+    result;
+
+  const items = useMemo(() => data?.pages.flatMap(getItems) ?? [], [data, getItems]);
+  const loadNextPage = useCallback(() => {
+    if (hasNextPage && !isFetching) {
+      fetchNextPage();
+    }
+  }, [fetchNextPage, hasNextPage, isFetching]);
+
+  return {
+    ...queryState,
+    items,
+    hasData: data !== undefined,
+    error: isFetchNextPageError || isFetchingNextPage ? undefined : error,
+    hasNextPage,
+    listProps: {
+      isRefreshing: queryState.isRefreshing,
+      onRefresh: queryState.refresh,
+      isLoadingMore: isFetchingNextPage,
+      hasLoadMoreError: isFetchNextPageError,
+      onLoadMore: loadNextPage,
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export * from './apiError';
+export * from './generated/endpoints';
+export * from './generated/inputRules';
+export * from './generated/pagedEndpoints';
+export { api } from './taggedApi';

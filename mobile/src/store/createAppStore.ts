@@ -1,0 +1,45 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { PERSIST, persistStore, REHYDRATE } from 'redux-persist';
+
+import type { Services } from '~/services/Services';
+import { createResponseCache } from '~/services/storage/responseCache';
+
+import { api } from './api';
+import { addOfflineCacheListeners } from './offlineCacheListeners';
+import { createRootReducer } from './rootReducer';
+import { addSessionListeners } from './sessionListeners';
+import { expireSession, restoreSession } from './sessionThunks';
+import type { AppDispatch, RootState } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** The session status leaves `restoring` once every persisted slice has been loaded. */
+export function createAppStore(services: Services): AppStore {
+  const { middleware: listenerMiddleware, startListening } = createListenerMiddleware<
+    RootState,
+    AppDispatch,
+    Services
+  >({ extra: services, onError: (error) => services.crashReporting.reportError(error) });
+  addSessionListeners(startListening);
+  addOfflineCacheListeners(startListening, createResponseCache(services.storage));
+
+  const store = configureStore({
+    reducer: createRootReducer(services.storage),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // The API state is large, and holds nothing but parsed JSON.
+        immutableCheck: { ignoredPaths: [api.reducerPath] },
+        serializableCheck: {
+          ignoredActions: [PERSIST, REHYDRATE],
+          ignoredPaths: [api.reducerPath],
+        },
+      })
+        .prepend(listenerMiddleware)
+        .concat(api.middleware),
+  });
+
+  services.api.setSessionExpiredListener(() => store.dispatch(expireSession()));
+  persistStore(store, null, () => store.dispatch(restoreSession()));
+  return store;
+}

@@ -1,0 +1,36 @@
+import type { Reducer } from '@reduxjs/toolkit';
+import { createMigrate, type MigrationManifest, persistReducer } from 'redux-persist';
+
+import type { KeyValueStorage } from '~/services/storage/KeyValueStorage';
+
+interface PersistOptions<State> {
+  storage: KeyValueStorage;
+  /**
+   * Increment it, and add a migration, when a stored field changes its name or type. A new
+   * top-level field needs neither: it starts with its initial value.
+   */
+  version: number;
+  /** Keyed by the version that each one produces. Keep every migration that has been released. */
+  migrations?: MigrationManifest;
+  /** The top-level fields to store. Defaults to all. */
+  whitelist?: (keyof State & string)[];
+}
+
+/** Stores the slice under a key of its own, so that its size and version are independent. */
+export function persistSlice<State extends object>(
+  slice: { name: string; reducer: Reducer<State> },
+  { migrations = {}, ...options }: PersistOptions<State>
+): Reducer<State> {
+  const reducer = persistReducer(
+    {
+      ...options,
+      key: slice.name,
+      migrate: createMigrate(migrations),
+      // After a timeout redux-persist would overwrite the stored state with the initial state.
+      timeout: 0,
+    },
+    slice.reducer
+  );
+  // The result also has a `_persist` field, which only redux-persist reads.
+  return reducer as unknown as Reducer<State>;
+}

@@ -1,0 +1,91 @@
+import { waitFor } from '@testing-library/react-native';
+
+import { api } from './api';
+import { selectAppearance, setAppearance } from './preferencesSlice';
+import { signOut } from './sessionThunks';
+import { setPreviewControls } from '../../dev/previewControls';
+import { createFailure } from '../../test/fakeServer';
+import { createFakeServices } from '../../test/fakeServices';
+import { startStore, waitUntilPersisted } from '../../test/startStore';
+
+const DRAFT_PHOTO_URI = 'file:///documents/accounts/user-1/front.jpg';
+const MODEL_URI = 'file:///cache/models/user-1/model.glb';
+
+async function startSignedInStore() {
+  const services = createFakeServices();
+  services.files.contents.set(DRAFT_PHOTO_URI, new Uint8Array(1));
+  services.files.contents.set(MODEL_URI, new Uint8Array(1));
+  const store = await startStore(services);
+  await waitUntilPersisted(services, 'session', 'user-1');
+  return { services, store, listFileUris: () => [...services.files.contents.keys()] };
+}
+
+describe('the session', () => {
+  it('opens with the saved account after an offline restart', async () => {
+    const { services } = await startSignedInStore();
+    setPreviewControls({ isOnline: false });
+
+    const store = await startStore(services);
+
+    expect(store.getState().session).toMatchObject({
+      status: 'signedIn',
+      account: { id: 'user-1' },
+    });
+  });
+
+  it('deletes drafts, models and images on sign-out', async () => {
+    const { services, store, listFileUris } = await startSignedInStore();
+
+    await store.dispatch(signOut());
+
+    await waitFor(() => expect(listFileUris()).toEqual([]));
+    expect(services.files.clearImageCache).toHaveBeenCalledTimes(1);
+  });
+
+  it('signs out while offline', async () => {
+    const { services, store } = await startSignedInStore();
+    setPreviewControls({ isOnline: false });
+
+    await store.dispatch(signOut());
+
+    expect(await services.api.hasSession()).toBe(false);
+  });
+
+  it('deletes models but keeps drafts when the session expires', async () => {
+    const { services, store, listFileUris } = await startSignedInStore();
+    services.server.stubRoute('GET /me', createFailure(401, 'unauthorized'));
+    services.server.stubRoute('POST /auth/refresh', createFailure(401, 'unauthorized'));
+
+    await store.dispatch(api.endpoints.getAccount.initiate(undefined, { forceRefetch: true }));
+
+    await waitFor(() => expect(listFileUris()).toEqual([DRAFT_PHOTO_URI]));
+  });
+
+  it('keeps drafts when a backup restored the account without its token', async () => {
+    const { services, listFileUris } = await startSignedInStore();
+    await services.secureStorage.removeItem('refreshToken');
+
+    await startStore(services);
+
+    await waitFor(() => expect(listFileUris()).toEqual([DRAFT_PHOTO_URI]));
+  });
+
+  it('gives crash reporting the user id only while signed in', async () => {
+    const { services, store } = await startSignedInStore();
+
+    await store.dispatch(signOut());
+
+    expect(services.crashReporting.setUserId.mock.calls).toEqual([['user-1'], [null]]);
+  });
+
+  it('keeps the appearance after a sign-out and a restart', async () => {
+    const { services, store } = await startSignedInStore();
+    store.dispatch(setAppearance('dark'));
+    await store.dispatch(signOut());
+    await waitUntilPersisted(services, 'preferences', 'dark');
+
+    const restartedStore = await startStore(services);
+
+    expect(selectAppearance(restartedStore.getState())).toBe('dark');
+  });
+});

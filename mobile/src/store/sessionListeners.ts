@@ -1,0 +1,27 @@
+import { getAccountDirectory } from '~/services/files/accountDirectory';
+
+import { api } from './api';
+import { selectAccountId, sessionEnded } from './sessionSlice';
+import type { AppStartListening } from './types';
+
+export function addSessionListeners(startListening: AppStartListening): void {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectAccountId(state) !== selectAccountId(previousState),
+    effect: (_action, { extra, getState }) =>
+      extra.crashReporting.setUserId(selectAccountId(getState())),
+  });
+
+  startListening({
+    actionCreator: sessionEnded,
+    effect: async ({ payload: { accountId, reason } }, { dispatch, extra }) => {
+      const { files, modelCache } = extra;
+      dispatch(api.util.resetApiState());
+      const deletions = [modelCache.deleteAllModels(), files.clearImageCache()];
+      if (reason === 'signedOut' && accountId) {
+        deletions.push(files.documents.deleteDirectory(getAccountDirectory(accountId)));
+      }
+      await Promise.all(deletions);
+    },
+  });
+}
