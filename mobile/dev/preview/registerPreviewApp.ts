@@ -1,0 +1,37 @@
+import { getAdapter } from 'axios';
+
+import { registerApp } from '~/registerApp';
+import { createApiClient } from '~/services/api/axiosApiClient';
+import { createDeviceAuth } from '~/services/auth/deviceAuth';
+import { createModelCache } from '~/services/files/modelCache';
+import { plainStorage } from '~/services/storage/plainStorage';
+
+import { previewCrashReporting } from './previewCrashReporting';
+import { previewFiles } from './previewFiles';
+import { previewSecureStorage } from './previewSecureStorage';
+import { previewSharing } from './previewSharing';
+import { getDevApiUrl } from '../apiUrl';
+import { createFakeAr } from '../ar/fakeAr';
+import { addOfflineControl, fakeNetwork } from '../fakeNetwork';
+import { getPreviewControls } from '../previewControls';
+
+export function registerPreviewApp(): void {
+  const baseUrl = getPreviewControls().apiUrl ?? getDevApiUrl(location.hostname);
+
+  registerApp({
+    api: createApiClient({
+      baseUrl,
+      secureStorage: previewSecureStorage,
+      crashReporting: previewCrashReporting,
+      adapter: addOfflineControl(getAdapter('xhr')),
+    }),
+    ar: createFakeAr(),
+    auth: createDeviceAuth(baseUrl),
+    crashReporting: previewCrashReporting,
+    files: previewFiles,
+    modelCache: createModelCache({ fileStore: previewFiles.cache, storage: plainStorage }),
+    network: fakeNetwork,
+    sharing: previewSharing,
+    storage: plainStorage,
+  });
+}

@@ -1,0 +1,57 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTheme } from 'styled-components/native';
+
+import { AppProviders } from '~/AppProviders';
+import { useDeviceEvents } from '~/hooks/useDeviceEvents';
+import { useRootViewColor } from '~/hooks/useRootViewColor';
+import { AppNavigationContainer } from '~/navigation/AppNavigationContainer';
+import { RootNavigator } from '~/navigation/RootNavigator';
+import type { Services } from '~/services/Services';
+import { createAppStore } from '~/store/createAppStore';
+import { useAppSelector } from '~/store/hooks';
+import { selectSessionStatus } from '~/store/sessionSlice';
+import { useAppFonts } from '~/styles/useAppFonts';
+import { ErrorBoundary } from '~/views/app/ErrorBoundary';
+
+type AppProps = { services: Services };
+
+export function App({ services }: AppProps): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+
+  return (
+    <AppProviders services={services} store={store}>
+      <AppContent services={services} />
+    </AppProviders>
+  );
+}
+
+function AppContent({ services }: AppProps): ReactElement | null {
+  const { scheme } = useTheme();
+  const areFontsReady = useAppFonts();
+  const sessionStatus = useAppSelector(selectSessionStatus);
+  const isReady = areFontsReady && sessionStatus !== 'restoring';
+  useDeviceEvents();
+  useRootViewColor();
+
+  useEffect(() => {
+    if (isReady) {
+      hideSplashScreen();
+    }
+  }, [isReady]);
+
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <ErrorBoundary onError={services.crashReporting.reportError}>
+        <AppNavigationContainer>
+          <RootNavigator />
+        </AppNavigationContainer>
+      </ErrorBoundary>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { useOfflinePrefetch } from '~/hooks/useOfflinePrefetch';
+import { TabBar } from '~/navigation/TabBar';
+import type { RootScreenProps, TabParamList } from '~/navigation/routes';
+import { usePendingDeepLink } from '~/navigation/usePendingDeepLink';
+import { CaptureScreen } from '~/screens/capture/CaptureScreen';
+import { ExploreScreen } from '~/screens/discover/ExploreScreen';
+import { SearchScreen } from '~/screens/discover/SearchScreen';
+import { MyBuildsScreen } from '~/screens/library/MyBuildsScreen';
+import { OwnProfileScreen } from '~/screens/profile/OwnProfileScreen';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+/** Stays mounted for as long as a user with a profile is signed in. */
+export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactElement {
+  usePendingDeepLink(navigation);
+  useOfflinePrefetch();
+
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tab.Screen name="Explore" component={ExploreScreen} />
+      <Tab.Screen name="Search" component={SearchScreen} />
+      <Tab.Screen name="Capture" component={CaptureScreen} />
+      <Tab.Screen name="MyBuilds" component={MyBuildsScreen} />
+      <Tab.Screen name="OwnProfile" component={OwnProfileScreen} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LargeHeader } from '~/components/layout/LargeHeader';
+import { Screen } from '~/components/layout/Screen';
+import type { TabScreenProps } from '~/navigation/routes';
+
+export function OwnProfileScreen(_props: TabScreenProps<'OwnProfile'>): ReactElement {
+  const { t } = useTranslation();
+
+  return (
+    <Screen>
+      <LargeHeader title={t('tabs.profile')} />
+    </Screen>
+  );
+}
