@@ -2,10 +2,14 @@ import { accountsRoutes } from './accounts/accounts.routes.js';
 import { authRoutes } from './auth/auth.routes.js';
 import { billingRoutes } from './billing/billing.routes.js';
 import { blocksRoutes } from './blocks/blocks.routes.js';
+import { buildsRoutes } from './builds/builds.routes.js';
+import { modelsRoutes } from './builds/models.routes.js';
+import { collectionsRoutes } from './collections/collections.routes.js';
 import type { RoutePlugin } from './context.js';
 import { feedRoutes } from './feed/feed.routes.js';
 import { followsRoutes } from './follows/follows.routes.js';
 import { healthRoutes } from './health/health.routes.js';
+import { jobsRoutes } from './jobs/jobs.routes.js';
 import { mediaRoutes } from './media/media.routes.js';
 import { moderationRoutes } from './moderation/moderation.routes.js';
 import { photosRoutes } from './photos/photos.routes.js';
@@ -20,10 +24,14 @@ export const ROUTE_PLUGINS: RoutePlugin[] = [
   authRoutes,
   billingRoutes,
   blocksRoutes,
+  buildsRoutes,
+  collectionsRoutes,
   feedRoutes,
   followsRoutes,
   healthRoutes,
+  jobsRoutes,
   mediaRoutes,
+  modelsRoutes,
   moderationRoutes,
   photosRoutes,
   searchRoutes,

@@ -18,6 +18,7 @@ import {
   buildStatusEnum,
   failureReasonEnum,
   meshQualityEnum,
+  type SlotAngle,
   themeEnum,
 } from './enums.js';
 import { users } from './users.js';
@@ -39,7 +40,7 @@ export const builds = pgTable(
     // Fixed when the first job is created.
     meshQuality: meshQualityEnum(),
     failureReason: failureReasonEnum(),
-    failureAngle: angleEnum(),
+    failureAngle: angleEnum().$type<SlotAngle>(),
     isPublished: boolean().notNull().default(false),
     // The first publication; republishing keeps it.
     publishedAt: timestamp(TIMESTAMP_OPTIONS),
@@ -86,6 +87,9 @@ export const builds = pgTable(
       index('builds_listed_owner_index')
         .on(table.ownerId, table.publishedAt, table.id)
         .where(isListed),
+      index('builds_hidden_index')
+        .on(table.id)
+        .where(sql`${table.hidden}`),
       index('builds_uploading_index')
         .on(table.createdAt)
         .where(sql`${table.status} = 'uploading'`),

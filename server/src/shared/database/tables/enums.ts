@@ -45,6 +45,9 @@ export const meshQualityEnum = pgEnum('mesh_quality', ['standard', 'high', 'max'
 
 export const angleEnum = pgEnum('angle', ['front', 'back', 'left', 'right', 'top', 'other']);
 
+/** The angles that have an upload slot. */
+export type SlotAngle = Exclude<(typeof angleEnum.enumValues)[number], 'right' | 'other'>;
+
 export const failureReasonEnum = pgEnum('failure_reason', [
   'no_build_found',
   'build_too_small',

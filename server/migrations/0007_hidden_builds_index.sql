@@ -1,0 +1,1 @@
+CREATE INDEX "builds_hidden_index" ON "builds" USING btree ("id") WHERE "builds"."hidden";

@@ -1,0 +1,108 @@
+import { and, desc, eq, sql } from 'drizzle-orm';
+
+import type { Context } from '../context.js';
+import { getJobStatuses } from '../jobs/jobProgress.js';
+import { listPhotoSlots } from '../photos/photos.service.js';
+import type { Queryable } from '../shared/database/database.js';
+import { type BuildRow, builds } from '../shared/database/tables/builds.js';
+import { type CollectionRow, collections } from '../shared/database/tables/collections.js';
+import { photos } from '../shared/database/tables/photos.js';
+import { type UserRow, users } from '../shared/database/tables/users.js';
+import { ApiError } from '../shared/errors/ApiError.js';
+import { createPage, matchRowsAfterCursor, type Page } from '../shared/http/pagination.js';
+import { mapBuild, mapOwnBuild } from './builds.mapper.js';
+import type { Build, OwnBuild } from './builds.schemas.js';
+import {
+  matchBuildsWithViewablePhotos,
+  matchViewableBuilds,
+  type Viewer,
+} from './buildVisibility.js';
+
+const OWN_BUILD_PAGE_SIZE = 200;
+
+export interface ViewableBuild {
+  build: BuildRow;
+  owner: UserRow;
+  collection: CollectionRow | null;
+  canViewPhotos: boolean;
+}
+
+export function createBuildNotFoundError(buildId: string): ApiError {
+  return new ApiError('not_found', `Build ${buildId} was not found`);
+}
+
+export async function getOwnedBuild(
+  database: Queryable,
+  userId: string,
+  buildId: string
+): Promise<BuildRow> {
+  const [build] = await database
+    .select()
+    .from(builds)
+    .where(and(eq(builds.id, buildId), eq(builds.ownerId, userId)));
+  if (!build) throw createBuildNotFoundError(buildId);
+  return build;
+}
+
+export async function getViewableBuild(
+  { database }: Context,
+  viewer: Viewer,
+  buildId: string
+): Promise<ViewableBuild> {
+  const [rows] = await database
+    .select({
+      build: builds,
+      owner: users,
+      collection: collections,
+      canViewPhotos: sql<boolean>`${matchBuildsWithViewablePhotos(viewer)}`,
+    })
+    .from(builds)
+    .innerJoin(users, eq(users.id, builds.ownerId))
+    .leftJoin(collections, eq(collections.id, builds.collectionId))
+    .where(and(eq(builds.id, buildId), matchViewableBuilds(viewer)));
+  if (!rows) throw createBuildNotFoundError(buildId);
+  return rows;
+}
+
+export async function getBuild(context: Context, viewer: Viewer, buildId: string): Promise<Build> {
+  const rows = await getViewableBuild(context, viewer, buildId);
+  const photoSlots = rows.canViewPhotos ? await listPhotoSlots(context.database, buildId) : [];
+  const jobStatuses = await getJobStatuses(context, [rows.build]);
+  return mapBuild(context, viewer, {
+    ...rows,
+    photoSlots,
+    jobStatus: jobStatuses.get(rows.build.id),
+  });
+}
+
+export async function listOwnBuilds(
+  context: Context,
+  owner: UserRow,
+  cursor: string | undefined
+): Promise<Page<OwnBuild>> {
+  const rows = await context.database
+    .select({ build: builds, coverPhotoKey: photos.smallImageKey })
+    .from(builds)
+    .leftJoin(photos, and(eq(photos.buildId, builds.id), eq(photos.angle, 'front')))
+    .where(
+      and(eq(builds.ownerId, owner.id), matchRowsAfterCursor(builds.createdAt, builds.id, cursor))
+    )
+    .orderBy(desc(builds.createdAt), desc(builds.id))
+    .limit(OWN_BUILD_PAGE_SIZE + 1);
+  const page = createPage(rows, OWN_BUILD_PAGE_SIZE, ({ build }) => ({
+    time: build.createdAt,
+    id: build.id,
+  }));
+  const jobStatuses = await getJobStatuses(
+    context,
+    page.items.map(({ build }) => build)
+  );
+  const items = page.items.map((row) =>
+    mapOwnBuild(
+      context,
+      { userId: owner.id },
+      { ...row, owner, jobStatus: jobStatuses.get(row.build.id) }
+    )
+  );
+  return { ...page, items };
+}

@@ -1,0 +1,52 @@
+import { buffer } from 'node:stream/consumers';
+
+import { eq, isNull, lt, or } from 'drizzle-orm';
+
+import type { Context } from '../context.js';
+import { unreferencedMedia } from '../shared/database/tables/media.js';
+import { addMilliseconds, MS_PER_MINUTE } from '../shared/time.js';
+import { createMediaKey, type MediaKind } from './mediaKeys.js';
+
+/** Exceeds the longest time between writing a file and committing the row that references it. */
+const RESERVATION_MS = 30 * MS_PER_MINUTE;
+const MAX_DELETIONS_PER_RUN = 1000;
+
+/**
+ * Writes a file and returns its key. Unless a row stores the key within `RESERVATION_MS`, the file
+ * is deleted again, so a caller that fails or dies has nothing to clean up.
+ */
+export async function storeMedia(
+  { database, mediaStore, getCurrentTime }: Context,
+  kind: MediaKind,
+  recordId: string,
+  data: Buffer
+): Promise<string> {
+  const key = createMediaKey(kind, recordId);
+  const reservedUntil = addMilliseconds(getCurrentTime(), RESERVATION_MS);
+  await database.insert(unreferencedMedia).values({ key, reservedUntil });
+  await mediaStore.writeFile(key, data);
+  return key;
+}
+
+export async function readMedia({ mediaStore }: Context, key: string): Promise<Buffer> {
+  return buffer(await mediaStore.openFile(key));
+}
+
+/** A file whose deletion fails stays listed for the next run. */
+export async function deleteUnreferencedMedia(context: Context): Promise<void> {
+  const { database, mediaStore, logger, getCurrentTime } = context;
+  const { reservedUntil } = unreferencedMedia;
+  const files = await database
+    .select()
+    .from(unreferencedMedia)
+    .where(or(isNull(reservedUntil), lt(reservedUntil, getCurrentTime())))
+    .limit(MAX_DELETIONS_PER_RUN);
+  for (const { key } of files) {
+    try {
+      await mediaStore.deleteFile(key);
+      await database.delete(unreferencedMedia).where(eq(unreferencedMedia.key, key));
+    } catch (error) {
+      logger.warn({ err: error, key }, 'Media deletion failed');
+    }
+  }
+}

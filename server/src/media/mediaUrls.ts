@@ -1,0 +1,50 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+
+import type { Viewer } from '../builds/buildVisibility.js';
+import type { Context } from '../context.js';
+import { MS_PER_DAY } from '../shared/time.js';
+
+// A grant is `expiryDay.userId.linkToken.signature`. It proves to whom the URL of one file was
+// issued; whether that viewer may still see the file is decided on every request.
+
+const GRANT_LIFETIME_DAYS = 7;
+const GRANT_PATTERN = /^((\d+)\.([\da-f-]*)\.([\w-]*))\.([\w-]{43})$/;
+
+function getEpochDay({ getCurrentTime }: Context): number {
+  return Math.floor(getCurrentTime().getTime() / MS_PER_DAY);
+}
+
+function signGrant({ config }: Context, key: string, claims: string): string {
+  return createHmac('sha256', config.SECRET_KEY)
+    .update(`media-grant\n${claims}\n${key}`)
+    .digest('base64url');
+}
+
+/** Returns an absolute URL that is the same throughout a UTC day, so that clients can cache it. */
+export function createMediaUrl(context: Context, viewer: Viewer, key: string): string;
+export function createMediaUrl(context: Context, viewer: Viewer, key: string | null): string | null;
+export function createMediaUrl(
+  context: Context,
+  viewer: Viewer,
+  key: string | null
+): string | null {
+  if (key === null) return null;
+  const expiryDay = getEpochDay(context) + GRANT_LIFETIME_DAYS;
+  const linkToken = Buffer.from(viewer.linkToken ?? '').toString('base64url');
+  const claims = `${expiryDay}.${viewer.userId ?? ''}.${linkToken}`;
+  return `${context.config.PUBLIC_URL}/media/${key}?grant=${claims}.${signGrant(context, key, claims)}`;
+}
+
+/** Returns the grant's viewer, or null when it is malformed, expired or issued for another key. */
+export function verifyGrant(context: Context, key: string, grant: string): Viewer | null {
+  const match = GRANT_PATTERN.exec(grant);
+  if (!match) return null;
+  const [, claims, expiryDay, userId, linkToken, signature] = match;
+  const expectedSignature = signGrant(context, key, claims);
+  if (!timingSafeEqual(Buffer.from(signature), Buffer.from(expectedSignature))) return null;
+  if (getEpochDay(context) > Number(expiryDay)) return null;
+  return {
+    userId: userId || null,
+    linkToken: Buffer.from(linkToken, 'base64url').toString() || undefined,
+  };
+}
