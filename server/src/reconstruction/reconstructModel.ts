@@ -1,0 +1,77 @@
+import { alignViews } from './alignment/alignViews.js';
+import type { BuildGeometry } from './buildGeometry.js';
+import { buildMesh } from './buildMesh.js';
+import { subtractVectors } from './math/vector.js';
+import { computeBounds } from './mesh/triangleMesh.js';
+import { writeModelFiles } from './modelFiles/writeModelFiles.js';
+import { convertToModelFrame } from './modelFrame.js';
+import { QUALITY_SETTINGS, type QualitySettings } from './qualitySettings.js';
+import { fitGrid } from './shape/fitGrid.js';
+import { predictShape } from './shape/predictShape.js';
+import { textureMesh } from './texture/textureMesh.js';
+import {
+  PHOTO_ANGLES,
+  type InputPhoto,
+  type ReconstructionInput,
+  type ReconstructionResult,
+} from './types.js';
+import { decodePhoto } from './views/decodePhoto.js';
+import { predictViews } from './views/predictViews.js';
+import type { View } from './views/view.js';
+
+/**
+ * Turns 2 to 4 photos of a build into model files. Rejects with a `ReconstructionError` if the photos
+ * are unusable. It blocks the event loop for seconds at a time, so run it in a process of its own.
+ */
+export async function reconstructModel({
+  photos,
+  quality,
+  onStage,
+}: ReconstructionInput): Promise<ReconstructionResult> {
+  const settings = QUALITY_SETTINGS[quality];
+
+  onStage?.('locating');
+  const views = await predictViews(await Promise.all(sortPhotos(photos).map(decodePhoto)));
+
+  onStage?.('shaping');
+  const geometry = await reconstructGeometry(views, settings);
+
+  onStage?.('texturing');
+  const texturedMesh = textureMesh(geometry, settings);
+
+  onStage?.('finishing');
+  const files = await writeModelFiles(texturedMesh, geometry.photos);
+  const { min, max } = computeBounds(geometry.mesh.positions);
+  const [width, height, depth] = subtractVectors(max, min);
+  return {
+    ...files,
+    dimensions: { width, height, depth },
+    usedAngles: geometry.photos.map(({ angle }) => angle),
+  };
+}
+
+async function reconstructGeometry(
+  views: View[],
+  settings: QualitySettings
+): Promise<BuildGeometry> {
+  const posedViews = alignViews(views);
+  const grid = fitGrid(posedViews);
+  const volume = await predictShape(posedViews, grid);
+  const mesh = await buildMesh(volume, grid, posedViews, settings.maxTriangleCount);
+  return convertToModelFrame(mesh, posedViews);
+}
+
+/** Returns `photos` in the order of PHOTO_ANGLES. */
+function sortPhotos(photos: InputPhoto[]): InputPhoto[] {
+  const angles = photos.map(({ angle }) => angle);
+  if (
+    !angles.includes('front') ||
+    !angles.includes('back') ||
+    new Set(angles).size < angles.length
+  ) {
+    throw new RangeError(
+      `photos must have distinct angles that include front and back, got [${angles.join(', ')}]`
+    );
+  }
+  return photos.toSorted((a, b) => PHOTO_ANGLES.indexOf(a.angle) - PHOTO_ANGLES.indexOf(b.angle));
+}
