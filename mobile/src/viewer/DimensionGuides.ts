@@ -1,5 +1,7 @@
 import { BoxGeometry, Group, Mesh, MeshBasicMaterial, SphereGeometry, Vector3 } from 'three';
 
+import type { Model } from './parseModel';
+
 export const DIMENSION_AXES = ['width', 'depth', 'height'] as const;
 
 export type DimensionAxis = (typeof DIMENSION_AXES)[number];
@@ -32,6 +34,13 @@ export function getGuideSegments(size: Vector3, azimuth: number): Record<Dimensi
     depth: { start: new Vector3(nearX, 0, -halfDepth), end: new Vector3(nearX, 0, halfDepth) },
     height: { start: new Vector3(leftX, 0, leftZ), end: new Vector3(leftX, size.y, leftZ) },
   };
+}
+
+/** Returns the zoom at which the guides take up the space that the model has at zoom 1. */
+export function getGuideZoom({ size, radius, footprintRadius }: Model): number {
+  const corner = getGuideSegments(size, 0).height.start;
+  const cornerRadius = Math.hypot(corner.length(), size.y / 2);
+  return Math.min(footprintRadius / corner.length(), radius / cornerRadius);
 }
 
 /** A rod with round ends. GL lines are one pixel wide, which is too thin on a phone's display. */

@@ -1,1 +1,62 @@
-export const viewer = {} as const;
+export const viewer = {
+  model: {
+    label: '3D model of {{title}}',
+    turnLeft: 'Turn left',
+    turnRight: 'Turn right',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+  preview: {
+    openViewer: 'Open viewer',
+    downloading: '3D · {{percent}}%',
+    retry: 'Retry 3D',
+  },
+  loading: { title: 'Loading the model', percent: '{{percent}}%' },
+  failure: {
+    title: "The model didn't load",
+    offlineMessage: "This model isn't on your phone yet. It will load when you reconnect.",
+    notFoundTitle: 'Build not found',
+  },
+  gestureHint: 'Drag to turn · pinch to zoom',
+  tools: { dimensions: 'Dimensions', turntable: 'Turntable', reset: 'Reset view' },
+  backgrounds: {
+    label: 'Background',
+    default: 'Display case',
+    black: 'Black',
+    white: 'White',
+    sand: 'Sand',
+    blue: 'Blue',
+    green: 'Green',
+    custom: 'Custom colour',
+    shade: 'Shade',
+    hue: 'Hue',
+    confirm: 'Use this colour',
+  },
+  dimensions: {
+    width: 'Width',
+    depth: 'Depth',
+    height: 'Height',
+    centimeters: '{{value}} cm',
+    studs_one: '{{count}} stud',
+    studs_other: '{{count}} studs',
+    estimated: 'Estimated size',
+    measured: 'Measured size',
+    correct: '{{source}} · Edit',
+  },
+  size: {
+    title: 'Correct the size',
+    message:
+      'Measure one side of the real build. The viewer, AR, links and exports will all match it.',
+    axisLabel: 'Side to measure',
+    fieldLabel: '{{axis}} in centimetres',
+    hints: {
+      width: 'Left to right, seen from the front.',
+      depth: 'From the front to the back.',
+      height: 'From the table to the highest brick.',
+    },
+    invalid: 'Enter a number, such as 12.5.',
+    outOfRange: 'Enter between {{min}} and {{max}} cm.',
+    save: 'Save size',
+    saved: 'Size updated',
+  },
+} as const;

@@ -1,0 +1,32 @@
+import { setStringAsync } from 'expo-clipboard';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '~/contexts/ServicesContext';
+import { useToast } from '~/hooks/useToast';
+import type { SharedLink } from '~/services/sharing/SharingService';
+
+interface LinkActions {
+  copyLink: () => void;
+  shareLink: () => void;
+}
+
+export function useLinkActions(link: SharedLink): LinkActions {
+  const { t } = useTranslation('sharing');
+  const { crashReporting, sharing } = useServices();
+  const { showToast } = useToast();
+
+  function reportFailure(error: unknown, message: string): void {
+    crashReporting.reportError(error);
+    showToast({ tone: 'error', message });
+  }
+
+  return {
+    copyLink: () =>
+      setStringAsync(link.url).then(
+        () => showToast({ message: t('sheet.copied') }),
+        (error) => reportFailure(error, t('sheet.copyFailed'))
+      ),
+    shareLink: () =>
+      sharing.shareLink(link).catch((error) => reportFailure(error, t('sheet.shareFailed'))),
+  };
+}

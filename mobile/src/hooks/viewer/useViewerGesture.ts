@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import type { OrbitController } from '~/viewer/OrbitController';
+
+const DRAG_THRESHOLD_POINTS = 3;
+
+function createViewerGesture(
+  orbit: OrbitController,
+  width: number,
+  height: number
+): ComposedGesture {
+  // Fingers rarely lift together, and the one that remains after a pinch must not spin the model.
+  let isMultiTouch = false;
+
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .averageTouches(true)
+    .minDistance(DRAG_THRESHOLD_POINTS)
+    .onBegin(() => {
+      isMultiTouch = false;
+      orbit.setTouched(true);
+    })
+    .onChange(({ numberOfPointers, changeX, changeY }) => {
+      isMultiTouch ||= numberOfPointers > 1;
+      if (isMultiTouch) {
+        orbit.panBy(changeX, changeY);
+      } else {
+        orbit.rotateBy(changeX, changeY);
+      }
+    })
+    .onEnd(({ velocityX, velocityY }) => {
+      if (!isMultiTouch) {
+        orbit.startInertia(velocityX, velocityY);
+      }
+    })
+    .onFinalize(() => orbit.setTouched(false));
+
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      orbit.zoomBy(scaleChange, focalX - width / 2, focalY - height / 2)
+    );
+
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .maxDistance(24)
+    .onStart(() => orbit.resetPose());
+
+  return Gesture.Simultaneous(drag, pinch, doubleTap);
+}
+
+/** Gestures of a full-screen canvas: drag to rotate, pinch, two-finger pan, double tap to reset. */
+export function useViewerGesture(orbit: OrbitController): ComposedGesture {
+  const { width, height } = useSafeAreaFrame();
+
+  return useMemo(() => createViewerGesture(orbit, width, height), [orbit, width, height]);
+}
