@@ -38,7 +38,7 @@ export function ConfirmSheet({
     <Sheet {...sheetProps}>
       {children}
       {error !== undefined && <Notice tone="danger" icon="alert-circle-outline" message={error} />}
-      <Column $gap="sm">
+      <Column $gap="md">
         <Button
           variant={isDestructive ? 'danger' : 'filled'}
           label={confirmLabel}

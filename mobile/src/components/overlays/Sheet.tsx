@@ -64,12 +64,15 @@ function OpenSheet({
   useEffect(() => {
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     const unregisterSheet = registerSheet(sheetId);
     // BackHandler calls the newest listener first, so subscribing once keeps the stack order.
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
     return () => {
       isMountedRef.current = false;
+      // Unmounting alone leaves the portal behind if the opening animation has not started.
+      modal?.dismiss();
       subscription.remove();
       unregisterSheet();
     };

@@ -1,13 +1,13 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, type ViewStyle } from 'react-native';
-import { styled, useTheme } from 'styled-components/native';
+import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Button, type ButtonProps } from '~/atoms/Button';
 import { Icon, type IconName } from '~/atoms/Icon';
 import { BuildBackdrop } from '~/components/builds/BuildBackdrop';
 import { OrbitIllustration } from '~/components/states/OrbitIllustration';
-import { radii, spacing } from '~/styles/theme';
+import { darkTheme, radii, spacing } from '~/styles/theme';
 
 const MAX_ARTWORK_HEIGHT = 200;
 const CONTENT_STYLE: ViewStyle = {
@@ -35,9 +35,10 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactElement {
-  const { colors } = useTheme();
-  const window = useWindowDimensions();
-  const artworkHeight = Math.min(MAX_ARTWORK_HEIGHT, window.height / 4);
+  // The light scheme's tones are darkened for text contrast and would give a grey glow.
+  const glowColor = darkTheme.colors[tone];
+  const { height: windowHeight } = useWindowDimensions();
+  const artworkHeight = Math.min(MAX_ARTWORK_HEIGHT, windowHeight / 4);
 
   return (
     <ScrollView
@@ -45,7 +46,7 @@ export function EmptyState({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={CONTENT_STYLE}>
       <Artwork
-        color={colors[tone]}
+        color={glowColor}
         baseColor="background"
         hasFloorShadow={false}
         style={{ height: artworkHeight }}>
