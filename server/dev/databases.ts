@@ -3,6 +3,8 @@ import pg from 'pg';
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL || 'postgres://postgres:postgres@127.0.0.1:5432/brickorbit_dev';
 
+const CONNECTION_TIMEOUT_MS = 15_000;
+
 /** Returns the address of another database on the server of `DEV_DATABASE_URL`. */
 export function getDatabaseUrl(databaseName: string): string {
   const url = new URL(DEV_DATABASE_URL);
@@ -11,7 +13,10 @@ export function getDatabaseUrl(databaseName: string): string {
 }
 
 async function queryMaintenanceDatabase(text: string, values?: string[]): Promise<pg.QueryResult> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
+  const client = new pg.Client({
+    connectionString: getDatabaseUrl('postgres'),
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   await client.connect();
   try {
     return await client.query(text, values);

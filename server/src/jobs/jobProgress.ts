@@ -84,10 +84,12 @@ async function getProgress(
   const percent = Math.round(
     clampValue((100 * elapsedSeconds) / job.etaSeconds, ...PERCENT_RANGE_BY_STAGE[job.stage])
   );
+  // A job that has overrun its stage is extrapolated from its own speed.
+  const totalSeconds = Math.max(job.etaSeconds, (100 * elapsedSeconds) / percent);
   return {
     stage: job.stage,
     percent,
-    etaSeconds: Math.ceil((job.etaSeconds * (100 - percent)) / 100),
+    etaSeconds: Math.ceil((totalSeconds * (100 - percent)) / 100),
   };
 }
 
