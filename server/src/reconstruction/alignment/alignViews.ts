@@ -1,5 +1,5 @@
 import { findMinimum } from '../math/statistics.js';
-import type { View } from '../views/view.js';
+import type { BuildView } from '../views/view.js';
 import { computeAngleCost } from './anglePrior.js';
 import { createPosedView, type PosedView } from './posedView.js';
 import { refinePoses } from './refinePoses.js';
@@ -12,7 +12,7 @@ const SEARCH_ITERATION_COUNT = 6;
 const FINAL_ITERATION_COUNT = 12;
 
 /** Places `views`, front first, in one frame. They are added one at a time, each in its best quadrant. */
-export function alignViews(views: View[]): PosedView[] {
+export function alignViews(views: BuildView[]): PosedView[] {
   const [front, ...others] = views.map(createViewSurface);
   const aligned = [createPosedView(front, 0)];
   for (const surface of others) aligned.push(chooseQuadrant(aligned, surface));

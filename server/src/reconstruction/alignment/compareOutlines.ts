@@ -1,3 +1,4 @@
+import type { Residual } from '../math/leastSquares.js';
 import { computeMean, findMinimum } from '../math/statistics.js';
 import {
   addScaledVector,
@@ -10,7 +11,7 @@ import {
   type Vector3,
 } from '../math/vector.js';
 import { createJacobian, getPixelRay, unprojectPixel, type PosedView } from './posedView.js';
-import { getCauchyCost, getCauchyWeight, SURFACE_DEVIATION, type Residual } from './residual.js';
+import { getCauchyCost, getCauchyWeight, SURFACE_DEVIATION } from './robustLoss.js';
 import { sampleSurface } from './viewSurface.js';
 
 /** Standard deviation of the residual once the views are aligned, in world units. */
@@ -57,8 +58,10 @@ export function compareOutlines(
       value,
       weight: getCauchyWeight(squaredError) / variance,
       cost: getCauchyCost(squaredError),
-      sourceJacobian: createJacobian(own.point, gradient, [0, 0, 0]),
-      targetJacobian: createJacobian(other.point, scaleVector(gradient, -1), [0, 0, 0]),
+      jacobians: [
+        createJacobian(own.point, gradient, [0, 0, 0]),
+        createJacobian(other.point, scaleVector(gradient, -1), [0, 0, 0]),
+      ],
     };
   });
 }

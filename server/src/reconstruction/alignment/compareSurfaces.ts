@@ -1,3 +1,4 @@
+import type { Residual } from '../math/leastSquares.js';
 import { transformVector } from '../math/matrix.js';
 import { projectPoint } from '../math/projection.js';
 import {
@@ -11,7 +12,7 @@ import {
 } from '../math/vector.js';
 import { sampleCropMap } from '../raster/raster.js';
 import { createJacobian, getCameraDepth, getPixelRay, type PosedView } from './posedView.js';
-import { getCauchyCost, getCauchyWeight, type Residual } from './residual.js';
+import { getCauchyCost, getCauchyWeight } from './robustLoss.js';
 import { sampleSurface, type SurfaceSample } from './viewSurface.js';
 
 /** Depth errors are correlated, so the samples of a view together weigh as much as this many. */
@@ -93,8 +94,10 @@ function createSilhouetteResidual(
     value,
     weight: getCauchyWeight(squaredError) / variance,
     cost: getCauchyCost(squaredError),
-    sourceJacobian: sourceTerms.jacobian,
-    targetJacobian: createJacobian(projected.point, scaleVector(gradient, -1), [0, 0, 0]),
+    jacobians: [
+      sourceTerms.jacobian,
+      createJacobian(projected.point, scaleVector(gradient, -1), [0, 0, 0]),
+    ],
   };
 }
 
@@ -126,8 +129,10 @@ function createDepthResidual(projected: ProjectedSample, tolerance: number): Res
     cost:
       violation * getCauchyCost(squaredError) +
       match * (Math.min(colorError, MAX_SQUARED_COLOR_ERROR) - 1),
-    sourceJacobian: sourceTerms.jacobian,
-    targetJacobian: createJacobian(point, scaleVector(gradient, -1), targetDepthTerms),
+    jacobians: [
+      sourceTerms.jacobian,
+      createJacobian(point, scaleVector(gradient, -1), targetDepthTerms),
+    ],
   };
 }
 

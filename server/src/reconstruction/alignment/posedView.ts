@@ -11,13 +11,11 @@ import {
   addScaledVector,
   crossVectors,
   dotVectors,
-  normalizeVector,
   readVector,
-  scaleVector,
   type Vector2,
   type Vector3,
 } from '../math/vector.js';
-import type { CameraEstimate } from '../networks/viewNetwork.js';
+import { estimateRotation } from '../views/rotationEstimate.js';
 import type { View } from '../views/view.js';
 import type { ViewSurface } from './viewSurface.js';
 
@@ -28,7 +26,7 @@ import type { ViewSurface } from './viewSurface.js';
 export const PARAMETER_COUNT = 10;
 
 /** Prior standard deviations, as multiples of the network's expected error of each field. */
-const PRIOR_ERROR_FACTORS = { up: 0.8, yaw: 0.3, center: 1.2, height: 1.9, logSize: 1.9 };
+const PRIOR_ERROR_FACTORS = { center: 1.2, height: 1.9, logSize: 1.9 };
 const DEPTH_TERM_DEVIATIONS = [0.07, 0.07, 0.14];
 
 /**
@@ -39,7 +37,7 @@ export interface PosedView {
   surface: ViewSurface;
   /** The network knows the azimuth only modulo 90 degrees; this selects one of the 4. */
   quadrant: number;
-  parameters: Float64Array;
+  parameters: readonly number[];
   /** Radians, before the correction by `parameters`. */
   azimuth: number;
   /** From the crop camera's frame to the world frame. */
@@ -61,11 +59,10 @@ type ViewPose = Omit<PosedView, 'points'>;
 export function createPosedView(
   surface: ViewSurface,
   quadrant: number,
-  parameters: Float64Array = new Float64Array(PARAMETER_COUNT)
+  parameters: readonly number[] = new Array<number>(PARAMETER_COUNT).fill(0)
 ): PosedView {
   const { camera, crop } = surface.view;
-  const azimuth = Math.atan2(camera.yaw[1], camera.yaw[0]) / 4 + (quadrant * Math.PI) / 2;
-  const estimatedRotation = estimateRotation(camera, azimuth);
+  const { azimuth, rotation: estimatedRotation } = estimateRotation(surface.view, quadrant);
   const center = transformVector(estimatedRotation, camera.center);
 
   const correction = createRotation(readVector(parameters, 0));
@@ -99,17 +96,6 @@ export function createPosedView(
   return { ...pose, points };
 }
 
-function estimateRotation(camera: CameraEstimate, azimuth: number): Matrix3 {
-  const up = normalizeVector(camera.up);
-  const heading = normalizeVector(addScaledVector([1, 0, 0], up, -up[0]));
-  const xAxis = addScaledVector(
-    scaleVector(heading, Math.cos(azimuth)),
-    crossVectors(heading, up),
-    Math.sin(azimuth)
-  );
-  return [xAxis, up, crossVectors(xAxis, up)];
-}
-
 /** Converts a value of the view's `depth` map to camera depth in world units. */
 export function getCameraDepth(pose: ViewPose, coordinates: Vector2, depth: number): number {
   const { parameters } = pose;
@@ -132,12 +118,13 @@ export function unprojectPixel(pose: ViewPose, coordinates: Vector2, depth: numb
 }
 
 /** Returns the prior standard deviation of each parameter. */
-export function getPriorDeviations({ camera, cameraErrors }: View): number[] {
+export function getPriorDeviations(view: View): number[] {
+  const { camera, cameraErrors } = view;
   const getDeviation = (field: keyof typeof PRIOR_ERROR_FACTORS): number =>
     PRIOR_ERROR_FACTORS[field] * cameraErrors[field];
   const halfWidth = Math.exp(-camera.logSize);
   return [
-    ...(['up', 'yaw', 'up'] as const).map(getDeviation),
+    ...estimateRotation(view, 0).deviations,
     ...(['center', 'height', 'center'] as const).map((field) => getDeviation(field) * halfWidth),
     getDeviation('logSize'),
     ...DEPTH_TERM_DEVIATIONS,

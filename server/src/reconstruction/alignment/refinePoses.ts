@@ -1,4 +1,11 @@
-import { solveSymmetricSystem } from '../math/linearSystem.js';
+import { compareLattice } from '../lattice/compareLattice.js';
+import {
+  addResidual,
+  createNormalEquations,
+  solveNormalEquations,
+  type NormalEquations,
+} from '../math/leastSquares.js';
+import { convertToRadians } from '../math/scalar.js';
 import { compareOutlines } from './compareOutlines.js';
 import { compareSurfaces } from './compareSurfaces.js';
 import {
@@ -7,10 +14,12 @@ import {
   PARAMETER_COUNT,
   type PosedView,
 } from './posedView.js';
-import { SURFACE_DEVIATION, type Residual } from './residual.js';
+import { SURFACE_DEVIATION } from './robustLoss.js';
 
-/** The first iteration tolerates this much extra misalignment, in world units. */
-const INITIAL_TOLERANCE = 0.03;
+/** The first iteration tolerates this much extra misalignment, in world units and radians. */
+const INITIAL_DISTANCE_TOLERANCE = 0.03;
+const INITIAL_ANGLE_TOLERANCE = convertToRadians(10);
+/** Factor on both tolerances per iteration. */
 const TOLERANCE_DECAY = 0.6;
 
 export interface Alignment {
@@ -19,88 +28,43 @@ export interface Alignment {
   cost: number;
 }
 
-interface NormalEquations {
-  /** Row-major; only the lower triangle is filled. */
-  hessian: Float64Array;
-  gradient: Float64Array;
-  cost: number;
-}
-
 /** Refines the parameters of all views together by robust Gauss-Newton iterations. */
 export function refinePoses(initialViews: PosedView[], iterationCount: number): Alignment {
   let alignment: Alignment = { views: initialViews, cost: Infinity };
   for (let iteration = 0; iteration < iterationCount; iteration++) {
-    const tolerance = SURFACE_DEVIATION + INITIAL_TOLERANCE * TOLERANCE_DECAY ** iteration;
-    const { hessian, gradient, cost } = buildNormalEquations(alignment.views, tolerance);
-    const step = solveSymmetricSystem(hessian, gradient);
-    const views = alignment.views.map(({ surface, quadrant, parameters }, viewIndex) =>
+    const equations = buildNormalEquations(alignment.views, TOLERANCE_DECAY ** iteration);
+    const parameters = solveNormalEquations(equations);
+    const views = alignment.views.map(({ surface, quadrant }, index) =>
       createPosedView(
         surface,
         quadrant,
-        parameters.map((value, index) => value - step[viewIndex * PARAMETER_COUNT + index])
+        parameters.slice(index * PARAMETER_COUNT, (index + 1) * PARAMETER_COUNT)
       )
     );
-    alignment = { views, cost };
+    alignment = { views, cost: equations.cost };
   }
   return alignment;
 }
 
-function buildNormalEquations(views: PosedView[], tolerance: number): NormalEquations {
-  const equations = createPriorEquations(views);
+function buildNormalEquations(views: PosedView[], toleranceFactor: number): NormalEquations {
+  const tolerance = SURFACE_DEVIATION + INITIAL_DISTANCE_TOLERANCE * toleranceFactor;
+  const angleTolerance = INITIAL_ANGLE_TOLERANCE * toleranceFactor;
+  const equations = createNormalEquations(
+    views.flatMap((view) => view.parameters),
+    views.flatMap((view) => getPriorDeviations(view.surface.view))
+  );
   views.forEach((source, sourceIndex) => {
+    const sourceOffset = sourceIndex * PARAMETER_COUNT;
+    for (const residual of compareLattice(source.surface.lines, source.rotation, angleTolerance)) {
+      addResidual(equations, residual, [sourceOffset]);
+    }
     views.forEach((target, targetIndex) => {
       if (sourceIndex === targetIndex) return;
       const residuals = compareSurfaces(source, target, tolerance);
       if (sourceIndex < targetIndex) residuals.push(...compareOutlines(source, target, tolerance));
-      for (const residual of residuals) addResidual(equations, residual, sourceIndex, targetIndex);
+      const offsets = [sourceOffset, targetIndex * PARAMETER_COUNT];
+      for (const residual of residuals) addResidual(equations, residual, offsets);
     });
   });
   return equations;
-}
-
-function createPriorEquations(views: PosedView[]): NormalEquations {
-  const parameters = views.flatMap((view) => [...view.parameters]);
-  const deviations = views.flatMap((view) => getPriorDeviations(view.surface.view));
-  const size = parameters.length;
-  const equations = {
-    hessian: new Float64Array(size * size),
-    gradient: new Float64Array(size),
-    cost: 0,
-  };
-  parameters.forEach((value, index) => {
-    const precision = deviations[index] ** -2;
-    equations.hessian[index * size + index] = precision;
-    equations.gradient[index] = precision * value;
-    equations.cost += (precision * value ** 2) / 2;
-  });
-  return equations;
-}
-
-function addResidual(
-  equations: NormalEquations,
-  residual: Residual,
-  sourceIndex: number,
-  targetIndex: number
-): void {
-  const { hessian, gradient } = equations;
-  const { value, weight, sourceJacobian, targetJacobian } = residual;
-  equations.cost += residual.cost;
-  if (weight === 0) return;
-  const blocks = [
-    { offset: sourceIndex * PARAMETER_COUNT, jacobian: sourceJacobian },
-    { offset: targetIndex * PARAMETER_COUNT, jacobian: targetJacobian },
-  ];
-  for (const rows of blocks) {
-    for (let row = 0; row < PARAMETER_COUNT; row++) {
-      const weighted = weight * rows.jacobian[row];
-      gradient[rows.offset + row] += weighted * value;
-      for (const columns of blocks) {
-        if (columns.offset > rows.offset) continue;
-        const start = (rows.offset + row) * gradient.length + columns.offset;
-        for (let column = 0; column < PARAMETER_COUNT; column++) {
-          hessian[start + column] += weighted * columns.jacobian[column];
-        }
-      }
-    }
-  }
 }

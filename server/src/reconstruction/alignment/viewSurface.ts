@@ -1,9 +1,10 @@
+import { createEdgeLines, type EdgeLine } from '../lattice/compareLattice.js';
 import type { Vector2, Vector3 } from '../math/vector.js';
 import { computeDistanceTransform } from '../raster/distanceTransform.js';
 import { blurRaster, downsampleRaster, remapPixels } from '../raster/filters.js';
 import { mapRaster, sampleCropMap, type FloatRaster } from '../raster/raster.js';
 import { getOutline, getPixelCoordinates, listMaskPixels, MASK_THRESHOLD } from '../views/mask.js';
-import type { View } from '../views/view.js';
+import type { BuildView, View } from '../views/view.js';
 
 const SAMPLE_COUNT = 500;
 /** Multiples of this, modulo 1, cover 0..1 evenly. */
@@ -35,9 +36,10 @@ export interface ViewSurface {
   maskDistance: FloatRaster;
   samples: SurfaceSample[];
   outline: Vector2[];
+  lines: EdgeLine[];
 }
 
-export function createViewSurface(view: View): ViewSurface {
+export function createViewSurface(view: BuildView): ViewSurface {
   const side = view.mapMask.width;
   const { distances, nearestIndices } = computeDistanceTransform(view.mapMask, MASK_THRESHOLD);
   const extendMap = (map: FloatRaster): FloatRaster =>
@@ -54,7 +56,8 @@ export function createViewSurface(view: View): ViewSurface {
     return sampleSurface(maps, getPixelCoordinates(pixel, side));
   });
   const maskDistance = mapRaster(distances, (pixels) => (2 * Math.max(pixels - 0.5, 0)) / side);
-  return { view, maps, maskDistance, samples, outline: getOutline(view.mask) };
+  const lines = createEdgeLines(view.segments, view.photo.pixels, view.crop);
+  return { view, maps, maskDistance, samples, outline: getOutline(view.mask), lines };
 }
 
 export function sampleSurface(maps: SurfaceMaps, coordinates: Vector2): SurfaceSample {

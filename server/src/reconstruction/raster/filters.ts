@@ -32,6 +32,17 @@ export function remapPixels(
   return output;
 }
 
+/** Averages the channels. */
+export function convertToGray({ width, height, channelCount, data }: FloatRaster): FloatRaster {
+  const output = createFloatRaster(width, height);
+  for (let pixel = 0; pixel < output.data.length; pixel++) {
+    for (let channel = 0; channel < channelCount; channel++) {
+      output.data[pixel] += data[pixel * channelCount + channel] / channelCount;
+    }
+  }
+  return output;
+}
+
 /** Flips left and right. */
 export function mirrorRaster(raster: FloatRaster): FloatRaster {
   return remapPixels(raster, (index) => index + raster.width - 1 - 2 * (index % raster.width));

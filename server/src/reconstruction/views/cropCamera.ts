@@ -12,7 +12,7 @@ import type { Raster } from '../raster/raster.js';
 const FULL_FRAME_DIAGONAL_MM = 43.27;
 const AIM_ITERATION_COUNT = 3;
 
-type PhotoSize = Pick<Raster, 'width' | 'height'>;
+export type PhotoSize = Pick<Raster, 'width' | 'height'>;
 
 /**
  * A virtual pinhole camera at the photo's camera position (x right, y down, z forward).
@@ -56,10 +56,8 @@ export function aimCropCamera(
   let cropToCamera = IDENTITY_MATRIX;
   let cropPoints = cameraPoints;
   for (let iteration = 0; iteration < AIM_ITERATION_COUNT; iteration++) {
-    const forward = normalizeVector(transformVector(cropToCamera, getCenterRay(cropPoints)));
-    const right = normalizeVector([forward[2], 0, -forward[0]]);
-    const cameraToCrop: Matrix3 = [right, crossVectors(forward, right), forward];
-    cropToCamera = transposeMatrix(cameraToCrop);
+    cropToCamera = createLookRotation(transformVector(cropToCamera, getCenterRay(cropPoints)));
+    const cameraToCrop = transposeMatrix(cropToCamera);
     cropPoints = cameraPoints.map((point) => applyHomography(cameraToCrop, point));
   }
   return {
@@ -67,6 +65,24 @@ export function aimCropCamera(
     cropToCamera,
     tangent: margin * Math.max(...cropPoints.flat().map(Math.abs)),
   };
+}
+
+/** Returns the crop camera that shows about the same part of the photo at another focal length. */
+export function changeFocalLength(camera: CropCamera, focalLengthMm: number): CropCamera {
+  const ratio = focalLengthMm / camera.focalLengthMm;
+  const [x, y, z] = transformVector(camera.cropToCamera, [0, 0, 1]);
+  return {
+    focalLengthMm,
+    cropToCamera: createLookRotation([x, y, z * ratio]),
+    tangent: camera.tangent / ratio,
+  };
+}
+
+/** Returns the rotation that turns the z axis to `direction` and keeps the x axis horizontal. */
+function createLookRotation(direction: Vector3): Matrix3 {
+  const forward = normalizeVector(direction);
+  const right = normalizeVector([forward[2], 0, -forward[0]]);
+  return transposeMatrix([right, crossVectors(forward, right), forward]);
 }
 
 function getCenterRay(points: Vector2[]): Vector3 {
@@ -86,6 +102,16 @@ export function getRayToPhoto(size: PhotoSize, camera: CropCamera): Matrix3 {
     [0, 0, 1],
   ];
   return multiplyMatrices(intrinsics, camera.cropToCamera);
+}
+
+/** Returns the inverse of `getRayToPhoto`. */
+export function getPhotoToRay(size: PhotoSize, camera: CropCamera): Matrix3 {
+  const scale = 1 / getFocalPixels(size, camera.focalLengthMm);
+  return multiplyMatrices(transposeMatrix(camera.cropToCamera), [
+    [scale, 0, (-scale * size.width) / 2],
+    [0, scale, (-scale * size.height) / 2],
+    [0, 0, 1],
+  ]);
 }
 
 /** Returns the homography from crop coordinates to photo pixels. */

@@ -1,33 +1,37 @@
+import { findBuildSegments } from '../lattice/findBuildSegments.js';
+import { refineFocalLength } from '../lattice/refineFocalLength.js';
 import { runViewNetwork, runViewNetworkWithMirror } from '../networks/viewNetwork.js';
 import { ReconstructionError } from '../ReconstructionError.js';
 import { aimCropCamera, createFullFrameCamera, type CropCamera } from './cropCamera.js';
 import type { Photo } from './decodePhoto.js';
 import { estimateFocalLength, MAIN_CAMERA_FOCAL_LENGTH_MM } from './focalLength.js';
-import { getPhotoOutline, predictView, type View } from './view.js';
+import { getPhotoOutline, predictView, type BuildView, type View } from './view.js';
 
 /** Crop width over the build's width. The first crop allows for errors of the full-frame mask. */
 const INITIAL_CROP_MARGIN = 1.2;
 const FINAL_CROP_MARGIN = 1.08;
 
 /** Locates and crops the build in each photo, with 4 runs of the view network per photo. */
-export async function predictViews(photos: Photo[]): Promise<View[]> {
-  const initialViews: View[] = [];
+export async function predictViews(photos: Photo[]): Promise<BuildView[]> {
+  const initialViews: BuildView[] = [];
   for (const photo of photos) initialViews.push(await locateBuild(photo));
 
-  const focalLengthMm = estimateFocalLength(initialViews);
-  const views: View[] = [];
+  const focalLengthMm = refineFocalLength(initialViews, estimateFocalLength(initialViews));
+  const views: BuildView[] = [];
   for (const view of initialViews) {
     const crop = aimAtBuild(view, focalLengthMm, FINAL_CROP_MARGIN);
-    views.push(await predictView(view.photo, crop, runViewNetworkWithMirror));
+    const finalView = await predictView(view.photo, crop, runViewNetworkWithMirror);
+    views.push({ ...finalView, segments: view.segments });
   }
   return views;
 }
 
-async function locateBuild(photo: Photo): Promise<View> {
+async function locateBuild(photo: Photo): Promise<BuildView> {
   const fullFrame = createFullFrameCamera(photo.pixels, MAIN_CAMERA_FOCAL_LENGTH_MM);
   const fullFrameView = await predictView(photo, fullFrame, runViewNetwork);
   const crop = aimAtBuild(fullFrameView, MAIN_CAMERA_FOCAL_LENGTH_MM, INITIAL_CROP_MARGIN);
-  return predictView(photo, crop, runViewNetwork);
+  const view = await predictView(photo, crop, runViewNetwork);
+  return { ...view, segments: findBuildSegments(view) };
 }
 
 function aimAtBuild(view: View, focalLengthMm: number, margin: number): CropCamera {

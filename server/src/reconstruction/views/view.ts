@@ -1,3 +1,4 @@
+import type { Segment } from '../lattice/detectSegments.js';
 import { computeWeightedMean } from '../math/statistics.js';
 import type { Vector2 } from '../math/vector.js';
 import {
@@ -33,6 +34,11 @@ export interface View {
   normal: FloatRaster;
   camera: CameraEstimate;
   cameraErrors: CameraErrors;
+}
+
+export interface BuildView extends View {
+  /** The straight edges on the build, in photo pixels. */
+  segments: Segment[];
 }
 
 export async function predictView(

@@ -1,15 +1,3 @@
-/** A linearised constraint between a source view and a target view. */
-export interface Residual {
-  /** World units. */
-  value: number;
-  /** Inverse variance, lowered for outliers. */
-  weight: number;
-  /** Contribution to the robust cost that ranks alternative alignments. */
-  cost: number;
-  sourceJacobian: number[];
-  targetJacobian: number[];
-}
-
 /** Standard deviation of the distance between aligned surfaces, in world units. */
 export const SURFACE_DEVIATION = 0.004;
 

@@ -1,0 +1,66 @@
+import { convertToRadians } from '../math/scalar.js';
+import { computeMean } from '../math/statistics.js';
+import type { Vector2 } from '../math/vector.js';
+import type { EdgePoint } from './detectEdges.js';
+
+/** An edge point joins a chain if its direction is within this angle of the chain's mean. */
+const MIN_DIRECTION_COSINE = Math.cos(convertToRadians(18));
+const MIN_POINT_COUNT = 12;
+/** Root mean square distance of a chain's points from its line. */
+const MAX_LINE_ERROR_PIXELS = 0.4;
+
+export type Segment = readonly [Vector2, Vector2];
+
+/** Links the edge points of a square image into straight segments. `edges` are strongest first. */
+export function detectSegments(edges: EdgePoint[], side: number): Segment[] {
+  const unlinked = new Map(edges.map((edge) => [edge.pixel, edge]));
+  const segments: Segment[] = [];
+  for (const seed of edges) {
+    if (!unlinked.delete(seed.pixel)) continue;
+    const chain = growChain(seed, unlinked, side);
+    const segment = chain.length >= MIN_POINT_COUNT ? fitSegment(chain) : null;
+    if (segment) segments.push(segment);
+  }
+  return segments;
+}
+
+/** Collects the points connected to `seed` that share its direction, removing them from `unlinked`. */
+function growChain(seed: EdgePoint, unlinked: Map<number, EdgePoint>, side: number): Vector2[] {
+  const neighborOffsets = [-side - 1, -side, -side + 1, -1, 1, side - 1, side, side + 1];
+  const chain = [seed];
+  let [sumX, sumY] = seed.direction;
+  for (const { pixel } of chain) {
+    for (const offset of neighborOffsets) {
+      const neighbor = unlinked.get(pixel + offset);
+      if (!neighbor) continue;
+      const [x, y] = neighbor.direction;
+      if (x * sumX + y * sumY < MIN_DIRECTION_COSINE * Math.sqrt(sumX ** 2 + sumY ** 2)) continue;
+      unlinked.delete(neighbor.pixel);
+      chain.push(neighbor);
+      sumX += x;
+      sumY += y;
+    }
+  }
+  return chain.map(({ position }) => position);
+}
+
+/** Total least squares. Returns null if `points` are not on a straight line. */
+function fitSegment(points: Vector2[]): Segment | null {
+  const meanX = computeMean(points.map((point) => point[0]));
+  const meanY = computeMean(points.map((point) => point[1]));
+  const varianceX = computeMean(points.map((point) => (point[0] - meanX) ** 2));
+  const varianceY = computeMean(points.map((point) => (point[1] - meanY) ** 2));
+  const covariance = computeMean(points.map((point) => (point[0] - meanX) * (point[1] - meanY)));
+  const eigenvalueGap = Math.hypot(varianceX - varianceY, 2 * covariance);
+  if ((varianceX + varianceY - eigenvalueGap) / 2 > MAX_LINE_ERROR_PIXELS ** 2) return null;
+
+  const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
+  // Points spread evenly over a length l have the variance l^2 / 12.
+  const halfLength = Math.sqrt(3 * eigenvalueGap);
+  const offsetX = halfLength * Math.cos(angle);
+  const offsetY = halfLength * Math.sin(angle);
+  return [
+    [meanX - offsetX, meanY - offsetY],
+    [meanX + offsetX, meanY + offsetY],
+  ];
+}
