@@ -9,6 +9,8 @@ import type { RootScreenProps, RootStackParamList } from '~/navigation/routes';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { renderWithProviders } from '../../test/render';
 
+jest.useFakeTimers();
+
 const Stack = createStackNavigator<RootStackParamList>();
 
 async function openForm({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {

@@ -5,7 +5,7 @@ export const auth = {
     button: 'Sign in',
     offline: 'Connect to sign in.',
     legal:
-      'By signing in you accept the <terms>Terms</terms> and <privacy>Privacy policy</privacy>.',
+      'By signing in you accept the <terms>Terms</terms> and <privacy>Privacy\u00A0policy</privacy>.',
   },
   accountLoading: {
     errorTitle: "Your account didn't load",

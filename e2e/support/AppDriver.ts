@@ -1,0 +1,144 @@
+import { type CDPSession, expect, type Locator, type Page, type Route } from '@playwright/test';
+import path from 'node:path';
+
+import type { TestUser } from './Backend';
+import { LARGE_PHONE, type Phone, SMALL_PHONE } from './phones';
+import { REPOSITORY_DIRECTORY } from './servers';
+import { PREVIEW_CONTROLS_KEY, SECURE_KEY_PREFIX } from '../../mobile/dev/preview/storageKeys';
+import type { PreviewControls } from '../../mobile/dev/previewControls';
+
+declare function setPreviewControls(changes: Partial<PreviewControls>): void;
+
+type TabName = 'Explore' | 'Search' | 'Capture' | 'My Builds' | 'Profile';
+
+export interface LaunchOptions {
+  /** Launches signed out when absent. */
+  user?: TestUser;
+  /** The path of a deep link, such as `/b/BUILD_ID`. */
+  path?: string;
+  controls?: Partial<PreviewControls>;
+}
+
+/** Includes Metro's bundling time when the preview is not an export. */
+const LAUNCH_TIMEOUT_MS = 120_000;
+const MAX_SCREENSHOT_ATTEMPTS = 4;
+const REFRESH_TOKEN_KEY = `${SECURE_KEY_PREFIX}refreshToken`;
+
+/** Operates the app in the browser preview, as one phone. */
+export class AppDriver {
+  /** Chromium keeps an emulation only while the session that set it is attached. */
+  private cdpSession?: CDPSession;
+  private user?: TestUser;
+
+  constructor(
+    readonly page: Page,
+    private readonly apiUrl: string
+  ) {}
+
+  /** Starts a fresh installation. Call it again to continue as another user. */
+  async launch({ user, path: linkPath = '/', controls }: LaunchOptions = {}): Promise<void> {
+    // Any document of the preview's origin gives access to its storage before the app runs.
+    await this.page.goto('/blank.html');
+    await this.clearAppData();
+    await this.page.evaluate(({ key, value }) => sessionStorage.setItem(key, value), {
+      key: PREVIEW_CONTROLS_KEY,
+      value: JSON.stringify({ ...controls, apiUrl: this.apiUrl }),
+    });
+    if (user) {
+      await this.page.evaluate(({ key, value }) => localStorage.setItem(key, value), {
+        key: REFRESH_TOKEN_KEY,
+        value: user.refreshToken,
+      });
+    }
+    this.user = user;
+    await this.emulatePhone(LARGE_PHONE);
+    await this.restart(linkPath);
+  }
+
+  /** Kills the app and starts it cold, from `linkPath`. Its storage and controls are kept. */
+  async restart(linkPath = '/'): Promise<void> {
+    await this.page.goto(linkPath, { timeout: LAUNCH_TIMEOUT_MS });
+    const control = this.page.getByRole('button').or(this.page.getByRole('tab'));
+    await expect(control.first()).toBeVisible({ timeout: LAUNCH_TIMEOUT_MS });
+  }
+
+  async setControls(changes: Partial<PreviewControls>): Promise<void> {
+    await this.page.evaluate((controls) => setPreviewControls(controls), changes);
+  }
+
+  async openTab(name: TabName): Promise<void> {
+    await this.page.getByRole('tab', { name, exact: true }).click();
+  }
+
+  /** Answers API requests whose path starts with `pathPrefix` with status 500. */
+  async failRequests(pathPrefix: string): Promise<void> {
+    const json = { code: 'internal_error', message: 'Failed by the test' };
+    await this.interceptRequests(pathPrefix, (route) => route.fulfill({ status: 500, json }));
+  }
+
+  /** Never answers API requests whose path starts with `pathPrefix`. The app times out in 15 s. */
+  async stallRequests(pathPrefix: string): Promise<void> {
+    await this.interceptRequests(pathPrefix, () => {});
+  }
+
+  /** Undoes `failRequests` and `stallRequests`. */
+  async restoreRequests(): Promise<void> {
+    await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+  }
+
+  /** The stand-in for the system share sheet. A shared file is also a Playwright download. */
+  getShareSheet(): Locator {
+    return this.page.getByRole('dialog', { name: 'System share sheet' });
+  }
+
+  /** Writes the current state to `screenshots/<name>.<scheme>.<size>.png`, four files in all. */
+  async saveScreenshots(name: string): Promise<void> {
+    // The loops end on the default phone and scheme.
+    for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
+      await this.emulatePhone(phone);
+      for (const colorScheme of ['light', 'dark'] as const) {
+        await this.page.emulateMedia({ colorScheme });
+        const size = `${phone.viewport.width}x${phone.viewport.height}`;
+        await this.saveStableScreenshot(`${name}.${colorScheme}.${size}.png`);
+      }
+    }
+  }
+
+  private async interceptRequests(
+    pathPrefix: string,
+    handler: (route: Route) => unknown
+  ): Promise<void> {
+    await this.page.route(({ href }) => href.startsWith(`${this.apiUrl}${pathPrefix}`), handler);
+  }
+
+  private async clearAppData(): Promise<void> {
+    // The app has rotated the previous user's token, and a later launch needs the current one.
+    const token = await this.page.evaluate((key) => localStorage.getItem(key), REFRESH_TOKEN_KEY);
+    if (this.user && token) {
+      this.user.refreshToken = token;
+    }
+    await this.page.evaluate(async () => {
+      localStorage.clear();
+      await Promise.all((await caches.keys()).map((name) => caches.delete(name)));
+    });
+  }
+
+  private async emulatePhone({ viewport, insets }: Phone): Promise<void> {
+    this.cdpSession ??= await this.page.context().newCDPSession(this.page);
+    await this.cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await this.page.setViewportSize(viewport);
+  }
+
+  /** Repeats until two screenshots are equal. A running animation gets the last attempt. */
+  private async saveStableScreenshot(fileName: string): Promise<void> {
+    const options = { path: path.join(REPOSITORY_DIRECTORY, 'screenshots', fileName) };
+    let previousImage: Buffer | undefined;
+    for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt++) {
+      const image = await this.page.screenshot(options);
+      if (previousImage?.equals(image)) {
+        return;
+      }
+      previousImage = image;
+    }
+  }
+}
