@@ -1,15 +1,14 @@
 import { z } from 'zod';
 
 import { buildSummarySchema } from '../builds/builds.schemas.js';
-import { pageQuerySchema } from '../shared/http/pagination.js';
+import { createOptionalParameterSchema } from '../shared/http/query.schemas.js';
 import { createTextSchema } from '../shared/http/text.schemas.js';
-import { themeSlugSchema } from '../themes/themeCatalog.js';
+import { themedPageQuerySchema } from '../themes/themes.schemas.js';
 import { builderSchema } from '../users/users.schemas.js';
 
-export const searchQuerySchema = pageQuerySchema.extend({
+export const searchQuerySchema = themedPageQuerySchema.extend({
   q: createTextSchema({ id: 'SearchText', minLength: 0, maxLength: 100 }).optional(),
-  theme: themeSlugSchema.optional(),
-  type: z.enum(['builds', 'builders']).optional(),
+  type: createOptionalParameterSchema(z.enum(['builds', 'builders'])),
 });
 
 export const searchResultsSchema = z

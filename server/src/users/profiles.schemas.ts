@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { buildSummarySchema } from '../builds/builds.schemas.js';
-import { pageQuerySchema } from '../shared/http/pagination.js';
 import { themeSlugSchema } from '../themes/themeCatalog.js';
 import { profileDetailsSchema } from './users.schemas.js';
 
@@ -18,7 +17,4 @@ export const profileSchema = profileDetailsSchema
   })
   .meta({ id: 'Profile' });
 
-export const userBuildsQuerySchema = pageQuerySchema.extend({ theme: themeSlugSchema.optional() });
-
 export type Profile = z.infer<typeof profileSchema>;
-export type UserBuildsQuery = z.infer<typeof userBuildsQuerySchema>;

@@ -9,7 +9,8 @@ import { getFollowSummary } from '../follows/followQueries.js';
 import { builds } from '../shared/database/tables/builds.js';
 import type { UserRow } from '../shared/database/tables/users.js';
 import type { Page } from '../shared/http/pagination.js';
-import type { Profile, UserBuildsQuery } from './profiles.schemas.js';
+import type { ThemedPageQuery } from '../themes/themes.schemas.js';
+import type { Profile } from './profiles.schemas.js';
 import { mapProfileDetails } from './users.mapper.js';
 import { getVisibleUser } from './users.service.js';
 
@@ -38,7 +39,7 @@ export async function listUserBuilds(
   context: Context,
   viewer: Viewer,
   handle: string,
-  { theme, cursor }: UserBuildsQuery
+  { theme, cursor }: ThemedPageQuery
 ): Promise<Page<BuildSummary>> {
   const user = await getVisibleUser(context, viewer, handle);
   const where = and(matchProfileBuilds(user.id, viewer), theme && eq(builds.theme, theme));

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { buildSummaryPageSchema } from '../builds/builds.schemas.js';
 import type { RoutePlugin } from '../context.js';
-import { profileSchema, userBuildsQuerySchema } from './profiles.schemas.js';
+import { themedPageQuerySchema } from '../themes/themes.schemas.js';
+import { profileSchema } from './profiles.schemas.js';
 import { getProfile, listUserBuilds } from './profiles.service.js';
 import { listSuggestedBuilders } from './suggestedBuilders.service.js';
 import { builderSchema, handleParamsSchema } from './users.schemas.js';
@@ -30,7 +31,7 @@ export const usersRoutes: RoutePlugin = async (app, { context }) => {
         tags: ['Users'],
         summary: "List a builder's published builds, newest first",
         params: handleParamsSchema,
-        querystring: userBuildsQuerySchema,
+        querystring: themedPageQuerySchema,
         response: { 200: buildSummaryPageSchema },
       },
     },
