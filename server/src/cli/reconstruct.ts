@@ -13,12 +13,13 @@ import {
 
 const USAGE =
   'Usage: npm --prefix server run reconstruct -- --front FILE --back FILE [--left FILE] [--top FILE] ' +
-  `--quality ${MODEL_QUALITIES.join('|')} --output MODEL.glb`;
+  `--quality ${MODEL_QUALITIES.join('|')} --output MODEL.glb [--network-directory DIRECTORY]`;
 
 interface CommandOptions {
   photoFiles: { angle: PhotoAngle; filePath: string }[];
   quality: ModelQuality;
   outputPath: string;
+  networkDirectory?: string;
 }
 
 /** npm runs scripts in the package directory, and sets INIT_CWD to the caller's directory. */
@@ -36,6 +37,7 @@ function parseOptions(): CommandOptions {
       top: option,
       quality: option,
       output: option,
+      'network-directory': option,
     },
   });
   if (!values.front || !values.back || !values.quality || !values.output) {
@@ -46,14 +48,24 @@ function parseOptions(): CommandOptions {
   const photoFiles = PHOTO_ANGLES.flatMap((angle) =>
     values[angle] ? [{ angle, filePath: resolvePath(values[angle]) }] : []
   );
-  return { photoFiles, quality, outputPath: resolvePath(values.output) };
+  const networkDirectory = values['network-directory'] && resolvePath(values['network-directory']);
+  return { photoFiles, quality, outputPath: resolvePath(values.output), networkDirectory };
 }
 
-async function runCommand({ photoFiles, quality, outputPath }: CommandOptions): Promise<void> {
+async function runCommand({
+  photoFiles,
+  quality,
+  outputPath,
+  networkDirectory,
+}: CommandOptions): Promise<void> {
   const photos = await Promise.all(
     photoFiles.map(async ({ angle, filePath }) => ({ angle, image: await readFile(filePath) }))
   );
-  const { glb, dimensions, usedAngles } = await reconstructModel({ photos, quality });
+  const { glb, dimensions, usedAngles } = await reconstructModel({
+    photos,
+    quality,
+    networkDirectory,
+  });
   await mkdir(path.dirname(outputPath), { recursive: true });
   await writeFile(outputPath, glb);
 

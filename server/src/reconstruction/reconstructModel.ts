@@ -5,6 +5,7 @@ import { subtractVectors } from './math/vector.js';
 import { computeBounds } from './mesh/triangleMesh.js';
 import { writeModelFiles } from './modelFiles/writeModelFiles.js';
 import { convertToModelFrame } from './modelFrame.js';
+import { createNetworkRunner, type NetworkRunner } from './networks/networkRunner.js';
 import { QUALITY_SETTINGS, type QualitySettings } from './qualitySettings.js';
 import { fitGrid } from './shape/fitGrid.js';
 import { predictShape } from './shape/predictShape.js';
@@ -17,7 +18,7 @@ import {
 } from './types.js';
 import { decodePhoto } from './views/decodePhoto.js';
 import { predictViews } from './views/predictViews.js';
-import type { View } from './views/view.js';
+import type { BuildView } from './views/view.js';
 
 /**
  * Turns 2 to 4 photos of a build into model files. Rejects with a `ReconstructionError` if the photos
@@ -27,17 +28,22 @@ export async function reconstructModel({
   photos,
   quality,
   onStage,
+  networkDirectory,
 }: ReconstructionInput): Promise<ReconstructionResult> {
   const settings = QUALITY_SETTINGS[quality];
+  const runNetwork = createNetworkRunner(networkDirectory);
 
   onStage?.('locating');
-  const views = await predictViews(await Promise.all(sortPhotos(photos).map(decodePhoto)));
+  const views = await predictViews(
+    runNetwork,
+    await Promise.all(sortPhotos(photos).map(decodePhoto))
+  );
 
   onStage?.('shaping');
-  const geometry = await reconstructGeometry(views, settings);
+  const geometry = await reconstructGeometry(runNetwork, views, settings);
 
   onStage?.('texturing');
-  const texturedMesh = textureMesh(geometry, settings);
+  const texturedMesh = await textureMesh(geometry, settings);
 
   onStage?.('finishing');
   const files = await writeModelFiles(texturedMesh, geometry.photos);
@@ -51,12 +57,13 @@ export async function reconstructModel({
 }
 
 async function reconstructGeometry(
-  views: View[],
+  runNetwork: NetworkRunner,
+  views: BuildView[],
   settings: QualitySettings
 ): Promise<BuildGeometry> {
   const posedViews = alignViews(views);
   const grid = fitGrid(posedViews);
-  const volume = await predictShape(posedViews, grid);
+  const volume = await predictShape(runNetwork, posedViews, grid);
   const mesh = await buildMesh(volume, grid, posedViews, settings.maxTriangleCount);
   return convertToModelFrame(mesh, posedViews);
 }

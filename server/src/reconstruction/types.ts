@@ -19,6 +19,8 @@ export interface ReconstructionInput {
   quality: ModelQuality;
   /** Called as each stage starts. */
   onStage?: (stage: ReconstructionStage) => void;
+  /** Holds view.onnx and shape.onnx. The default is server/models. */
+  networkDirectory?: string;
 }
 
 /** Bounding box in metres: width along X, height along Y, depth along Z. */

@@ -1,8 +1,8 @@
 import type { Vector2, Vector3 } from '../math/vector.js';
 import { mirrorRaster } from '../raster/filters.js';
 import type { FloatRaster } from '../raster/raster.js';
+import type { NetworkRunner } from './networkRunner.js';
 import { convertToPlanar, readPlanes } from './planarLayout.js';
-import { runNetwork } from './runNetwork.js';
 
 /** Side in pixels of the input image and of the mask. */
 export const CROP_SIZE = 320;
@@ -45,7 +45,10 @@ export interface CameraEstimate {
 export type CameraErrors = Record<keyof CameraEstimate, number>;
 
 /** `image` is CROP_SIZE x CROP_SIZE sRGB in 0..1. */
-export async function runViewNetwork(image: FloatRaster): Promise<ViewOutput> {
+export async function runViewNetwork(
+  runNetwork: NetworkRunner,
+  image: FloatRaster
+): Promise<ViewOutput> {
   const outputs = await runNetwork('view', {
     image: { data: convertToPlanar([image]), dimensions: [1, 3, CROP_SIZE, CROP_SIZE] },
   });
@@ -59,9 +62,12 @@ export async function runViewNetwork(image: FloatRaster): Promise<ViewOutput> {
 }
 
 /** Averages the outputs for `image` and for its mirror image, whose errors partly cancel. */
-export async function runViewNetworkWithMirror(image: FloatRaster): Promise<ViewOutput> {
-  const direct = await runViewNetwork(image);
-  const mirrored = await runViewNetwork(mirrorRaster(image));
+export async function runViewNetworkWithMirror(
+  runNetwork: NetworkRunner,
+  image: FloatRaster
+): Promise<ViewOutput> {
+  const direct = await runViewNetwork(runNetwork, image);
+  const mirrored = await runViewNetwork(runNetwork, mirrorRaster(image));
   for (let index = 0; index < mirrored.normal.data.length; index += 3)
     mirrored.normal.data[index] *= -1;
   for (const index of MIRRORED_CAMERA_INDICES) mirrored.camera[index] *= -1;

@@ -1,7 +1,8 @@
 import { convertViewToFrame, type Frame } from '../alignment/frame.js';
 import type { PosedView } from '../alignment/posedView.js';
+import type { NetworkRunner } from '../networks/networkRunner.js';
 import { convertToPlanar } from '../networks/planarLayout.js';
-import { runNetwork } from '../networks/runNetwork.js';
+
 import { MAP_SIZE } from '../networks/viewNetwork.js';
 import { downsampleRaster } from '../raster/filters.js';
 import { mapRaster } from '../raster/raster.js';
@@ -12,7 +13,11 @@ const VOLUME_SIDE = 128;
 const MAP_CHANNEL_COUNT = 9;
 
 /** Runs the shape network on the cube -1..1 of `grid`. */
-export async function predictShape(views: PosedView[], grid: Frame): Promise<Volume> {
+export async function predictShape(
+  runNetwork: NetworkRunner,
+  views: PosedView[],
+  grid: Frame
+): Promise<Volume> {
   const inputs = views.map((posedView) => {
     const { view } = posedView.surface;
     const { projection, depth, normal } = convertViewToFrame(posedView, grid);

@@ -1,5 +1,6 @@
 import { findBuildSegments } from '../lattice/findBuildSegments.js';
 import { refineFocalLength } from '../lattice/refineFocalLength.js';
+import type { NetworkRunner } from '../networks/networkRunner.js';
 import { runViewNetwork, runViewNetworkWithMirror } from '../networks/viewNetwork.js';
 import { ReconstructionError } from '../ReconstructionError.js';
 import { aimCropCamera, createFullFrameCamera, type CropCamera } from './cropCamera.js';
@@ -12,25 +13,32 @@ const INITIAL_CROP_MARGIN = 1.2;
 const FINAL_CROP_MARGIN = 1.08;
 
 /** Locates and crops the build in each photo, with 4 runs of the view network per photo. */
-export async function predictViews(photos: Photo[]): Promise<BuildView[]> {
+export async function predictViews(
+  runNetwork: NetworkRunner,
+  photos: Photo[]
+): Promise<BuildView[]> {
   const initialViews: BuildView[] = [];
-  for (const photo of photos) initialViews.push(await locateBuild(photo));
+  for (const photo of photos) initialViews.push(await locateBuild(runNetwork, photo));
 
   const focalLengthMm = refineFocalLength(initialViews, estimateFocalLength(initialViews));
   const views: BuildView[] = [];
   for (const view of initialViews) {
     const crop = aimAtBuild(view, focalLengthMm, FINAL_CROP_MARGIN);
-    const finalView = await predictView(view.photo, crop, runViewNetworkWithMirror);
+    const finalView = await predictView(view.photo, crop, (image) =>
+      runViewNetworkWithMirror(runNetwork, image)
+    );
     views.push({ ...finalView, segments: view.segments });
   }
   return views;
 }
 
-async function locateBuild(photo: Photo): Promise<BuildView> {
+async function locateBuild(runNetwork: NetworkRunner, photo: Photo): Promise<BuildView> {
+  const predictCrop = (crop: CropCamera): Promise<View> =>
+    predictView(photo, crop, (image) => runViewNetwork(runNetwork, image));
   const fullFrame = createFullFrameCamera(photo.pixels, MAIN_CAMERA_FOCAL_LENGTH_MM);
-  const fullFrameView = await predictView(photo, fullFrame, runViewNetwork);
+  const fullFrameView = await predictCrop(fullFrame);
   const crop = aimAtBuild(fullFrameView, MAIN_CAMERA_FOCAL_LENGTH_MM, INITIAL_CROP_MARGIN);
-  const view = await predictView(photo, crop, runViewNetwork);
+  const view = await predictCrop(crop);
   return { ...view, segments: findBuildSegments(view) };
 }
 
