@@ -17,8 +17,10 @@ import { parseModel, type Model } from '~/viewer/parseModel';
 import { SimulatedArScene } from './SimulatedArScene';
 import { getPreviewControls, subscribeToPreviewControls } from '../previewControls';
 
+type SimulatedSession = { model: Model | null; hasSurface: boolean };
+
 /** Emits the native view's events from the preview controls. */
-function useSimulatedSession(props: ArSceneProps): { model: Model | null; hasSurface: boolean } {
+function useSimulatedSession(props: ArSceneProps): SimulatedSession {
   const { files } = useServices();
   const controls = useSyncExternalStore(subscribeToPreviewControls, getPreviewControls);
   const [model, setModel] = useState<Model | null>(null);
@@ -59,10 +61,19 @@ function useSimulatedSession(props: ArSceneProps): { model: Model | null; hasSur
   return { model, hasSurface };
 }
 
-export function FakeArSceneView({ ref, ...props }: ArSceneProps): ReactElement {
-  const { isPlaced, modelScale, modelYaw, style } = props;
-  const { model, hasSurface } = useSimulatedSession(props);
+export function FakeArSceneView(props: ArSceneProps): ReactElement {
+  const session = useSimulatedSession(props);
   const { width, height } = useWindowDimensions();
+
+  return (
+    <SceneCanvas key={`${width}x${height}`} width={width} height={height} {...props} {...session} />
+  );
+}
+
+type SceneCanvasProps = ArSceneProps & SimulatedSession & { width: number; height: number };
+
+function SceneCanvas({ ref, ...props }: SceneCanvasProps): ReactElement {
+  const { model, width, height, isPlaced, hasSurface, modelScale, modelYaw, style } = props;
   const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
   const sceneRef = useRef<SimulatedArScene>(null);
 
@@ -84,5 +95,5 @@ export function FakeArSceneView({ ref, ...props }: ArSceneProps): ReactElement {
     },
   }));
 
-  return <GLView key={`${width}x${height}`} style={style} onContextCreate={setGl} />;
+  return <GLView style={style} onContextCreate={setGl} />;
 }

@@ -14,7 +14,7 @@ function createStage() {
   const options = {
     gl: { drawingBufferWidth: 800, drawingBufferHeight: 1600, endFrameEXP: jest.fn() },
     model: createModel(),
-    viewport: { width: 400, height: 800, verticalInset: 100 },
+    viewport: { width: 400, height: 800, topInset: 100, bottomInset: 100 },
     orbit: new OrbitController(),
     onFirstFrame: jest.fn(),
     onGuidesMove: jest.fn(),

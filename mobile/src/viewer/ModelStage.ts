@@ -11,16 +11,17 @@ import { FrameLoop } from './FrameLoop';
 import type { OrbitController } from './OrbitController';
 import { SceneRenderer } from './SceneRenderer';
 import { addSoftLighting } from './lighting';
-import { applyPose, createOrbitCamera, getFitScale, type Viewport } from './orbitCamera';
+import {
+  applyPose,
+  createOrbitCamera,
+  getFitScale,
+  getViewCenter,
+  type CanvasPoint,
+  type Viewport,
+} from './orbitCamera';
 import type { Model } from './parseModel';
 
 const GUIDE_THICKNESS_POINTS = 1.5;
-
-/** Points from the top left corner of the canvas. */
-export interface CanvasPoint {
-  x: number;
-  y: number;
-}
 
 export type GuideMidpoints = Record<DimensionAxis, CanvasPoint>;
 
@@ -53,6 +54,7 @@ export class ModelStage {
     this.root.position.y = -model.size.y / 2 / model.radius;
 
     orbit.fitScale = getFitScale(viewport, model.footprintRadius / model.radius);
+    orbit.viewCenter = getViewCenter(viewport);
     this.camera = createOrbitCamera(viewport, orbit.fitScale);
     const scene = new Scene().add(this.root);
     addSoftLighting(scene, this.camera);

@@ -3,11 +3,12 @@ import { MathUtils, Vector3 } from 'three';
 import { OrbitController } from './OrbitController';
 import { applyPose, createOrbitCamera } from './orbitCamera';
 
-const VIEWPORT = { width: 400, height: 800, verticalInset: 0 };
+const VIEWPORT = { width: 400, height: 800, topInset: 0, bottomInset: 0 };
 
 function createOrbit(isMotionReduced = false) {
   const orbit = new OrbitController(isMotionReduced);
   orbit.fitScale = 200;
+  orbit.viewCenter = { x: 200, y: 400 };
   return orbit;
 }
 
@@ -76,7 +77,7 @@ test('keeps the pinched part of the model under the fingers', () => {
   const orbit = createOrbit();
   orbit.panBy(60, -40);
 
-  orbit.zoomBy(2, 60, -40);
+  orbit.zoomBy(2, { x: 260, y: 360 });
 
   expect(projectPoint(orbit, new Vector3())).toEqual([60, -40]);
 });
@@ -137,7 +138,7 @@ test('returns to the opening view on reset', () => {
   const orbit = createOrbit();
   const expectedPose = orbit.pose;
   orbit.rotateBy(300, 50);
-  orbit.zoomBy(2, 40, 40);
+  orbit.zoomBy(2, { x: 40, y: 40 });
 
   orbit.resetPose();
   advanceUntilIdle(orbit);

@@ -1,5 +1,6 @@
 import { MathUtils, Vector2 } from 'three';
 
+import type { CanvasPoint } from './orbitCamera';
 import {
   HOME_POSE,
   interpolatePoses,
@@ -29,6 +30,8 @@ export class OrbitController {
   pose = HOME_POSE;
   /** Points per model radius at zoom 1. The stage that draws the model sets it. */
   fitScale = 1;
+  /** Where the pose's target appears on the canvas. The stage sets it too. */
+  viewCenter: CanvasPoint = { x: 0, y: 0 };
 
   private readonly listeners = new Set<() => void>();
   /** x is the azimuth's speed and y the elevation's. */
@@ -79,12 +82,15 @@ export class OrbitController {
     this.setPose(panPose(this.pose, -deltaX / scale, deltaY / scale));
   }
 
-  /** Keeps the focal point, measured from the canvas centre, on the same part of the model. */
-  zoomBy(factor: number, focalX = 0, focalY = 0): void {
+  /** Keeps `focalPoint` on the same part of the model. */
+  zoomBy(factor: number, focalPoint = this.viewCenter): void {
     const previousZoom = this.pose.zoom;
     this.setPose(zoomPose(this.pose, factor));
     const drift = this.pose.zoom / previousZoom - 1;
-    this.panBy(-focalX * drift, -focalY * drift);
+    this.panBy(
+      (this.viewCenter.x - focalPoint.x) * drift,
+      (this.viewCenter.y - focalPoint.y) * drift
+    );
   }
 
   resetPose(): void {

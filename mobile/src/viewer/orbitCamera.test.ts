@@ -3,7 +3,7 @@ import { MathUtils, Vector3 } from 'three';
 import { applyPose, createOrbitCamera, getFitScale } from './orbitCamera';
 import { HOME_POSE } from './orbitPose';
 
-const VIEWPORT = { width: 320, height: 568, verticalInset: 90 };
+const VIEWPORT = { width: 320, height: 568, topInset: 90, bottomInset: 90 };
 
 /** Returns the greatest distance of a box corner from the canvas centre over a full turn. */
 function measureExtent(size) {
@@ -20,6 +20,17 @@ function measureExtent(size) {
   }
   return extent;
 }
+
+test('centres the model between the insets', () => {
+  const camera = createOrbitCamera(
+    { width: 400, height: 800, topInset: 100, bottomInset: 300 },
+    200
+  );
+
+  applyPose(camera, { ...HOME_POSE, zoom: 2 });
+
+  expect(400 * (1 - new Vector3().project(camera).y)).toBeCloseTo(300);
+});
 
 describe.each([
   ['a cube', [1, 1, 1]],

@@ -6,8 +6,15 @@ import { getCameraRotation, type OrbitPose } from './orbitPose';
 export interface Viewport {
   width: number;
   height: number;
-  /** Height that controls cover at the top and again at the bottom. */
-  verticalInset: number;
+  /** Heights that controls cover. The model is centred between them. */
+  topInset: number;
+  bottomInset: number;
+}
+
+/** Points from the top left corner of the canvas. */
+export interface CanvasPoint {
+  x: number;
+  y: number;
 }
 
 // In model radii. Android's 16-bit depth buffer needs tight clipping planes.
@@ -25,19 +32,20 @@ const HORIZONTAL_MARGIN_POINTS = 8;
  */
 export function getFitScale(viewport: Viewport, footprintRatio: number): number {
   const halfWidth = viewport.width / 2 - HORIZONTAL_MARGIN_POINTS;
-  const halfHeight = viewport.height / 2 - viewport.verticalInset;
+  const halfHeight = (viewport.height - viewport.topInset - viewport.bottomInset) / 2;
   return Math.min(halfWidth / footprintRatio, halfHeight) / OUTLINE_SCALE;
 }
 
+export function getViewCenter({ width, height, topInset, bottomInset }: Viewport): CanvasPoint {
+  return { x: width / 2, y: (height + topInset - bottomInset) / 2 };
+}
+
 export function createOrbitCamera(viewport: Viewport, fitScale: number): PerspectiveCamera {
-  const fieldOfView = 2 * Math.atan(viewport.height / 2 / fitScale / CAMERA_DISTANCE);
-  const aspect = viewport.width / viewport.height;
-  return new PerspectiveCamera(
-    MathUtils.radToDeg(fieldOfView),
-    aspect,
-    NEAR_DISTANCE,
-    FAR_DISTANCE
-  );
+  const { width, height } = viewport;
+  const fieldOfView = MathUtils.radToDeg(2 * Math.atan(height / 2 / fitScale / CAMERA_DISTANCE));
+  const camera = new PerspectiveCamera(fieldOfView, width / height, NEAR_DISTANCE, FAR_DISTANCE);
+  camera.setViewOffset(width, height, 0, height / 2 - getViewCenter(viewport).y, width, height);
+  return camera;
 }
 
 export function applyPose(camera: PerspectiveCamera, pose: OrbitPose): void {

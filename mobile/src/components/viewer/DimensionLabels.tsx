@@ -74,6 +74,6 @@ const Label = styled(Animated.View)`
   align-items: center;
   padding: ${spacing.xs}px 10px;
   border-radius: ${spacing.md}px;
-  background-color: ${({ theme }) => theme.colors.overlay};
+  background-color: ${({ theme }) => theme.colors.surfaceRaised};
   pointer-events: none;
 `;

@@ -91,7 +91,8 @@ function LiveModel({ build, opacity }: LiveModelProps): ReactElement {
           orbit={orbit}
           gesture={gesture}
           touchAction="pan-y"
-          verticalInset={spacing.lg}
+          topInset={0}
+          bottomInset={spacing.lg}
           onFirstFrame={() => opacity.set(withTiming(1))}
           onError={model.rejectContent}
         />

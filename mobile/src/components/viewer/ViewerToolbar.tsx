@@ -1,17 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { styled } from 'styled-components/native';
 
 import { Column } from '~/atoms/Flex';
 import { IconButton } from '~/atoms/IconButton';
 import type { ViewerTools } from '~/hooks/viewer/useViewerTools';
+import { spacing } from '~/styles/theme';
+
+/** On a shorter screen a column of buttons would cover the model. */
+const MIN_COLUMN_SCREEN_HEIGHT = 740;
 
 type ViewerToolbarProps = { tools: ViewerTools };
 
 export function ViewerToolbar({ tools }: ViewerToolbarProps): ReactElement {
   const { t } = useTranslation('viewer');
+  const isColumn = useWindowDimensions().height >= MIN_COLUMN_SCREEN_HEIGHT;
 
   return (
-    <Column $gap="sm">
+    <Container $gap="sm" style={{ flexDirection: isColumn ? 'column' : 'row' }}>
       <IconButton
         variant="overlay"
         icon="ruler"
@@ -32,6 +39,11 @@ export function ViewerToolbar({ tools }: ViewerToolbarProps): ReactElement {
         label={t('tools.reset')}
         onPress={tools.resetView}
       />
-    </Column>
+    </Container>
   );
 }
+
+const Container = styled(Column)`
+  align-self: flex-end;
+  margin-right: ${spacing.screen}px;
+`;

@@ -25,7 +25,7 @@ interface GlViewHandlers {
 
 /** Keeps one ModelStage per GL context. Android creates a new context whenever its surface returns. */
 export function useModelStage(props: ModelStageProps): GlViewHandlers {
-  const { model, orbit, width, height, verticalInset, guideColor } = props;
+  const { model, orbit, width, height, topInset, bottomInset, guideColor } = props;
   const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
   const stageRef = useRef<ModelStage>(null);
   const isFocused = useIsFocused();
@@ -49,7 +49,7 @@ export function useModelStage(props: ModelStageProps): GlViewHandlers {
         gl,
         model,
         orbit,
-        viewport: { width, height, verticalInset },
+        viewport: { width, height, topInset, bottomInset },
         onFirstFrame: () => handleFirstFrame(),
         onGuidesMove: (midpoints) => handleGuidesMove(midpoints),
         onError: (error) => handleError(error),
@@ -62,7 +62,7 @@ export function useModelStage(props: ModelStageProps): GlViewHandlers {
       stageRef.current?.dispose();
       stageRef.current = null;
     };
-  }, [gl, model, orbit, width, height, verticalInset]);
+  }, [gl, model, orbit, width, height, topInset, bottomInset]);
 
   useEffect(() => applySettings(), [isPaused, guideColor]);
 

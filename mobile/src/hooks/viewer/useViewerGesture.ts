@@ -1,16 +1,11 @@
 import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { OrbitController } from '~/viewer/OrbitController';
 
 const DRAG_THRESHOLD_POINTS = 3;
 
-function createViewerGesture(
-  orbit: OrbitController,
-  width: number,
-  height: number
-): ComposedGesture {
+function createViewerGesture(orbit: OrbitController): ComposedGesture {
   // Fingers rarely lift together, and the one that remains after a pinch must not spin the model.
   let isMultiTouch = false;
 
@@ -40,7 +35,7 @@ function createViewerGesture(
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange, focalX, focalY }) =>
-      orbit.zoomBy(scaleChange, focalX - width / 2, focalY - height / 2)
+      orbit.zoomBy(scaleChange, { x: focalX, y: focalY })
     );
 
   const doubleTap = Gesture.Tap()
@@ -54,7 +49,5 @@ function createViewerGesture(
 
 /** Gestures of a full-screen canvas: drag to rotate, pinch, two-finger pan, double tap to reset. */
 export function useViewerGesture(orbit: OrbitController): ComposedGesture {
-  const { width, height } = useSafeAreaFrame();
-
-  return useMemo(() => createViewerGesture(orbit, width, height), [orbit, width, height]);
+  return useMemo(() => createViewerGesture(orbit), [orbit]);
 }

@@ -54,7 +54,7 @@ const Container = styled.View`
 
 const Thumbnail = styled(RemoteImage)`
   position: absolute;
-  inset: 22% ${spacing.xxl}px;
+  inset: ${spacing.xxl}px;
   opacity: 0.6;
 `;
 

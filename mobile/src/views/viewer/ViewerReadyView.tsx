@@ -4,7 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { Column, Row } from '~/atoms/Flex';
+import { Column } from '~/atoms/Flex';
 import { BackgroundSwatches } from '~/components/viewer/BackgroundSwatches';
 import { BuildSizeSheet } from '~/components/viewer/BuildSizeSheet';
 import { CustomColorSheet } from '~/components/viewer/CustomColorSheet';
@@ -22,6 +22,9 @@ import { getSetThemeStyle } from '~/styles/setThemes';
 import { sizes, spacing } from '~/styles/theme';
 import type { GuideMidpoints } from '~/viewer/ModelStage';
 import type { Model } from '~/viewer/parseModel';
+
+/** The swatches and one row of tools, with their margins. */
+const FOOTER_HEIGHT = 150;
 
 type ViewerReadyViewProps = {
   build: Build;
@@ -46,6 +49,7 @@ export function ViewerReadyView({
   const guideMidpoints = useSharedValue<GuideMidpoints | null>(null);
   const [openSheetName, setOpenSheetName] = useState<'color' | 'size' | null>(null);
   const shownDimensions = tools.areDimensionsShown ? build.dimensions : null;
+  const headerBottom = insets.top + sizes.header;
   const closeSheet = (): void => setOpenSheetName(null);
 
   return (
@@ -56,7 +60,8 @@ export function ViewerReadyView({
           model={model}
           orbit={tools.orbit}
           gesture={gesture}
-          verticalInset={insets.top + sizes.header + spacing.xl}
+          topInset={headerBottom + spacing.xxl}
+          bottomInset={insets.bottom + FOOTER_HEIGHT}
           guideColor={shownDimensions ? background.theme.colors.text : undefined}
           onGuidesMove={(midpoints) => guideMidpoints.set(midpoints)}
           onError={onError}
@@ -65,18 +70,17 @@ export function ViewerReadyView({
           <DimensionLabels dimensions={shownDimensions} midpoints={guideMidpoints} />
         )}
         <ViewerHeader build={build} linkToken={linkToken} onClose={onClose} />
-        <Footer $gap="lg" style={{ bottom: insets.bottom + spacing.md }}>
-          <ToolRow $gap="sm">
-            {!tools.hasInteracted && <OverlayPill label={t('gestureHint')} />}
-            {shownDimensions && (
-              <SizeNote
-                isEstimated={shownDimensions.isEstimated}
-                onCorrect={build.isOwn ? () => setOpenSheetName('size') : undefined}
-              />
-            )}
-            <Spacer />
-            <ViewerToolbar tools={tools} />
-          </ToolRow>
+        <NoteSlot style={{ top: headerBottom }}>
+          {!tools.hasInteracted && <OverlayPill label={t('gestureHint')} />}
+          {shownDimensions && (
+            <SizeNote
+              isEstimated={shownDimensions.isEstimated}
+              onCorrect={build.isOwn ? () => setOpenSheetName('size') : undefined}
+            />
+          )}
+        </NoteSlot>
+        <Footer $gap="md" style={{ bottom: insets.bottom + spacing.md }}>
+          <ViewerToolbar tools={tools} />
           <BackgroundSwatches
             background={background}
             backdropColor={getSetThemeStyle(build.theme).color}
@@ -122,12 +126,10 @@ const Footer = styled(Column)`
   pointer-events: box-none;
 `;
 
-const ToolRow = styled(Row)`
-  align-items: flex-end;
-  padding: 0 ${spacing.screen}px;
+const NoteSlot = styled.View`
+  position: absolute;
+  align-self: center;
+  justify-content: center;
+  min-height: ${sizes.target}px;
   pointer-events: box-none;
-`;
-
-const Spacer = styled.View`
-  flex-grow: 1;
 `;
