@@ -19,6 +19,7 @@ const RATE_LIMITS = {
   passwordResetByEmail: { requestCount: 3, windowMinutes: 60 },
   purchase: { requestCount: 60, windowMinutes: 15 },
   report: { requestCount: 20, windowMinutes: 60 },
+  resize: { requestCount: 30, windowMinutes: 15 },
   // Counts chunks of at most 512 KiB.
   upload: { requestCount: 600, windowMinutes: 15 },
   previewImage: { requestCount: 60, windowMinutes: 1 },

@@ -1,8 +1,14 @@
 import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
 import { type Adapter, type AdapterPayload, errors } from 'oidc-provider';
 
-import type { Database } from '../../shared/database/database.js';
+import type { Database, Queryable } from '../../shared/database/database.js';
 import { oidcRecords } from '../../shared/database/tables/auth.js';
+
+/** PostgreSQL cannot store or compare the character U+0000, which a request parameter may hold. */
+function rejectNulCharacter(value: unknown): void {
+  if (JSON.stringify(value).includes('\\u0000'))
+    throw new errors.InvalidRequest('A parameter contains a NUL character');
+}
 
 /** Stores the provider's records of one `model` in PostgreSQL, where every instance finds them. */
 export function createOidcAdapter(database: Database, model: string): Adapter {
@@ -19,6 +25,7 @@ export function createOidcAdapter(database: Database, model: string): Adapter {
 
   return {
     async upsert(id, payload, expiresInSeconds) {
+      rejectNulCharacter(payload);
       const values = {
         payload,
         uid: payload.uid,
@@ -30,7 +37,10 @@ export function createOidcAdapter(database: Database, model: string): Adapter {
         .values({ model, id, ...values })
         .onConflictDoUpdate({ target: [oidcRecords.model, oidcRecords.id], set: values });
     },
-    find: (id) => findPayload(eq(oidcRecords.id, id)),
+    async find(id) {
+      rejectNulCharacter(id);
+      return findPayload(eq(oidcRecords.id, id));
+    },
     findByUid: (uid) => findPayload(eq(oidcRecords.uid, uid)),
     findByUserCode: (userCode) =>
       findPayload(sql`${oidcRecords.payload} ->> 'userCode' = ${userCode}`),
@@ -49,4 +59,11 @@ export function createOidcAdapter(database: Database, model: string): Adapter {
       await database.delete(oidcRecords).where(matchRecords(eq(oidcRecords.grantId, grantId)));
     },
   };
+}
+
+/** Searches the whole payload, because each model stores the subject under a different path. */
+export async function deleteOidcRecords(database: Queryable, authSubject: string): Promise<void> {
+  await database
+    .delete(oidcRecords)
+    .where(sql`strpos(${oidcRecords.payload}::text, ${authSubject}) > 0`);
 }
