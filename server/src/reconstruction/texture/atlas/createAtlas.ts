@@ -18,6 +18,8 @@ export interface Atlas extends TriangleMesh {
   normals: Float32Array;
   tangents: Float32Array;
   uvs: Float32Array;
+  /** The scale of every chart but the undersides. */
+  uvsPerMeter: number;
   /** Chart index per triangle. */
   triangleCharts: Int32Array;
   /** The two half-edges of each edge between two charts. */
@@ -37,7 +39,7 @@ function computeTangent(normal: Vector3, side: Side): Vector3 {
 export function createAtlas(mesh: TriangleMesh): Atlas {
   const topology = createTopology(mesh);
   const charts = growCharts(topology);
-  const cornerUvs = layOutCharts(topology, charts);
+  const { cornerUvs, uvsPerMeter } = layOutCharts(topology, charts);
   const creases = computeCreaseNormals(topology);
 
   const [positions, normals, tangents, uvs]: number[][] = [[], [], [], []];
@@ -69,6 +71,7 @@ export function createAtlas(mesh: TriangleMesh): Atlas {
     normals: new Float32Array(normals),
     tangents: new Float32Array(tangents),
     uvs: new Float32Array(uvs),
+    uvsPerMeter,
     triangleCharts,
     borderEdges: listBorderEdges(topology.oppositeEdges, triangleCharts),
   };

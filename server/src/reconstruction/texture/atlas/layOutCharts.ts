@@ -17,6 +17,12 @@ const TARGET_OCCUPANCY = 0.9;
 const RETRY_SCALE_FACTOR = 0.97;
 const MAX_ATTEMPT_COUNT = 40;
 
+export interface ChartLayout {
+  /** u, v per mesh corner. */
+  cornerUvs: Float32Array;
+  uvsPerMeter: number;
+}
+
 /** A chart in metres from its top left corner. */
 interface FlatChart {
   width: number;
@@ -65,11 +71,12 @@ function createFootprint({ points, ...chart }: FlatChart, scale: number): Footpr
   return { width, height, cells };
 }
 
-/** Returns u, v per mesh corner, at about the largest common scale at which the charts fit. */
-export function layOutCharts(mesh: MeshTopology, charts: Chart[]): Float32Array {
+/** Packs the charts at about the largest common scale at which they fit. */
+export function layOutCharts(mesh: MeshTopology, charts: Chart[]): ChartLayout {
   const flatCharts = charts.map((chart) => flattenChart(mesh, chart));
   const cellCount = ATLAS_GRID_SIZE * ATLAS_GRID_SIZE;
-  let scale = Math.sqrt((2 * cellCount) / sumValues(mesh.areas));
+  // Too large on purpose: projection and the underside's density shrink the area.
+  let scale = Math.sqrt((1.3 * cellCount) / sumValues(mesh.areas));
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
     const footprints = flatCharts.map((chart) => createFootprint(chart, scale));
     const occupancy = sumValues(footprints.map(({ cells }) => sumValues(cells))) / cellCount;
@@ -85,7 +92,7 @@ export function layOutCharts(mesh: MeshTopology, charts: Chart[]): Float32Array 
         cornerUvs[6 * triangles[Math.floor(index / 6)] + (index % 6)] = cell / ATLAS_GRID_SIZE;
       });
     });
-    return cornerUvs;
+    return { cornerUvs, uvsPerMeter: scale / ATLAS_GRID_SIZE };
   }
   throw new Error(`${charts.length} charts do not fit an atlas of ${cellCount} cells`);
 }

@@ -8,92 +8,118 @@ import {
 import { sampleColor } from '../../rendering/sampleColor.js';
 import type { Atlas } from '../atlas/createAtlas.js';
 import { ATLAS_GRID_SIZE } from '../atlas/layOutCharts.js';
-import { HIDDEN } from '../sources/selectSources.js';
-import { getFirstTexel, NO_SURFEL, type Surfels } from '../surfels/createSurfels.js';
+import { getFirstTexel, NO_SURFEL } from '../surfels/createSurfels.js';
+import type { Surface } from '../surfels/sampleSurface.js';
+import { CellBlend, DISPLACEMENT, GAIN, type SurfelAttributes, WEIGHT } from './CellBlend.js';
 
+/** A 3-channel image and the projection from the model frame to its pixels. */
 export interface Layer {
-  image: ByteRaster;
+  pixels: ByteRaster;
   projection: Projection;
 }
 
+export interface BakeTarget {
+  atlas: Atlas;
+  texels: Fragments;
+  surface: Surface;
+}
+
+// Scratch buffers of the per-texel loop.
+const point = new Float32Array(3);
+const uv = new Float32Array(2);
+const color = new Float32Array(3);
+
+/** Writes to `color` what `layer` shows at `point`, displaced by the blended `values`. */
+function sampleLayer({ pixels, projection }: Layer, values: Float32Array): void {
+  const inverseWeight = 1 / values[WEIGHT];
+  const x = point[0] + values[DISPLACEMENT] * inverseWeight;
+  const y = point[1] + values[DISPLACEMENT + 1] * inverseWeight;
+  const z = point[2] + values[DISPLACEMENT + 2] * inverseWeight;
+  const depth = projection[8] * x + projection[9] * y + projection[10] * z + projection[11];
+  uv[0] =
+    (projection[0] * x + projection[1] * y + projection[2] * z + projection[3]) /
+    (depth * pixels.width);
+  uv[1] =
+    (projection[4] * x + projection[5] * y + projection[6] * z + projection[7]) /
+    (depth * pixels.height);
+  sampleColor(pixels, uv, color);
+}
+
+/** Adds the selected label's weighted red, green, blue and weight to `sums` for each texel of a cell. */
+function accumulateLayer(
+  { atlas, texels }: BakeTarget,
+  firstTexel: number,
+  blend: CellBlend,
+  layer: Layer | undefined,
+  sums: Float32Array
+): void {
+  const cellSize = texels.size / ATLAS_GRID_SIZE;
+  const { values } = blend;
+  if (!layer) color.fill(1);
+  for (let row = 0; row < cellSize; row++) {
+    blend.selectRow(row);
+    for (let column = 0; column < cellSize; column++) {
+      blend.advanceTexel();
+      const texel = firstTexel + row * texels.size + column;
+      if (texels.triangles[texel] === NO_TRIANGLE) continue;
+      if (layer) {
+        interpolateAttribute(texels, texel, atlas.indices, atlas.positions, point);
+        sampleLayer(layer, values);
+      }
+      // Cubing the weight narrows the band in which two photos overlap and could ghost.
+      const squaredWeight = values[WEIGHT] * values[WEIGHT];
+      const index = 4 * (row * cellSize + column);
+      sums[index] += squaredWeight * values[GAIN] * color[0];
+      sums[index + 1] += squaredWeight * values[GAIN + 1] * color[1];
+      sums[index + 2] += squaredWeight * values[GAIN + 2] * color[2];
+      sums[index + 3] += squaredWeight * values[WEIGHT];
+    }
+  }
+}
+
+function writeCell(
+  sums: Float32Array,
+  firstTexel: number,
+  size: number,
+  output: Uint8ClampedArray
+): void {
+  const cellSize = size / ATLAS_GRID_SIZE;
+  for (let row = 0; row < cellSize; row++) {
+    for (let column = 0; column < cellSize; column++) {
+      const source = 4 * (row * cellSize + column);
+      if (sums[source + 3] === 0) continue;
+      const target = 3 * (firstTexel + row * size + column);
+      const inverseWeight = 1 / sums[source + 3];
+      output[target] = sums[source] * inverseWeight;
+      output[target + 1] = sums[source + 1] * inverseWeight;
+      output[target + 2] = sums[source + 2] * inverseWeight;
+    }
+  }
+}
+
+/**
+ * Paints each chart texel with `layers[label]` times the gain, cross-fading where labels meet.
+ * A label without a layer is painted with the gain alone.
+ */
 export function bakeLayers(
-  atlas: Atlas,
-  texels: Fragments,
-  surfels: Surfels,
-  labels: Uint8Array,
-  gains: Float32Array,
+  target: BakeTarget,
+  attributes: SurfelAttributes,
   layers: Layer[]
 ): ByteRaster {
-  const size = texels.size;
+  const { size } = target.texels;
   const cellSize = size / ATLAS_GRID_SIZE;
+  const blend = new CellBlend(target.surface, attributes, cellSize);
+  const sums = new Float32Array(4 * cellSize * cellSize);
   const output = new Uint8ClampedArray(3 * size * size);
-  const kernel = new Float32Array(9 * cellSize * cellSize).map((_, index) => {
-    const spline = (t: number, k: number): number =>
-      [(1 - t) ** 2 / 2, 0.75 - (t - 0.5) ** 2, (t * t) / 2][k];
-    const texel = Math.floor(index / 9);
-    return (
-      spline(((texel % cellSize) + 0.5) / cellSize, index % 3) *
-      spline((Math.floor(texel / cellSize) + 0.5) / cellSize, Math.floor((index % 9) / 3))
-    );
-  });
-  const point = new Float32Array(3),
-    uv = new Float32Array(2),
-    color = new Float32Array(3);
-  surfels.cellSurfels.forEach((surfel, cell) => {
+  target.surface.cellSurfels.forEach((surfel, cell) => {
     if (surfel === NO_SURFEL) return;
-    const groups: { label: number; taps: number[]; surfels: number[] }[] = [];
-    for (let tap = 0; tap < 9; tap++) {
-      const other =
-        surfels.cellSurfels[cell + (Math.floor(tap / 3) - 1) * ATLAS_GRID_SIZE + (tap % 3) - 1] ??
-        NO_SURFEL;
-      if (other === NO_SURFEL || surfels.charts[other] !== surfels.charts[surfel]) continue;
-      let group = groups.find(({ label }) => label === labels[other]);
-      if (!group) groups.push((group = { label: labels[other], taps: [], surfels: [] }));
-      group.taps.push(tap);
-      group.surfels.push(other);
+    const firstTexel = getFirstTexel(cell, size);
+    sums.fill(0);
+    for (const label of blend.selectCell(cell)) {
+      blend.selectLabel(label);
+      accumulateLayer(target, firstTexel, blend, layers.at(label), sums);
     }
-    const first = getFirstTexel(cell, size);
-    for (let index = 0; index < cellSize * cellSize; index++) {
-      const texel = first + Math.floor(index / cellSize) * size + (index % cellSize);
-      if (texels.triangles[texel] === NO_TRIANGLE) continue;
-      interpolateAttribute(texels, texel, atlas.indices, atlas.positions, point);
-      let red = 0,
-        green = 0,
-        blue = 0,
-        total = 0;
-      for (const group of groups) {
-        let w = 0,
-          r = 0,
-          g = 0,
-          b = 0;
-        for (let k = 0; k < group.taps.length; k++) {
-          const weight = kernel[9 * index + group.taps[k]],
-            s = 3 * group.surfels[k];
-          w += weight;
-          r += weight * gains[s];
-          g += weight * gains[s + 1];
-          b += weight * gains[s + 2];
-        }
-        if (group.label === HIDDEN) {
-          color[0] = color[1] = color[2] = 1;
-        } else {
-          const { image, projection: p } = layers[group.label];
-          const depth = p[8] * point[0] + p[9] * point[1] + p[10] * point[2] + p[11];
-          uv[0] =
-            (p[0] * point[0] + p[1] * point[1] + p[2] * point[2] + p[3]) / (depth * image.width);
-          uv[1] =
-            (p[4] * point[0] + p[5] * point[1] + p[6] * point[2] + p[7]) / (depth * image.height);
-          sampleColor(image, uv, color);
-        }
-        red += w * w * r * color[0];
-        green += w * w * g * color[1];
-        blue += w * w * b * color[2];
-        total += w * w * w;
-      }
-      output[3 * texel] = red / total;
-      output[3 * texel + 1] = green / total;
-      output[3 * texel + 2] = blue / total;
-    }
+    writeCell(sums, firstTexel, size, output);
   });
   return { width: size, height: size, channelCount: 3, data: new Uint8Array(output.buffer) };
 }

@@ -1,60 +1,70 @@
 import { solveSymmetricSystem } from '../../math/linearSystem.js';
-import { computeQuantiles } from '../../math/statistics.js';
-import type { Vector3 } from '../../math/vector.js';
-import type { TextureSource } from '../sources/textureSource.js';
+import { readVector, type Vector3 } from '../../math/vector.js';
+import type { Observation } from '../sources/observeSurfels.js';
+import { computeMedianColor } from './findPalette.js';
+import { measureLightStep } from './measureLightStep.js';
 
-const MIN_SCORE = 0.2;
-/** Ratios of darker or brighter sRGB values measure noise or clipping. */
-const MIN_VALUE = 25;
-const MAX_VALUE = 250;
+const MIN_SHARED_SCORE = 0.2;
 /** The pull of each gain towards 1, in shared surfels. */
 const PRIOR_WEIGHT = 40;
 
-function listLogRatios(first: TextureSource, second: TextureSource, channel: number): number[] {
-  const logRatios: number[] = [];
-  first.scores.forEach((score, surfel) => {
-    if (score < MIN_SCORE || second.scores[surfel] < MIN_SCORE) return;
-    const firstValue = first.colors[3 * surfel + channel];
-    const secondValue = second.colors[3 * surfel + channel];
-    if (
-      Math.min(firstValue, secondValue) > MIN_VALUE &&
-      Math.max(firstValue, secondValue) < MAX_VALUE
-    ) {
-      logRatios.push(Math.log(secondValue / firstValue));
-    }
-  });
-  return logRatios;
+/** The median light step from photo `first` to photo `second` over `surfelCount` shared surfels. */
+interface PhotoPair {
+  first: number;
+  second: number;
+  step: Vector3;
+  surfelCount: number;
 }
 
-function solveLogGains(sources: TextureSource[], channel: number): Float64Array {
-  const count = sources.length;
-  const matrix = new Float64Array(count * count);
-  const rightSide = new Float64Array(count);
-  for (let first = 0; first < count; first++) {
-    matrix[first * count + first] += PRIOR_WEIGHT;
-    for (let second = first + 1; second < count; second++) {
-      const logRatios = listLogRatios(sources[first], sources[second], channel);
-      const weight = logRatios.length;
-      if (weight === 0) continue;
-      const [median] = computeQuantiles(logRatios, [0.5]);
-      matrix[first * count + first] += weight;
-      matrix[second * count + second] += weight;
-      matrix[first * count + second] -= weight;
-      matrix[second * count + first] -= weight;
-      rightSide[first] += weight * median;
-      rightSide[second] -= weight * median;
+function listLightSteps(first: Observation, second: Observation): Vector3[] {
+  const steps: Vector3[] = [];
+  first.scores.forEach((score, surfel) => {
+    if (Math.min(score, second.scores[surfel]) < MIN_SHARED_SCORE) return;
+    const step = measureLightStep(
+      readVector(first.colors, surfel),
+      readVector(second.colors, surfel)
+    );
+    if (step) steps.push(step);
+  });
+  return steps;
+}
+
+function comparePhotos(observations: Observation[]): PhotoPair[] {
+  const pairs: PhotoPair[] = [];
+  for (let second = 1; second < observations.length; second++) {
+    for (let first = 0; first < second; first++) {
+      const steps = listLightSteps(observations[first], observations[second]);
+      if (steps.length === 0) continue;
+      pairs.push({ first, second, step: computeMedianColor(steps), surfelCount: steps.length });
     }
+  }
+  return pairs;
+}
+
+function solveLogGains(pairs: PhotoPair[], photoCount: number, channel: number): Float64Array {
+  const matrix = new Float64Array(photoCount * photoCount);
+  const rightSide = new Float64Array(photoCount);
+  for (let photo = 0; photo < photoCount; photo++)
+    matrix[photo * photoCount + photo] = PRIOR_WEIGHT;
+  for (const { first, second, step, surfelCount } of pairs) {
+    matrix[first * photoCount + first] += surfelCount;
+    matrix[second * photoCount + second] += surfelCount;
+    matrix[first * photoCount + second] -= surfelCount;
+    matrix[second * photoCount + first] -= surfelCount;
+    rightSide[first] += surfelCount * step[channel];
+    rightSide[second] -= surfelCount * step[channel];
   }
   return solveSymmetricSystem(matrix, rightSide);
 }
 
 /**
- * Returns per source the red, green and blue factors that make the sources agree on the surfels that
+ * Returns per photo the red, green and blue gains that make the photos agree on the surfels that
  * they share. This removes differences of exposure and white balance and keeps their mean.
  */
-export function equalizePhotos(sources: TextureSource[]): Vector3[] {
+export function equalizePhotos(observations: Observation[]): Vector3[] {
+  const pairs = comparePhotos(observations);
   const [red, green, blue] = [0, 1, 2].map((channel) =>
-    solveLogGains(sources, channel).map(Math.exp)
+    solveLogGains(pairs, observations.length, channel).map(Math.exp)
   );
-  return sources.map((_, index) => [red[index], green[index], blue[index]]);
+  return observations.map((_, photo) => [red[photo], green[photo], blue[photo]]);
 }

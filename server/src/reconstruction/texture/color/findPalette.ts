@@ -1,29 +1,35 @@
 import { computeQuantiles, findMinimum } from '../../math/statistics.js';
-import { getLength, subtractVectors, type Vector3 } from '../../math/vector.js';
+import type { Vector3 } from '../../math/vector.js';
 
-const MAX_COLOR_COUNT = 10;
-const SAMPLE_COUNT = 600;
-const CLUSTER_RADIUS = 0.2;
+export const NO_PALETTE_ENTRY = 255;
+
+const MAX_COLOR_COUNT = 8;
+const SAMPLE_COUNT = 500;
+/** In the units of `describeColor`. */
+const CLUSTER_RADIUS = 0.24;
+const MAX_MATCH_DISTANCE = 1.5 * CLUSTER_RADIUS;
 /** Rarer colours are highlights, stickers or mixtures at an edge. */
-const MIN_CLUSTER_FRACTION = 0.015;
-const DARK_OFFSET = 40;
-const BRIGHTNESS_WEIGHT = 0.55;
+const MIN_CLUSTER_FRACTION = 0.02;
+const DARK_OFFSET = 50;
+const BRIGHTNESS_WEIGHT = 0.65;
 
 /** Maps sRGB to a space in which the lit and shaded faces of one brick colour are close. */
-function describeColor([red, green, blue]: Vector3): Vector3 {
-  const brightness = Math.max(red, green, blue) + DARK_OFFSET;
+function describeColor(color: Vector3): Vector3 {
+  const brightness = Math.max(color[0], color[1], color[2]) + DARK_OFFSET;
   return [
-    (red - green) / brightness,
-    (green - blue) / brightness,
+    (color[0] - color[1]) / brightness,
+    (color[1] - color[2]) / brightness,
     BRIGHTNESS_WEIGHT * Math.log(brightness),
   ];
 }
 
-export function measureColorDistance(first: Vector3, second: Vector3): number {
-  return getLength(subtractVectors(describeColor(first), describeColor(second)));
+function measureSquaredDistance(a: Vector3, b: Vector3): number {
+  return (
+    (a[0] - b[0]) * (a[0] - b[0]) + (a[1] - b[1]) * (a[1] - b[1]) + (a[2] - b[2]) * (a[2] - b[2])
+  );
 }
 
-function computeMedianColor(colors: Vector3[]): Vector3 {
+export function computeMedianColor(colors: Vector3[]): Vector3 {
   const [red, green, blue] = [0, 1, 2].flatMap((channel) =>
     computeQuantiles(
       colors.map((color) => color[channel]),
@@ -37,8 +43,12 @@ function computeMedianColor(colors: Vector3[]): Vector3 {
 export function findPalette(colors: Vector3[]): Vector3[] {
   const stride = Math.ceil(colors.length / SAMPLE_COUNT);
   const samples = colors.filter((_, index) => index % stride === 0);
-  let clusters = samples.map((center) =>
-    samples.filter((color) => measureColorDistance(color, center) < CLUSTER_RADIUS)
+  const descriptors = samples.map(describeColor);
+  let clusters = descriptors.map((center) =>
+    samples.filter(
+      (_, index) =>
+        measureSquaredDistance(descriptors[index], center) < CLUSTER_RADIUS * CLUSTER_RADIUS
+    )
   );
   const palette: Vector3[] = [];
   while (palette.length < MAX_COLOR_COUNT && clusters.length > 0) {
@@ -49,4 +59,18 @@ export function findPalette(colors: Vector3[]): Vector3[] {
       .filter((cluster) => cluster.length > MIN_CLUSTER_FRACTION * samples.length);
   }
   return palette;
+}
+
+/** Returns a function from an sRGB colour to its index in `palette`, or `NO_PALETTE_ENTRY`. */
+export function createColorClassifier(palette: Vector3[]): (color: Vector3) => number {
+  const descriptors = palette.map(describeColor);
+  const entries = [...palette.keys()];
+  return (color) => {
+    const descriptor = describeColor(color);
+    const nearest = findMinimum(entries, (entry) =>
+      measureSquaredDistance(descriptors[entry], descriptor)
+    );
+    const distance = Math.sqrt(measureSquaredDistance(descriptors[nearest], descriptor));
+    return distance < MAX_MATCH_DISTANCE ? nearest : NO_PALETTE_ENTRY;
+  };
 }

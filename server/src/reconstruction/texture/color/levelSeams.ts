@@ -1,17 +1,14 @@
-import { HIDDEN } from '../sources/selectSources.js';
+import { readVector } from '../../math/vector.js';
+import { HIDDEN } from '../sources/sourceMap.js';
 import type { SurfelGraph } from '../surfels/surfelGraph.js';
+import { measureLightStep } from './measureLightStep.js';
 
-/** Added to sRGB values before taking ratios, so that noise in dark areas has no effect. */
-const DARK_OFFSET = 20;
-/** A larger log ratio between channels means different bricks, not different light. */
-const MAX_HUE_STEP = 0.35;
-const MAX_BRIGHTNESS_STEP = 0.6;
 /** Weak seam links average the steps along a seam instead of following each one. */
 const SEAM_WEIGHT = 0.5;
 /** A correction fades over about 1 / sqrt(DECAY) surfels. */
 const DECAY = 0.004;
 const OVERRELAXATION = 1.8;
-const ITERATION_COUNT = 40;
+const ITERATION_COUNT = 28;
 
 interface LinkTargets {
   weights: Float32Array;
@@ -34,16 +31,9 @@ function measureSeams(
         weights[link] = 1;
         continue;
       }
-      const step = [0, 1, 2].map((channel) =>
-        Math.log(
-          (colors[3 * neighbor + channel] + DARK_OFFSET) /
-            (colors[3 * surfel + channel] + DARK_OFFSET)
-        )
-      );
-      const isSameBrickColor =
-        Math.max(...step) - Math.min(...step) < MAX_HUE_STEP &&
-        Math.max(...step.map(Math.abs)) < MAX_BRIGHTNESS_STEP;
-      weights[link] = isSameBrickColor ? SEAM_WEIGHT : 0;
+      const step = measureLightStep(readVector(colors, surfel), readVector(colors, neighbor));
+      if (!step) continue;
+      weights[link] = SEAM_WEIGHT;
       steps.set(step, 3 * link);
     }
   });
@@ -65,17 +55,22 @@ export function levelSeams(
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
     for (let surfel = 0; surfel < labels.length; surfel++) {
       if (labels[surfel] === HIDDEN) continue;
-      for (let channel = 0; channel < 3; channel++) {
-        let sum = 0;
-        let weightSum = DECAY;
-        for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
-          sum +=
-            weights[link] * (logGains[3 * neighbors[link] + channel] + steps[3 * link + channel]);
-          weightSum += weights[link];
-        }
-        logGains[3 * surfel + channel] +=
-          OVERRELAXATION * (sum / weightSum - logGains[3 * surfel + channel]);
+      let red = 0;
+      let green = 0;
+      let blue = 0;
+      let weightSum = DECAY;
+      for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
+        const weight = weights[link];
+        const neighbor = 3 * neighbors[link];
+        red += weight * (logGains[neighbor] + steps[3 * link]);
+        green += weight * (logGains[neighbor + 1] + steps[3 * link + 1]);
+        blue += weight * (logGains[neighbor + 2] + steps[3 * link + 2]);
+        weightSum += weight;
       }
+      const index = 3 * surfel;
+      logGains[index] += OVERRELAXATION * (red / weightSum - logGains[index]);
+      logGains[index + 1] += OVERRELAXATION * (green / weightSum - logGains[index + 1]);
+      logGains[index + 2] += OVERRELAXATION * (blue / weightSum - logGains[index + 2]);
     }
   }
   return logGains.map(Math.exp);

@@ -1,44 +1,62 @@
 import { findMinimum } from '../../math/statistics.js';
-import type { Surfels } from '../surfels/createSurfels.js';
+import type { Surface } from '../surfels/sampleSurface.js';
 import type { MirrorPlane } from './mirrorPlane.js';
 
-const COLUMN_RESOLUTION = 48;
+/** Rays along the model's longest side. */
+const RAY_RESOLUTION = 40;
 const MIN_AXIS_COSINE = 0.6;
-const MIN_SYMMETRIC_FRACTION = 0.3;
+/** A midpoint supports the planes within this fraction of the model's longest side. */
+const VOTE_RADIUS = 0.025;
+/** Most builds have one mirror plane, so the better axis needs less evidence than the other. */
+const MIN_BEST_SUPPORT = 0.3;
+const MIN_SECOND_SUPPORT = 0.6;
 
-function listMidpoints(
-  { count, positions, normals }: Surfels,
-  axis: 0 | 2,
-  modelSize: number
-): number[] {
-  const columns = new Map<number, { min: number; max: number }>();
-  const quantize = (value: number): number => Math.round((value / modelSize) * COLUMN_RESOLUTION);
+/** For a grid of rays along `axis`, returns the midpoints between entering and leaving the model. */
+function listMidpoints({ count, positions, normals, modelSize }: Surface, axis: 0 | 2): number[] {
+  const rays = new Map<number, { min: number; max: number }>();
+  const scale = RAY_RESOLUTION / modelSize;
   for (let surfel = 0; surfel < count; surfel++) {
-    const facing = normals[3 * surfel + axis];
-    if (Math.abs(facing) < MIN_AXIS_COSINE) continue;
-    const key =
-      quantize(positions[3 * surfel + 1]) * 4 * COLUMN_RESOLUTION +
-      quantize(positions[3 * surfel + 2 - axis]);
-    const column = columns.get(key) ?? { min: Infinity, max: -Infinity };
-    if (facing > 0) column.max = Math.max(column.max, positions[3 * surfel + axis]);
-    else column.min = Math.min(column.min, positions[3 * surfel + axis]);
-    columns.set(key, column);
+    const cosine = normals[3 * surfel + axis];
+    if (Math.abs(cosine) < MIN_AXIS_COSINE) continue;
+    const row = Math.round(positions[3 * surfel + 1] * scale);
+    const column = Math.round(positions[3 * surfel + 2 - axis] * scale);
+    const key = row * 2 * RAY_RESOLUTION + column;
+    const ray = rays.get(key) ?? { min: Infinity, max: -Infinity };
+    if (cosine > 0) ray.max = Math.max(ray.max, positions[3 * surfel + axis]);
+    else ray.min = Math.min(ray.min, positions[3 * surfel + axis]);
+    rays.set(key, ray);
   }
-  return [...columns.values()]
+  return [...rays.values()]
     .filter(({ min, max }) => min < max)
     .map(({ min, max }) => (min + max) / 2);
 }
 
-export function findMirrorPlanes(surfels: Surfels, modelSize: number): MirrorPlane[] {
-  return ([0, 2] as const).flatMap((axis) => {
-    const midpoints = listMidpoints(surfels, axis, modelSize);
-    const radius = 0.02 * modelSize;
-    const countVotes = (offset: number): number =>
-      midpoints.reduce(
-        (sum, midpoint) => sum + Math.max(0, 1 - ((midpoint - offset) / radius) ** 2),
-        0
+/** Returns the weighted fraction of `midpoints` that lie within `radius` of `offset`. */
+function measureSupport(midpoints: number[], offset: number, radius: number): number {
+  let support = 0;
+  for (const midpoint of midpoints) {
+    const distance = (midpoint - offset) / radius;
+    support += Math.max(1 - distance * distance, 0) / midpoints.length;
+  }
+  return support;
+}
+
+/**
+ * Returns the lattice planes about which much of the shape is symmetric, best first. Voting finds the
+ * plane of a house that stands off-centre on its baseplate, which the bounding box would miss.
+ */
+export function findMirrorPlanes(surface: Surface): MirrorPlane[] {
+  const radius = VOTE_RADIUS * surface.modelSize;
+  return ([0, 2] as const)
+    .map((axis) => {
+      const midpoints = listMidpoints(surface, axis);
+      const offset = findMinimum(
+        midpoints,
+        (candidate) => -measureSupport(midpoints, candidate, radius)
       );
-    const offset = findMinimum(midpoints, (candidate) => -countVotes(candidate));
-    return countVotes(offset) > MIN_SYMMETRIC_FRACTION * midpoints.length ? [{ axis, offset }] : [];
-  });
+      return { axis, offset, support: measureSupport(midpoints, offset, radius) };
+    })
+    .sort((a, b) => b.support - a.support)
+    .filter(({ support }, rank) => support > (rank === 0 ? MIN_BEST_SUPPORT : MIN_SECOND_SUPPORT))
+    .map(({ axis, offset }) => ({ axis, offset }));
 }

@@ -1,6 +1,6 @@
 import type { SurfelGraph } from './surfelGraph.js';
 
-const RELAXATION_PASS_COUNT = 12;
+const RELAXATION_PASS_COUNT = 6;
 
 /** Returns the unknown surfels that are connected to a known one, nearest first. */
 function listByDistance({ offsets, neighbors }: SurfelGraph, isKnown: Uint8Array): number[] {

@@ -5,6 +5,24 @@ const SWEEP_COUNT = 8;
 /** Each surfel lies on about two chains of the graph, a row and a column, which share its belief. */
 const BELIEF_SHARE = 0.5;
 
+/** Whether one label is so much cheaper that no neighbour can change the surfel or its messages. */
+function isDecided(
+  { offsets }: SurfelGraph,
+  costs: Float32Array[],
+  seamCosts: Float32Array,
+  surfel: number
+): boolean {
+  let lowest = Infinity;
+  let secondLowest = Infinity;
+  for (const labelCosts of costs) {
+    secondLowest = Math.min(secondLowest, Math.max(lowest, labelCosts[surfel]));
+    lowest = Math.min(lowest, labelCosts[surfel]);
+  }
+  let margin = secondLowest - lowest;
+  for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) margin -= seamCosts[link];
+  return margin > 0;
+}
+
 /**
  * Gives each surfel a label so as to minimise the sum of `costs[label][surfel]` and of `seamCosts[link]`
  * over the links between different labels (a Potts model), by tree-reweighted message passing.
@@ -52,12 +70,15 @@ export function selectLabels(
     }
   };
 
+  let surfels = [...labels.keys()];
   for (let sweep = 0; sweep < SWEEP_COUNT; sweep++) {
-    for (let step = 0; step < labels.length; step++) {
-      const surfel = sweep % 2 === 0 ? step : labels.length - 1 - step;
+    for (const surfel of surfels) {
       updateBeliefs(surfel);
       for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) sendMessage(link);
     }
+    if (sweep === 0)
+      surfels = surfels.filter((surfel) => !isDecided(graph, costs, seamCosts, surfel));
+    surfels.reverse();
   }
   return labels;
 }

@@ -59,12 +59,12 @@ export function linkSurfels(atlas: Atlas, { count, charts, cellSurfels }: Surfel
 /** Returns one value per link. */
 export function mapLinks(
   { offsets, neighbors }: SurfelGraph,
-  getValue: (surfel: number, neighbor: number) => number
+  getValue: (surfel: number, neighbor: number, link: number) => number
 ): Float32Array {
   const values = new Float32Array(neighbors.length);
   for (let surfel = 0; surfel < offsets.length - 1; surfel++) {
     for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
-      values[link] = getValue(surfel, neighbors[link]);
+      values[link] = getValue(surfel, neighbors[link], link);
     }
   }
   return values;

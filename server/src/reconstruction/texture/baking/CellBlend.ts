@@ -1,0 +1,90 @@
+import { ATLAS_GRID_SIZE } from '../atlas/layOutCharts.js';
+import { NO_SURFEL, type Surfels } from '../surfels/createSurfels.js';
+
+/** Offsets in `CellBlend.values`. Gain and displacement have 3 components, premultiplied by weight. */
+export const WEIGHT = 0;
+export const GAIN = 1;
+export const DISPLACEMENT = 4;
+const VALUE_COUNT = 7;
+
+export interface SurfelAttributes {
+  labels: Uint8Array;
+  /** Red, green and blue factor on the colour of the surfel's layer. */
+  gains: Float32Array;
+  /** x, y, z in metres, added to a position before it is projected into the layer. */
+  displacements: Float32Array;
+}
+
+/**
+ * Interpolates the attributes of one label across one atlas cell. Each corner of the cell sums the
+ * adjacent surfels of that label in the same chart, so values are continuous from cell to cell.
+ */
+export class CellBlend {
+  /** The values at the current texel. */
+  readonly values = new Float32Array(VALUE_COUNT);
+  private readonly increments = new Float32Array(VALUE_COUNT);
+  /** Top left, top right, bottom left, bottom right. */
+  private readonly corners = new Float32Array(4 * VALUE_COUNT);
+  /** The 3 x 3 surfels around the cell. */
+  private readonly neighborhood = new Int32Array(9);
+
+  constructor(
+    private readonly surfels: Surfels,
+    private readonly attributes: SurfelAttributes,
+    private readonly cellSize: number
+  ) {}
+
+  /** Returns the labels that have weight in `cell`. */
+  selectCell(cell: number): number[] {
+    const { cellSurfels, charts } = this.surfels;
+    const labels: number[] = [];
+    for (let index = 0; index < 9; index++) {
+      const column = (cell % ATLAS_GRID_SIZE) + (index % 3) - 1;
+      const row = Math.floor(cell / ATLAS_GRID_SIZE) + Math.floor(index / 3) - 1;
+      const isInGrid = Math.min(column, row) >= 0 && Math.max(column, row) < ATLAS_GRID_SIZE;
+      const surfel = isInGrid ? cellSurfels[row * ATLAS_GRID_SIZE + column] : NO_SURFEL;
+      const isInChart = surfel !== NO_SURFEL && charts[surfel] === charts[cellSurfels[cell]];
+      this.neighborhood[index] = isInChart ? surfel : NO_SURFEL;
+      if (isInChart && !labels.includes(this.attributes.labels[surfel]))
+        labels.push(this.attributes.labels[surfel]);
+    }
+    return labels;
+  }
+
+  selectLabel(label: number): void {
+    const { corners, neighborhood } = this;
+    const { labels, gains, displacements } = this.attributes;
+    corners.fill(0);
+    for (let corner = 0; corner < 4; corner++) {
+      const start = corner * VALUE_COUNT;
+      for (let quadrant = 0; quadrant < 4; quadrant++) {
+        const surfel =
+          neighborhood[3 * ((corner >> 1) + (quadrant >> 1)) + (corner & 1) + (quadrant & 1)];
+        if (surfel === NO_SURFEL || labels[surfel] !== label) continue;
+        corners[start + WEIGHT]++;
+        for (let component = 0; component < 3; component++) {
+          corners[start + GAIN + component] += gains[3 * surfel + component];
+          corners[start + DISPLACEMENT + component] += displacements[3 * surfel + component];
+        }
+      }
+    }
+  }
+
+  /** Moves to just before the first texel of `row`. */
+  selectRow(row: number): void {
+    const { corners, values, increments, cellSize } = this;
+    const fraction = (row + 0.5) / cellSize;
+    for (let index = 0; index < VALUE_COUNT; index++) {
+      const left = corners[index] * (1 - fraction) + corners[2 * VALUE_COUNT + index] * fraction;
+      const right =
+        corners[VALUE_COUNT + index] * (1 - fraction) + corners[3 * VALUE_COUNT + index] * fraction;
+      increments[index] = (right - left) / cellSize;
+      values[index] = left - increments[index] / 2;
+    }
+  }
+
+  advanceTexel(): void {
+    const { values, increments } = this;
+    for (let index = 0; index < VALUE_COUNT; index++) values[index] += increments[index];
+  }
+}

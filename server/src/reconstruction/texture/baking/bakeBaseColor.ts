@@ -1,0 +1,45 @@
+import type { CalibratedPhoto } from '../../buildGeometry.js';
+import type { ByteRaster } from '../../raster/raster.js';
+import type { ColorCorrection } from '../color/correctColors.js';
+import { drawBrickJoints } from '../hidden/drawBrickJoints.js';
+import { fillHiddenSurfels } from '../hidden/fillHiddenSurfels.js';
+import { mirrorProjection } from '../sources/mirrorPlane.js';
+import { HIDDEN, type SourceMap } from '../sources/sourceMap.js';
+import { bakeLayers, type BakeTarget } from './bakeLayers.js';
+import { fillGutters } from './fillGutters.js';
+import { prefilterPhoto } from './prefilterPhoto.js';
+
+export async function bakeBaseColor(
+  target: BakeTarget,
+  photos: CalibratedPhoto[],
+  map: SourceMap,
+  correction: ColorCorrection
+): Promise<ByteRaster> {
+  const texelsPerMeter = target.atlas.uvsPerMeter * target.texels.size;
+  const photoLayers = await Promise.all(
+    photos.map((photo) => prefilterPhoto(photo, texelsPerMeter))
+  );
+  const layers = map.sources.map(({ photoIndex, mirrorPlane }) => {
+    const { pixels, projection } = photoLayers[photoIndex];
+    return {
+      pixels,
+      projection: mirrorPlane ? mirrorProjection(mirrorPlane, projection) : projection,
+    };
+  });
+
+  const fill = fillHiddenSurfels(target.surface, map, correction.colors);
+  const attributes = {
+    // Each plain colour is a label of its own, without a layer, so that its border is crisp.
+    labels: map.labels.map((label, surfel) =>
+      label === HIDDEN ? layers.length + fill.entries[surfel] : label
+    ),
+    gains: correction.gains.map((gain, index) =>
+      map.labels[Math.floor(index / 3)] === HIDDEN ? fill.colors[index] : gain
+    ),
+    displacements: map.displacements,
+  };
+  const baseColor = bakeLayers(target, attributes, layers);
+  drawBrickJoints(baseColor, target, map.labels);
+  fillGutters(baseColor, target.texels);
+  return baseColor;
+}

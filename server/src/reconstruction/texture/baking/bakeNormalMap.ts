@@ -1,0 +1,92 @@
+import type { CalibratedPhoto, CropMaps } from '../../buildGeometry.js';
+import type { ByteRaster } from '../../raster/raster.js';
+import { interpolateAttribute, NO_TRIANGLE } from '../../rendering/rasterizeMesh.js';
+import { type MirrorPlane, mirrorProjection } from '../sources/mirrorPlane.js';
+import { HIDDEN, type SourceMap } from '../sources/sourceMap.js';
+import { bakeLayers, type BakeTarget, type Layer } from './bakeLayers.js';
+import { fillGutters } from './fillGutters.js';
+import { measureGrooves } from './measureGrooves.js';
+
+/** The byte that encodes a component of 0; -1 is 0 and 1 is 255. */
+const ZERO_BYTE = 127.5;
+/** Relative to the predicted normal, which is crisp but can be wrong. */
+const MESH_NORMAL_WEIGHT = 0.6;
+/** Keeps a normal in front of the surface. */
+const MIN_OUTWARD_COMPONENT = 0.8;
+const GROOVE_SLOPE = 5;
+
+/** Encodes a photo's predicted normals in the model frame. */
+function createNormalLayer(
+  { normal, projection }: CropMaps,
+  mirrorPlane: MirrorPlane | null
+): Layer {
+  const encoded = normal.data.map(
+    (value, index) => ZERO_BYTE * (1 + (index % 3 === mirrorPlane?.axis ? -value : value))
+  );
+  // Crop coordinates span -1..1, so a pixel coordinate is (coordinate + 1) * size / 2.
+  const pixelProjection = projection.map((value, index) =>
+    index < 8 ? ((value + projection[8 + (index % 4)]) * normal.width) / 2 : value
+  );
+  return {
+    pixels: { ...normal, data: new Uint8Array(encoded) },
+    projection: mirrorPlane ? mirrorProjection(mirrorPlane, pixelProjection) : pixelProjection,
+  };
+}
+
+/** Rewrites model-frame normals as tangent-space ones, in place, and tilts them into the grooves. */
+function convertToTangentSpace(
+  { data }: ByteRaster,
+  { atlas, texels }: BakeTarget,
+  grooveDepths: Float32Array
+): void {
+  const { size } = texels;
+  const normal = new Float32Array(3);
+  const tangent = new Float32Array(4);
+  for (let texel = 0; texel < size * size; texel++) {
+    if (texels.triangles[texel] === NO_TRIANGLE) continue;
+    interpolateAttribute(texels, texel, atlas.indices, atlas.normals, normal);
+    interpolateAttribute(texels, texel, atlas.indices, atlas.tangents, tangent);
+    const isInterior = texel >= size && texel < size * (size - 1);
+    let right = isInterior ? GROOVE_SLOPE * (grooveDepths[texel + 1] - grooveDepths[texel - 1]) : 0;
+    let up = isInterior
+      ? GROOVE_SLOPE * (grooveDepths[texel - size] - grooveDepths[texel + size])
+      : 0;
+    let outward = MESH_NORMAL_WEIGHT;
+    for (let axis = 0; axis < 3; axis++) {
+      const predicted = data[3 * texel + axis] / ZERO_BYTE - 1;
+      const second = (axis + 1) % 3;
+      const third = (axis + 2) % 3;
+      right += predicted * tangent[axis];
+      up += predicted * (normal[second] * tangent[third] - normal[third] * tangent[second]);
+      outward += predicted * normal[axis];
+    }
+    outward = Math.max(outward, MIN_OUTWARD_COMPONENT);
+    const scale = ZERO_BYTE / Math.sqrt(right * right + up * up + outward * outward);
+    data[3 * texel] = Math.round(ZERO_BYTE + right * scale);
+    data[3 * texel + 1] = Math.round(ZERO_BYTE + up * scale);
+    data[3 * texel + 2] = Math.round(ZERO_BYTE + outward * scale);
+  }
+}
+
+/**
+ * Bakes the relief that the mesh lacks. Studs and edges come from the normals predicted for the photo
+ * that paints each region, so they line up with the colours; joints come from `baseColor`.
+ */
+export async function bakeNormalMap(
+  target: BakeTarget,
+  photos: CalibratedPhoto[],
+  map: SourceMap,
+  baseColor: ByteRaster
+): Promise<ByteRaster> {
+  const grooveDepths = await measureGrooves(baseColor, target.texels.size);
+  const layers = map.sources.map(({ photoIndex, mirrorPlane }) =>
+    createNormalLayer(photos[photoIndex].crop, mirrorPlane)
+  );
+  const gains = map.colors.map((_, index) =>
+    map.labels[Math.floor(index / 3)] === HIDDEN ? ZERO_BYTE : 1
+  );
+  const normalMap = bakeLayers(target, { ...map, gains }, layers);
+  convertToTangentSpace(normalMap, target, grooveDepths);
+  fillGutters(normalMap, target.texels);
+  return normalMap;
+}

@@ -1,0 +1,69 @@
+import type { Vector3 } from '../../math/vector.js';
+import { NO_SURFEL, type Surfels } from './createSurfels.js';
+
+/** Cell coordinates wrap around at this power of two. */
+const GRID_SIZE = 64;
+const MIN_NORMAL_COSINE = 0.4;
+
+function getCell(x: number, y: number, z: number): number {
+  const mask = GRID_SIZE - 1;
+  return ((x & mask) * GRID_SIZE + (y & mask)) * GRID_SIZE + (z & mask);
+}
+
+/** A spatial hash for nearest-surfel queries within `radius` metres. */
+export class SurfelIndex {
+  /** A linked list of surfels per cell. */
+  private readonly firstSurfels = new Int32Array(GRID_SIZE ** 3).fill(NO_SURFEL);
+  private readonly nextSurfels: Int32Array;
+
+  constructor(
+    private readonly surfels: Pick<Surfels, 'count' | 'positions' | 'normals'>,
+    private readonly radius: number
+  ) {
+    const coordinates = surfels.positions.map((value) => Math.floor(value / radius));
+    this.nextSurfels = new Int32Array(surfels.count);
+    for (let surfel = 0; surfel < surfels.count; surfel++) {
+      const cell = getCell(
+        coordinates[3 * surfel],
+        coordinates[3 * surfel + 1],
+        coordinates[3 * surfel + 2]
+      );
+      this.nextSurfels[surfel] = this.firstSurfels[cell];
+      this.firstSurfels[cell] = surfel;
+    }
+  }
+
+  /** Returns the surfel nearest to `point` that faces roughly along `normal`, or `NO_SURFEL`. */
+  findNearest(point: Vector3, normal: Vector3): number {
+    const { radius, firstSurfels, nextSurfels } = this;
+    const { positions, normals } = this.surfels;
+    const firstX = Math.floor(point[0] / radius) - 1;
+    const firstY = Math.floor(point[1] / radius) - 1;
+    const firstZ = Math.floor(point[2] / radius) - 1;
+    let nearest = NO_SURFEL;
+    let minSquaredDistance = radius * radius;
+    for (let step = 0; step < 27; step++) {
+      const cell = getCell(
+        firstX + Math.floor(step / 9),
+        firstY + (Math.floor(step / 3) % 3),
+        firstZ + (step % 3)
+      );
+      for (let surfel = firstSurfels[cell]; surfel !== NO_SURFEL; surfel = nextSurfels[surfel]) {
+        const index = 3 * surfel;
+        const deltaX = positions[index] - point[0];
+        const deltaY = positions[index + 1] - point[1];
+        const deltaZ = positions[index + 2] - point[2];
+        const squaredDistance = deltaX * deltaX + deltaY * deltaY + deltaZ * deltaZ;
+        if (squaredDistance >= minSquaredDistance) continue;
+        const cosine =
+          normals[index] * normal[0] +
+          normals[index + 1] * normal[1] +
+          normals[index + 2] * normal[2];
+        if (cosine < MIN_NORMAL_COSINE) continue;
+        nearest = surfel;
+        minSquaredDistance = squaredDistance;
+      }
+    }
+    return nearest;
+  }
+}

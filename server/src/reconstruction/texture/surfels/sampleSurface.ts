@@ -1,0 +1,54 @@
+import {
+  dotVectors,
+  normalizeVector,
+  readVector,
+  subtractVectors,
+  writeVector,
+} from '../../math/vector.js';
+import { computeBounds } from '../../mesh/triangleMesh.js';
+import type { Fragments } from '../../rendering/rasterizeMesh.js';
+import type { Atlas } from '../atlas/createAtlas.js';
+import { computeRamp } from '../computeRamp.js';
+import { createSurfels, type Surfels } from './createSurfels.js';
+import { linkSurfels, mapLinks, smoothValues, type SurfelGraph } from './surfelGraph.js';
+
+const FLAT_SEAM_COST = 2.2;
+const CREASE_SEAM_COST = 0.6;
+/** Neighbours whose normals have a lower cosine lie across a crease. */
+const CREASE_COSINE = 0.85;
+/** A photo that shows a face also paints the small bumps on it. */
+const NORMAL_SMOOTHING_PASS_COUNT = 2;
+
+export interface Surface extends Surfels {
+  graph: SurfelGraph;
+  /** Per link, how conspicuous a change of photo or colour is there. */
+  seamCosts: Float32Array;
+  /** Longest side of the bounding box, in metres. */
+  modelSize: number;
+}
+
+export function sampleSurface(atlas: Atlas, texels: Fragments): Surface {
+  const surfels = createSurfels(atlas, texels);
+  const graph = linkSurfels(atlas, surfels);
+  const seamCosts = mapLinks(graph, (surfel, neighbor) => {
+    const cosine = dotVectors(
+      readVector(surfels.normals, surfel),
+      readVector(surfels.normals, neighbor)
+    );
+    return (
+      CREASE_SEAM_COST + (FLAT_SEAM_COST - CREASE_SEAM_COST) * computeRamp(cosine, CREASE_COSINE, 1)
+    );
+  });
+  const normals = smoothValues(graph, surfels.normals, NORMAL_SMOOTHING_PASS_COUNT);
+  for (let surfel = 0; surfel < surfels.count; surfel++) {
+    writeVector(normals, surfel, normalizeVector(readVector(normals, surfel)));
+  }
+  const { min, max } = computeBounds(atlas.positions);
+  return {
+    ...surfels,
+    normals,
+    graph,
+    seamCosts,
+    modelSize: Math.max(...subtractVectors(max, min)),
+  };
+}
