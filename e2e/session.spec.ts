@@ -1,20 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { TestUser } from './support/Backend';
 import { expect, test } from './support/fixtures';
-
-async function openSignInPage(page: Page) {
-  const popupEvent = page.waitForEvent('popup');
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  return popupEvent;
-}
-
-async function signInWithPassword(page: Page, { email, password }: TestUser) {
-  const popup = await openSignInPage(page);
-  await popup.getByLabel('Email').fill(email);
-  await popup.getByLabel('Password', { exact: true }).fill(password);
-  await popup.getByRole('button', { name: 'Sign in' }).click();
-}
+import { signInWithPassword } from './support/signIn';
 
 const getExploreTab = (page: Page) => page.getByRole('tab', { name: 'Explore', selected: true });
 
