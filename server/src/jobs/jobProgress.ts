@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
 import { clampValue } from '../reconstruction/math/scalar.js';
@@ -57,7 +57,7 @@ export async function estimateRunSeconds(
 async function estimateQueueSeconds(database: Queryable, job: JobRow): Promise<number> {
   const isRunning = eq(jobs.state, 'running');
   const isAhead = sql`(${jobs.priority} > ${job.priority}
-    or (${jobs.priority} = ${job.priority} and ${jobs.createdAt} < ${job.createdAt.toISOString()}))`;
+    or (${jobs.priority} = ${job.priority} and ${jobs.createdAt} <= ${job.createdAt.toISOString()}))`;
   const [{ workSeconds, workerCount }] = await database
     .select({
       workSeconds:
@@ -67,7 +67,7 @@ async function estimateQueueSeconds(database: Queryable, job: JobRow): Promise<n
       workerCount: sql`count(*) filter (where ${isRunning})`.mapWith(Number),
     })
     .from(jobs)
-    .where(and(matchLiveJobs(), sql`(${isRunning} or ${isAhead})`));
+    .where(and(matchLiveJobs(), ne(jobs.id, job.id), sql`(${isRunning} or ${isAhead})`));
   return workSeconds / Math.max(1, workerCount);
 }
 

@@ -79,3 +79,16 @@ export async function createQueuedBuild(server, owner, overrides = {}) {
 export async function fetchBuild(server, viewer, build) {
   return (await server.sendRequest(viewer, 'GET', `/builds/${build.id}`)).json();
 }
+
+export function sendDeleteRequest(server, owner, build) {
+  return server.sendRequest(owner, 'DELETE', `/builds/${build.id}`);
+}
+
+export function sendPublishRequest(server, owner, build, overrides = {}) {
+  const publication = { showPhotos: true, allowExport: true, ...overrides };
+  return server.sendRequest(owner, 'PUT', `/builds/${build.id}/publication`, publication);
+}
+
+export function sendUnpublishRequest(server, owner, build) {
+  return server.sendRequest(owner, 'DELETE', `/builds/${build.id}/publication`);
+}
