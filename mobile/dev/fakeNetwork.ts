@@ -9,6 +9,8 @@ export const fakeNetwork: NetworkService = {
     listener(getPreviewControls().isOnline);
     return subscribeToPreviewControls(({ isOnline }) => listener(isOnline));
   },
+  // The control is always up to date.
+  checkConnection() {},
 };
 
 /** Wraps `adapter` so that its requests fail while the `isOnline` control is false. */

@@ -4,4 +4,6 @@ export interface NetworkService {
    * Returns the function that unsubscribes.
    */
   subscribe(listener: (isOnline: boolean) => void): () => void;
+  /** Checks now instead of at the next interval. Listeners receive any change. */
+  checkConnection(): void;
 }

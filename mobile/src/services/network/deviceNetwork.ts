@@ -17,5 +17,8 @@ export function createDeviceNetwork(apiUrl: string): NetworkService {
       NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
         listener(isConnected !== false && isInternetReachable !== false)
       ),
+    checkConnection() {
+      void NetInfo.refresh();
+    },
   };
 }

@@ -26,7 +26,7 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
   { url, method, params, body },
   { extra, endpoint, signal }
 ) => {
-  const { api, crashReporting } = extra as Services;
+  const { api, crashReporting, network } = extra as Services;
   const headers = { 'Content-Type': getContentType(body) };
   try {
     return { data: await api.sendRequest({ url, method, params, data: body, headers, signal }) };
@@ -36,6 +36,9 @@ const sendApiRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
       crashReporting.reportError(cause);
     } else if (!signal.aborted) {
       crashReporting.recordApiFailure({ endpoint, status: error.status, code: error.code });
+    }
+    if (error.status === null && !signal.aborted) {
+      network.checkConnection();
     }
     return { error };
   }
