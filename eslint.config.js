@@ -36,7 +36,7 @@ module.exports = defineConfig([
     files: ['mobile/**/*.{ts,tsx}', '{e2e,scripts}/**/*.ts'],
     settings: {
       'import/internal-regex': '^~/',
-      'import/resolver': { typescript: { project: `${__dirname}/mobile/tsconfig.json` } },
+      'import/resolver': { typescript: { project: require.resolve('./mobile/tsconfig.json') } },
     },
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',

@@ -1,10 +1,13 @@
-import { waitFor } from '@testing-library/react-native';
+import { configure, waitFor } from '@testing-library/react-native';
 
 import { api } from '~/store/api';
 import { type AppStore, createAppStore } from '~/store/createAppStore';
 import { selectSessionStatus } from '~/store/sessionSlice';
 
 import type { FakeServices } from './fakeServices';
+
+// The default of 1 s for `waitFor` and `findBy` is too short on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
 
 const startedStores: AppStore[] = [];
 

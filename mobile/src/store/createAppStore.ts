@@ -28,11 +28,13 @@ export function createAppStore(services: Services): AppStore {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },
-        // The API state is large, and holds nothing but parsed JSON.
-        immutableCheck: { ignoredPaths: [api.reducerPath] },
+        // Immer already freezes the state of every slice.
+        immutableCheck: false,
         serializableCheck: {
           ignoredActions: [PERSIST, REHYDRATE],
+          // The API state is large, and holds nothing but parsed JSON.
           ignoredPaths: [api.reducerPath],
+          warnAfter: 500,
         },
       })
         .prepend(listenerMiddleware)
