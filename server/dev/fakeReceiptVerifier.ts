@@ -1,9 +1,10 @@
 import { PLANS } from '../src/billing/plans.js';
 import type { ReceiptVerifier } from '../src/billing/ReceiptVerifier.js';
 import { ApiError } from '../src/shared/errors/ApiError.js';
+import { addMilliseconds, MS_PER_DAY } from '../src/shared/time.js';
 
 const RECEIPT_PATTERN = /^fake:(builder|master):([\w-]{1,64}):(\d{1,13})$/;
-const SUBSCRIPTION_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
+const SUBSCRIPTION_PERIOD_MS = 30 * MS_PER_DAY;
 
 /**
  * Accepts the receipts of the app's fake billing service,
@@ -23,7 +24,7 @@ export function createFakeReceiptVerifier(): ReceiptVerifier {
         userId,
         productId,
         purchasedAt,
-        expiresAt: new Date(purchasedAt.getTime() + SUBSCRIPTION_PERIOD_MS),
+        expiresAt: addMilliseconds(purchasedAt, SUBSCRIPTION_PERIOD_MS),
         gracePeriodExpiresAt: null,
         isRevoked: false,
         signedAt: purchasedAt,

@@ -28,7 +28,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
 
   await registerSecurityHeaders(app, context.config);
   await registerOpenApi(app);
-  registerAuthentication(app, context);
+  await registerAuthentication(app, context);
   registerRateLimits(app, context);
   for (const plugin of ROUTE_PLUGINS) await app.register(plugin, { context });
   await app.register(pageRoutes, { context });

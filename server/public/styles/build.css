@@ -48,16 +48,16 @@ model-viewer,
 
 .stage-hint {
   position: absolute;
-  bottom: 20px;
+  top: 16px;
   left: 16px;
   pointer-events: none;
 }
 
 .stage-controls {
   position: absolute;
+  top: 12px;
   right: 12px;
-  bottom: 12px;
-  display: flex;
+  display: grid;
   gap: 8px;
 }
 
@@ -98,7 +98,7 @@ model-viewer,
   background: var(--surface);
 }
 
-.qr-card :is(svg, strong) {
+.qr-card :is(svg, .caption) {
   display: block;
 }
 

@@ -7,7 +7,7 @@
 }
 
 .panel-page::before {
-  background: radial-gradient(max(75%, 320px) 340px at 50% 0, #2dd4bf, transparent);
+  background: radial-gradient(max(50vw, 340px) max(40vw, 300px) at 50% 0, #2dd4bf, transparent);
   opacity: 0.3;
 }
 

@@ -41,6 +41,7 @@
 .profile .avatar {
   margin-top: -64px;
   outline: 4px solid var(--background);
+  background: color-mix(in srgb, var(--profile-color) 50%, #ffffff);
   font-size: 36px;
 }
 

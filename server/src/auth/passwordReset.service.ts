@@ -7,6 +7,7 @@ import { consumeRateLimit, resetRateLimit } from './rateLimits.js';
 import { revokeAllSessions } from './sessions.service.js';
 import { logins, passwordResets } from '../shared/database/tables/auth.js';
 import type { MailMessage } from '../shared/mail/Mailer.js';
+import { addMilliseconds, MS_PER_MINUTE } from '../shared/time.js';
 
 export const RESET_LIFETIME_MINUTES = 60;
 
@@ -29,7 +30,7 @@ export async function requestPasswordReset(context: Context, email: string): Pro
   const { database, logger, mailer, getCurrentTime } = context;
   await consumeRateLimit(context, 'passwordResetByEmail', email);
   const token = generateToken();
-  const expiresAt = new Date(getCurrentTime().getTime() + RESET_LIFETIME_MINUTES * 60_000);
+  const expiresAt = addMilliseconds(getCurrentTime(), RESET_LIFETIME_MINUTES * MS_PER_MINUTE);
   const { rowCount } = await database.insert(passwordResets).select(
     database
       .select({

@@ -12,13 +12,14 @@ import type { Queryable } from '../shared/database/database.js';
 import { sessions } from '../shared/database/tables/auth.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
+import { addMilliseconds, MS_PER_DAY } from '../shared/time.js';
 
 // A refresh token is `SESSION_ID.SECRET`. Only the hash of the newest one is stored.
 
-const SESSION_IDLE_TIMEOUT_MS = 180 * 24 * 60 * 60 * 1000;
+const SESSION_IDLE_TIMEOUT_MS = 180 * MS_PER_DAY;
 
 function getSessionExpiry({ getCurrentTime }: Context): Date {
-  return new Date(getCurrentTime().getTime() + SESSION_IDLE_TIMEOUT_MS);
+  return addMilliseconds(getCurrentTime(), SESSION_IDLE_TIMEOUT_MS);
 }
 
 function parseSessionId(refreshToken: string): string | undefined {

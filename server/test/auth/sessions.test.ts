@@ -3,13 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { deleteExpiredAuthRecords } from '../../src/auth/expiredRecords.service.js';
 import { issueSession } from '../../src/auth/sessions.service.js';
 import { sessions } from '../../src/shared/database/tables/auth.js';
+import { MS_PER_DAY } from '../../src/shared/time.js';
 import { requestAccount, sendRefresh } from '../support/authFactories.js';
 import { findTablesContaining } from '../support/databaseSearch.js';
 import { createUser } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
-const DAY_MS = 86_400_000;
 
 async function createSession() {
   return issueSession(server.context, await createUser(server));
@@ -41,7 +41,7 @@ describe('POST /auth/refresh', () => {
   it('returns the same refresh token when a request is repeated days after a lost response', async () => {
     const { refreshToken } = await createSession();
     const lostToken = await rotateToken(refreshToken);
-    server.advanceTime(3 * DAY_MS);
+    server.advanceTime(3 * MS_PER_DAY);
 
     const response = await sendRefresh(server, refreshToken);
 
@@ -69,7 +69,7 @@ describe('POST /auth/refresh', () => {
 
   it('returns 401 after 180 days without a refresh', async () => {
     const { refreshToken } = await createSession();
-    server.advanceTime(180 * DAY_MS);
+    server.advanceTime(180 * MS_PER_DAY);
 
     expect((await sendRefresh(server, refreshToken)).statusCode).toBe(401);
   });
@@ -103,7 +103,7 @@ describe('POST /auth/sign-out', () => {
 describe('deleteExpiredAuthRecords', () => {
   it('deletes an expired session and keeps a valid one', async () => {
     await createSession();
-    server.advanceTime(181 * DAY_MS);
+    server.advanceTime(181 * MS_PER_DAY);
     const { refreshToken } = await createSession();
 
     await deleteExpiredAuthRecords(server.context);

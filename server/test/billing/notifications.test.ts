@@ -9,6 +9,7 @@ import {
   createTransactionPayload,
 } from '../support/appStoreFactories.js';
 import { createUser } from '../support/factories.js';
+import { fetchJson } from '../support/responses.js';
 
 const root = await createRootCertificate();
 const signPayload = await createSigner(root);
@@ -51,8 +52,8 @@ async function submitTransaction(user, transaction) {
   return sendReceipt(server, user, await signPayload(createTransactionPayload(user, transaction)));
 }
 
-async function fetchAccount(user) {
-  return (await server.sendRequest(user, 'GET', '/me')).json();
+function fetchAccount(user) {
+  return fetchJson(server, user, '/me');
 }
 
 describe('App Store notifications', () => {

@@ -5,7 +5,7 @@ import { CLIENT_ID, getClientMetadata, getIssuer, getSignInPath } from './oidcCl
 import { deriveSigningKeyPair } from './signingKey.js';
 import type { Context } from '../../context.js';
 import { deriveKey } from '../../shared/config/deriveKey.js';
-import { findUserBySubject } from '../authentication.js';
+import { prepareUserLookup } from '../authentication.js';
 
 /** Long enough to reset a password in another browser and return to the sign-in form. */
 const INTERACTION_LIFETIME_SECONDS = 60 * 60;
@@ -41,6 +41,7 @@ export function createOidcProvider(
   renderErrorPage: () => Promise<string>
 ): Provider {
   const { config, database, logger } = context;
+  const findUser = prepareUserLookup(context);
   const provider = new Provider(getIssuer(config), {
     adapter: (model) => createOidcAdapter(database, model),
     clients: [getClientMetadata(config)],
@@ -63,7 +64,7 @@ export function createOidcProvider(
     },
     loadExistingGrant: createOpenIdGrant,
     async findAccount(_koaContext, subject) {
-      const user = await findUserBySubject(context, subject);
+      const user = await findUser(subject);
       return user && { accountId: subject, claims: () => ({ sub: subject }) };
     },
     async renderError(koaContext) {

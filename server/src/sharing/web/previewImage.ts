@@ -5,7 +5,7 @@ import sharp from 'sharp';
 const WIDTH = 1200;
 const HEIGHT = 630;
 /** Fits the centred square to which some chat apps crop the image. */
-const THUMBNAIL_SIZE = 600;
+const THUMBNAIL_SIZE = 560;
 const WORDMARK_PATH = fileURLToPath(
   new URL('../../../public/images/wordmark.png', import.meta.url)
 );
