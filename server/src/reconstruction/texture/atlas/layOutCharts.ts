@@ -14,6 +14,8 @@ const PADDING_CELLS = 0.3;
 const UNDERSIDE_DENSITY = 0.35;
 /** Fraction of the cells that first-fit packing usually manages to use. */
 const TARGET_OCCUPANCY = 0.9;
+/** Chart area per surface area. It is an underestimate, because the search only shrinks the scale. */
+const MIN_PROJECTED_AREA_RATIO = 0.75;
 const RETRY_SCALE_FACTOR = 0.97;
 const MAX_ATTEMPT_COUNT = 40;
 
@@ -75,8 +77,14 @@ function createFootprint({ points, ...chart }: FlatChart, scale: number): Footpr
 export function layOutCharts(mesh: MeshTopology, charts: Chart[]): ChartLayout {
   const flatCharts = charts.map((chart) => flattenChart(mesh, chart));
   const cellCount = ATLAS_GRID_SIZE * ATLAS_GRID_SIZE;
-  // Too large on purpose: projection and the underside's density shrink the area.
-  let scale = Math.sqrt((1.3 * cellCount) / sumValues(mesh.areas));
+  const longestSide = flatCharts.reduce(
+    (max, chart) => Math.max(max, chart.width, chart.height),
+    0
+  );
+  let scale = Math.min(
+    Math.sqrt(cellCount / (MIN_PROJECTED_AREA_RATIO * sumValues(mesh.areas))),
+    (ATLAS_GRID_SIZE - 1) / longestSide
+  );
   for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
     const footprints = flatCharts.map((chart) => createFootprint(chart, scale));
     const occupancy = sumValues(footprints.map(({ cells }) => sumValues(cells))) / cellCount;

@@ -6,8 +6,9 @@ import { fillHiddenSurfels } from '../hidden/fillHiddenSurfels.js';
 import { mirrorProjection } from '../sources/mirrorPlane.js';
 import { HIDDEN, type SourceMap } from '../sources/sourceMap.js';
 import { bakeLayers, type BakeTarget } from './bakeLayers.js';
-import { fillGutters } from './fillGutters.js';
+import { fillGutters } from './extendPixels.js';
 import { prefilterPhoto } from './prefilterPhoto.js';
+import { removeBackground } from './removeBackground.js';
 
 export async function bakeBaseColor(
   target: BakeTarget,
@@ -17,7 +18,9 @@ export async function bakeBaseColor(
 ): Promise<ByteRaster> {
   const texelsPerMeter = target.atlas.uvsPerMeter * target.texels.size;
   const photoLayers = await Promise.all(
-    photos.map((photo) => prefilterPhoto(photo, texelsPerMeter))
+    photos.map(async (photo) =>
+      removeBackground(await prefilterPhoto(photo, texelsPerMeter), photo.crop)
+    )
   );
   const layers = map.sources.map(({ photoIndex, mirrorPlane }) => {
     const { pixels, projection } = photoLayers[photoIndex];

@@ -4,7 +4,7 @@ import { interpolateAttribute, NO_TRIANGLE } from '../../rendering/rasterizeMesh
 import { type MirrorPlane, mirrorProjection } from '../sources/mirrorPlane.js';
 import { HIDDEN, type SourceMap } from '../sources/sourceMap.js';
 import { bakeLayers, type BakeTarget, type Layer } from './bakeLayers.js';
-import { fillGutters } from './fillGutters.js';
+import { fillGutters } from './extendPixels.js';
 import { measureGrooves } from './measureGrooves.js';
 
 /** The byte that encodes a component of 0; -1 is 0 and 1 is 255. */

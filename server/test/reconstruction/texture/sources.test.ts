@@ -1,0 +1,106 @@
+import { Matrix4 } from 'three';
+import { describe, expect, it } from 'vitest';
+
+import {
+  createBox,
+  createCube,
+  createPhoto,
+  createSurface,
+  matchValues,
+  weldGeometries,
+} from './sceneFactories.js';
+import { projectPoint } from '../../../src/reconstruction/math/projection.js';
+import { findMirrorPlanes } from '../../../src/reconstruction/texture/sources/findMirrorPlanes.js';
+import { hideStreaks } from '../../../src/reconstruction/texture/sources/hideStreaks.js';
+import { mirrorProjection } from '../../../src/reconstruction/texture/sources/mirrorPlane.js';
+import {
+  computeVisibility,
+  scorePoint,
+} from '../../../src/reconstruction/texture/sources/photoVisibility.js';
+import { HIDDEN } from '../../../src/reconstruction/texture/sources/sourceMap.js';
+
+describe('scorePoint', () => {
+  const createVisibility = (photographedMesh = createCube()) =>
+    computeVisibility(createPhoto(photographedMesh, [0, 0.05, 0.4]), createCube(), 0.1);
+
+  it('is 1 for a point that faces the camera', () => {
+    expect(scorePoint(createVisibility(), [0, 0.05, 0.05], [0, 0, 1])).toBeCloseTo(1);
+  });
+
+  it('is the cosine of the viewing angle for a slanted point', () => {
+    expect(scorePoint(createVisibility(), [0, 0.05, 0.05], [0.8, 0, 0.6])).toBeCloseTo(0.6);
+  });
+
+  it('is 0 for an occluded point', () => {
+    expect(scorePoint(createVisibility(), [0, 0.05, 0.04], [0, 0, 1])).toBe(0);
+  });
+
+  it('is low for a point beside the outline', () => {
+    expect(scorePoint(createVisibility(), [0.049, 0.05, 0.05], [0, 0, 1])).toBeCloseTo(0.25);
+  });
+
+  it('is low where the predicted depth disagrees with the mesh', () => {
+    const visibility = createVisibility(weldGeometries(createBox(0.1, 0.1, 0.16)));
+
+    expect(scorePoint(visibility, [0, 0.05, 0.05], [0, 0, 1])).toBeCloseTo(0.12);
+  });
+});
+
+describe('mirrorProjection', () => {
+  it('projects a point to the pixel of its mirror image', () => {
+    const { projection } = createPhoto(createCube(), [0.1, 0.2, 0.4]);
+
+    const mirrored = mirrorProjection({ axis: 0, offset: 0.01 }, projection);
+
+    expect(projectPoint(mirrored, [0.04, 0.02, 0.03])).toEqual(
+      matchValues(projectPoint(projection, [-0.02, 0.02, 0.03]), 1e-6)
+    );
+  });
+});
+
+describe('findMirrorPlanes', () => {
+  it('finds the plane of a house that stands off-centre on its baseplate', () => {
+    const mesh = weldGeometries(createBox(0.2, 0.003, 0.2), createBox().translate(0.04, 0.003, 0));
+
+    expect(findMirrorPlanes(createSurface(mesh))).toContainEqual({
+      axis: 0,
+      offset: expect.closeTo(0.04, 3),
+    });
+  });
+
+  it('finds no plane across the direction in which a build leans', () => {
+    const mesh = weldGeometries(
+      createBox().applyMatrix4(new Matrix4().makeShear(0, 0, 0, 0.5, 0, 0))
+    );
+
+    expect(findMirrorPlanes(createSurface(mesh)).map(({ axis }) => axis)).toEqual([0]);
+  });
+});
+
+describe('hideStreaks', () => {
+  /** Returns the labels on the cube's front face when only that face has scores. */
+  function listFrontLabels(getScore: (x: number) => number) {
+    const surface = createSurface();
+    const frontChart = surface.charts.find((_, surfel) => surface.normals[3 * surfel + 2] > 0.99);
+    const isFront = (surfel: number) => surface.charts[surfel] === frontChart;
+    const scores = new Float32Array(surface.count).map((_, surfel) =>
+      isFront(surfel) ? getScore(surface.positions[3 * surfel]) : 0
+    );
+    const { labels } = hideStreaks(surface, {
+      sources: [{ photoIndex: 0, mirrorPlane: null }],
+      labels: Uint8Array.from(scores, (score) => (score > 0 ? 0 : HIDDEN)),
+      scores,
+      colors: new Float32Array(3 * surface.count),
+      displacements: new Float32Array(3 * surface.count),
+    });
+    return [...new Set(labels.filter((_, surfel) => isFront(surfel)))];
+  }
+
+  it('keeps a face that a photo shows whole at a grazing angle', () => {
+    expect(listFrontLabels(() => 0.2)).toEqual([0]);
+  });
+
+  it('hides a face of which a photo shows half at a grazing angle', () => {
+    expect(listFrontLabels((x) => (x > 0 ? 0.2 : 0))).toEqual([HIDDEN]);
+  });
+});
