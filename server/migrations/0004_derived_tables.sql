@@ -42,15 +42,6 @@ RETURN ARRAY(
 );
 --> statement-breakpoint
 
--- With fastupdate, every search would also scan the list of pending insertions.
-CREATE INDEX build_search_documents_prefix_index ON build_search_documents
-USING gin (list_search_prefixes(folded_text)) WITH (fastupdate = off);
---> statement-breakpoint
-
-CREATE INDEX user_search_documents_prefix_index ON user_search_documents
-USING gin (list_search_prefixes(folded_text)) WITH (fastupdate = off);
---> statement-breakpoint
-
 -- The two views define the content of the document tables.
 CREATE VIEW build_search_source AS
 SELECT builds.id AS build_id, owner_id, published_at, theme,

@@ -4,13 +4,15 @@ import type { BuildSummary } from '../builds/builds.schemas.js';
 import { listBuildSummaries } from '../builds/buildSummaries.js';
 import { matchListedBuilds } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
-import { CANDIDATE_COUNT, matchPageCandidates } from '../shared/database/pageCandidates.js';
+import {
+  CANDIDATE_COUNT,
+  matchPageCandidates,
+  RECENT_ROW_COUNT,
+} from '../shared/database/pageCandidates.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { follows } from '../shared/database/tables/relationships.js';
 import { matchRowsAfterCursor, type Page } from '../shared/http/pagination.js';
 import type { FeedQuery } from './feed.schemas.js';
-
-const RECENT_BUILD_COUNT = 1000;
 
 export function getFeed(
   context: Context,
@@ -31,20 +33,19 @@ function matchFolloweeBuilds(
 ): SQL {
   const isCandidate = and(isInFeed, matchRowsAfterCursor(builds.publishedAt, builds.id, cursor));
   const newestFirst = sql`order by published_at desc, id desc`;
-  return matchPageCandidates(builds.id, {
-    recentIds: sql`
-      select id from (
-        select id, published_at, owner_id from ${builds}
-        where ${isCandidate} ${newestFirst} limit ${RECENT_BUILD_COUNT}
-      ) as recent_builds
-      where owner_id in (select followee_id from ${follows} where follower_id = ${followerId})
-      ${newestFirst}`,
-    indexedIds: sql`
-      select id from ${follows}, lateral (
-        select id, published_at from ${builds}
-        where owner_id = followee_id and ${isCandidate} ${newestFirst} limit ${CANDIDATE_COUNT}
-      ) as followee_builds
-      where follower_id = ${followerId}
-      ${newestFirst}`,
-  });
+  const newestRowsQuery = sql`
+    select id from (
+      select id, published_at, owner_id from ${builds}
+      where ${isCandidate} ${newestFirst} limit ${RECENT_ROW_COUNT}
+    ) as recent_builds
+    where owner_id in (select followee_id from ${follows} where follower_id = ${followerId})
+    ${newestFirst}`;
+  const completeQuery = sql`
+    select id from ${follows}, lateral (
+      select id, published_at from ${builds}
+      where owner_id = followee_id and ${isCandidate} ${newestFirst} limit ${CANDIDATE_COUNT}
+    ) as followee_builds
+    where follower_id = ${followerId}
+    ${newestFirst}`;
+  return matchPageCandidates(builds.id, { recentQueries: [newestRowsQuery], completeQuery });
 }

@@ -2,7 +2,7 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
-import { matchPageCandidates } from '../shared/database/pageCandidates.js';
+import { matchPageCandidates, RECENT_ROW_COUNT } from '../shared/database/pageCandidates.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { buildSearchDocuments, userSearchDocuments } from '../shared/database/tables/derived.js';
 import { users } from '../shared/database/tables/users.js';
@@ -22,8 +22,6 @@ interface DocumentTable {
   timeColumn: PgColumn;
   /** The primary key that `idColumn` refers to. */
   sourceIdColumn: PgColumn;
-  /** Both queries of `matchPageCandidates` cost about the same at sqrt(page size * row count). */
-  recentRowCount: number;
 }
 
 const BUILD_DOCUMENTS: DocumentTable = {
@@ -31,7 +29,6 @@ const BUILD_DOCUMENTS: DocumentTable = {
   idColumn: buildSearchDocuments.buildId,
   timeColumn: buildSearchDocuments.publishedAt,
   sourceIdColumn: builds.id,
-  recentRowCount: 5000,
 };
 
 const USER_DOCUMENTS: DocumentTable = {
@@ -39,7 +36,6 @@ const USER_DOCUMENTS: DocumentTable = {
   idColumn: userSearchDocuments.userId,
   timeColumn: userSearchDocuments.createdAt,
   sourceIdColumn: users.id,
-  recentRowCount: 2000,
 };
 
 /** Matches the rows of `builds` on the next page of results. */
@@ -68,25 +64,28 @@ function matchWord(word: string): SQL {
 }
 
 function matchDocuments(
-  { table, idColumn, timeColumn, sourceIdColumn, recentRowCount }: DocumentTable,
+  { table, idColumn, timeColumn, sourceIdColumn }: DocumentTable,
   isMatch: SQL | undefined,
   { words, cursor }: SearchCriteria
 ): SQL {
   const isAfterCursor = matchRowsAfterCursor(timeColumn, idColumn, cursor) ?? sql`true`;
   const newestFirst = sql`order by ${timeColumn} desc, ${idColumn} desc`;
+  const hasPrefixes = sql`list_search_prefixes(folded_text)
+    @> list_search_keys(fold_search_text(${words.join(' ')}))`;
+  const isInLatestTwoMonths = sql`array[get_month(${timeColumn})] && (
+    select array[get_month(${timeColumn}), get_month(${timeColumn}) - interval '1 month']
+    from ${table} where ${isAfterCursor} ${newestFirst} limit 1)`;
+
+  // `offset 0` makes PostgreSQL plan the subquery alone, so that `clauses` determine the index.
+  const selectMatchesAmong = (clauses: SQL): SQL => sql`
+    select ${idColumn} from (select * from ${table} ${clauses} offset 0) as ${table}
+    where ${isAfterCursor} and ${isMatch} ${newestFirst}`;
+
   return matchPageCandidates(sourceIdColumn, {
-    recentIds: sql`
-      select ${idColumn} from (
-        select * from ${table} where ${isAfterCursor} ${newestFirst} limit ${recentRowCount}
-      ) as ${table}
-      where ${isMatch} ${newestFirst}`,
-    // `offset 0` makes PostgreSQL plan the subquery alone, where only the prefix index applies.
-    indexedIds: sql`
-      select ${idColumn} from (
-        select * from ${table}
-        where list_search_prefixes(folded_text) @> list_search_keys(fold_search_text(${words.join(' ')}))
-        offset 0
-      ) as ${table}
-      where ${isAfterCursor} and ${isMatch} ${newestFirst}`,
+    recentQueries: [
+      selectMatchesAmong(sql`where ${isAfterCursor} ${newestFirst} limit ${RECENT_ROW_COUNT}`),
+      selectMatchesAmong(sql`where ${hasPrefixes} and ${isInLatestTwoMonths}`),
+    ],
+    completeQuery: selectMatchesAmong(sql`where ${hasPrefixes}`),
   });
 }

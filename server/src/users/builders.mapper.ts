@@ -33,5 +33,5 @@ export function getBuilderColumns(viewer: Viewer): BuilderColumns {
 
 export function mapBuilder(context: Context, viewer: Viewer, row: BuilderRow): Builder {
   const { buildCount, isFollowing } = row;
-  return { ...mapUserSummary(context, viewer, row), buildCount, isFollowing };
+  return { buildCount, isFollowing, ...mapUserSummary(context, viewer, row) };
 }

@@ -5,27 +5,30 @@ import { DEFAULT_PAGE_SIZE } from '../http/pagination.js';
 /** A page and the row that signals a next page. */
 export const CANDIDATE_COUNT = DEFAULT_PAGE_SIZE + 1;
 
-/** Two queries for the same ids in the same order, newest first, without a limit. */
+/** The number of newest rows that a query may filter without the help of an index. */
+export const RECENT_ROW_COUNT = 1000;
+
+/** Queries for the ids that satisfy one condition, newest first, without a limit. */
 interface CandidateQueries {
-  /** Filters a bounded number of the newest rows: fast when matches are frequent. */
-  recentIds: SQL;
-  /** Finds the matches of any age through an index and sorts them: fast when they are rare. */
-  indexedIds: SQL;
+  /** Each covers a longer span of the newest rows. They are fast when matches are frequent. */
+  recentQueries: SQL[];
+  /** Reads all matches through an index and sorts them. It is fast when matches are rare. */
+  completeQuery: SQL;
 }
 
 /**
- * Matches the ids of the next page. PostgreSQL runs `indexedIds` only when `recentIds` does not fill
- * the page. Given one query, its planner would choose between the two from estimates, and a wrong
- * estimate reads the whole table.
+ * Matches the ids of the next page, from the first query that fills it: `coalesce` does not run the
+ * later ones. Given a single query, PostgreSQL would choose between these plans from estimates, and
+ * a wrong estimate reads the whole table.
  */
 export function matchPageCandidates(
   idColumn: SQLWrapper,
-  { recentIds, indexedIds }: CandidateQueries
+  { recentQueries, completeQuery }: CandidateQueries
 ): SQL {
-  return sql`${idColumn} = any(array(
-    with recent_ids as (${recentIds} limit ${CANDIDATE_COUNT})
-    select * from recent_ids
-    union all
-    select * from (${indexedIds} limit ${CANDIDATE_COUNT}) as indexed_ids
-    where (select count(*) from recent_ids) < ${CANDIDATE_COUNT}))`;
+  const fullPages = recentQueries.map(
+    (query) => sql`(select array_agg(id) from (${query} limit ${CANDIDATE_COUNT}) as page (id)
+      having count(*) = ${CANDIDATE_COUNT})`
+  );
+  return sql`${idColumn} = any(coalesce(
+    ${sql.join(fullPages, sql`, `)}, array(${completeQuery} limit ${CANDIDATE_COUNT})))`;
 }

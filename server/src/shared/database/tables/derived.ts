@@ -4,8 +4,8 @@ import { TIMESTAMP_OPTIONS } from '../columns.js';
 import { themeEnum } from './enums.js';
 
 // Read-only for the application: triggers on builds, users and follows write these tables at commit
-// (see the derived_tables migration, which also creates the two prefix indexes). They include
-// deleted accounts until the purge and ignore blocks, so readers apply the visibility rule.
+// (see the derived_tables and search_indexes migrations). They include deleted accounts until the
+// purge and ignore blocks, so readers apply the visibility rule.
 
 /** One row for each build that is published and not hidden. */
 export const buildSearchDocuments = pgTable(
