@@ -45,5 +45,9 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
+  },
+  {
+    files: ['public/scripts/*.js'],
+    languageOptions: { globals: { document: 'readonly', window: 'readonly' } },
   }
 );

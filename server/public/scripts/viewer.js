@@ -18,7 +18,7 @@ viewer.addEventListener('progress', ({ detail }) => {
 viewer.addEventListener('load', () => {
   showElement('viewer-controls');
   gestureHint.hidden = false;
-  viewer.autoRotate = !matchMedia('(prefers-reduced-motion: reduce)').matches;
+  viewer.autoRotate = !window.matchMedia('(prefers-reduced-motion: reduce)').matches;
 });
 
 viewer.addEventListener('error', () => showElement('load-error'));

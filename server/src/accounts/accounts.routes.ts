@@ -1,8 +1,8 @@
 import type { RoutePlugin } from '../context.js';
+import { noContentSchema } from '../shared/http/common.schemas.js';
 import { deleteAccount } from './accountDeletion.service.js';
 import { accountSchema } from './accounts.schemas.js';
 import { getAccount } from './accounts.service.js';
-import { noContentSchema } from '../shared/http/common.schemas.js';
 
 export const accountsRoutes: RoutePlugin = async (app, { context }) => {
   app.get(

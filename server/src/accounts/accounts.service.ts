@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import type { Account } from './accounts.schemas.js';
 import { getActivePlan } from '../billing/plans.js';
 import type { Context } from '../context.js';
 import { getQuota } from '../quotas/quotas.service.js';
@@ -8,6 +7,7 @@ import { logins } from '../shared/database/tables/auth.js';
 import type { UserRow } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { getOwnProfile } from '../users/ownProfile.service.js';
+import type { Account } from './accounts.schemas.js';
 
 export async function getAccount(context: Context, user: UserRow): Promise<Account> {
   const [[login], quota, profile] = await Promise.all([

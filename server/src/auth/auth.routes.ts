@@ -1,4 +1,5 @@
 import type { RoutePlugin } from '../context.js';
+import { noContentSchema } from '../shared/http/common.schemas.js';
 import {
   authorizationGrantSchema,
   refreshTokenBodySchema,
@@ -6,7 +7,6 @@ import {
 } from './auth.schemas.js';
 import { redeemAuthorizationCode } from './oidc/redeemAuthorizationCode.js';
 import { issueSession, refreshSession, revokeSession } from './sessions.service.js';
-import { noContentSchema } from '../shared/http/common.schemas.js';
 
 export const authRoutes: RoutePlugin = async (app, { context }) => {
   app.post(

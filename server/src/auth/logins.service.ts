@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
-import { hashPassword, verifyPassword } from './passwords.js';
-import { consumeRateLimit, resetRateLimit } from './rateLimits.js';
 import { logins } from '../shared/database/tables/auth.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
+import { hashPassword, verifyPassword } from './passwords.js';
+import { consumeRateLimit, resetRateLimit } from './rateLimits.js';
 
 export interface Credentials {
   /** Normalized by `emailSchema`. */

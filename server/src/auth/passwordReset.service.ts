@@ -1,13 +1,13 @@
 import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
+import { logins, passwordResets } from '../shared/database/tables/auth.js';
+import type { MailMessage } from '../shared/mail/Mailer.js';
+import { addMilliseconds, MS_PER_MINUTE } from '../shared/time.js';
 import { generateToken, hashToken } from './opaqueTokens.js';
 import { hashPassword } from './passwords.js';
 import { consumeRateLimit, resetRateLimit } from './rateLimits.js';
 import { revokeAllSessions } from './sessions.service.js';
-import { logins, passwordResets } from '../shared/database/tables/auth.js';
-import type { MailMessage } from '../shared/mail/Mailer.js';
-import { addMilliseconds, MS_PER_MINUTE } from '../shared/time.js';
 
 export const RESET_LIFETIME_MINUTES = 60;
 

@@ -4,15 +4,15 @@ import { and, eq, gt, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../context.js';
-import { signAccessToken } from './accessTokens.js';
-import type { SessionTokens } from './auth.schemas.js';
-import { generateToken, hashToken } from './opaqueTokens.js';
 import { deriveKey } from '../shared/config/deriveKey.js';
 import type { Queryable } from '../shared/database/database.js';
 import { sessions } from '../shared/database/tables/auth.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { addMilliseconds, MS_PER_DAY } from '../shared/time.js';
+import { signAccessToken } from './accessTokens.js';
+import type { SessionTokens } from './auth.schemas.js';
+import { generateToken, hashToken } from './opaqueTokens.js';
 
 // A refresh token is `SESSION_ID.SECRET`. Only the hash of the newest one is stored.
 

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import { handleStoreNotification, submitPurchase } from './billing.service.js';
-import { PLANS } from './plans.js';
-import { planDefinitionSchema } from './plans.schemas.js';
 import { accountSchema } from '../accounts/accounts.schemas.js';
 import { getAccount } from '../accounts/accounts.service.js';
 import type { RoutePlugin } from '../context.js';
+import { handleStoreNotification, submitPurchase } from './billing.service.js';
+import { PLANS } from './plans.js';
+import { planDefinitionSchema } from './plans.schemas.js';
 
 /** A notification nests two signed objects, and each of the three has a certificate chain. */
 const signedDataSchema = z.string().max(100_000);

@@ -1,9 +1,6 @@
 import { and, desc, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
-import { computeEntitlement } from './entitlement.js';
-import { PLANS } from './plans.js';
-import type { StoreTransaction } from './ReceiptVerifier.js';
 import type { Queryable } from '../shared/database/database.js';
 import {
   type StoreTransactionRow,
@@ -11,6 +8,9 @@ import {
 } from '../shared/database/tables/storeTransactions.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
+import { computeEntitlement } from './entitlement.js';
+import { PLANS } from './plans.js';
+import type { StoreTransaction } from './ReceiptVerifier.js';
 
 /** Returns the user with the plan that follows from all their store transactions. */
 export async function submitPurchase(

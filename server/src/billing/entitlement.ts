@@ -1,6 +1,6 @@
-import { PLANS } from './plans.js';
 import type { StoreTransactionRow } from '../shared/database/tables/storeTransactions.js';
 import type { UserRow } from '../shared/database/tables/users.js';
+import { PLANS } from './plans.js';
 
 function getAccessExpiry({ expiresAt, gracePeriodExpiresAt }: StoreTransactionRow): Date {
   return gracePeriodExpiresAt && gracePeriodExpiresAt > expiresAt

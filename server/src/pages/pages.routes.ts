@@ -1,8 +1,6 @@
 import formbody from '@fastify/formbody';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
-import { assetRoutes } from './assets.routes.js';
-import { registerViews } from './registerViews.js';
 import {
   newPasswordPageRoutes,
   resetRequestPageRoutes,
@@ -16,6 +14,8 @@ import { ApiError } from '../shared/errors/ApiError.js';
 import { handleError, prepareErrorReply } from '../shared/errors/handleError.js';
 import { associationFileRoutes } from '../sharing/web/associationFiles.routes.js';
 import { buildPageRoutes, galleryPageRoutes } from '../sharing/web/sharePages.routes.js';
+import { assetRoutes } from './assets.routes.js';
+import { registerViews } from './registerViews.js';
 
 const MAX_FORM_BYTES = 16 * 1024;
 

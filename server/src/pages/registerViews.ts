@@ -4,13 +4,13 @@ import view from '@fastify/view';
 import { Eta } from 'eta';
 import type { FastifyInstance } from 'fastify';
 
-import { ICONS, PROFILE_COLORS, THEME_STYLES } from './designTokens.js';
 import { FIELD_RULES } from '../auth/forms/forms.schemas.js';
 import { PLANS } from '../billing/plans.js';
 import { APP_SCHEME } from '../shared/config/appScheme.js';
 import type { Config } from '../shared/config/config.js';
 import { splitGraphemes } from '../shared/http/text.schemas.js';
 import { THEME_NAMES } from '../themes/themeCatalog.js';
+import { ICONS, PROFILE_COLORS, THEME_STYLES } from './designTokens.js';
 
 declare module 'fastify' {
   interface FastifyReply {

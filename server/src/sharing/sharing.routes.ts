@@ -1,9 +1,9 @@
-import { linkTokenParamsSchema, shareLinkSchema } from './sharing.schemas.js';
-import { createShareLink, resolveLinkToken, revokeShareLink } from './sharing.service.js';
 import { getBuild } from '../builds/buildQueries.js';
 import { buildSchema, linkTokenQuerySchema } from '../builds/builds.schemas.js';
 import type { RoutePlugin } from '../context.js';
 import { idParamsSchema, noContentSchema } from '../shared/http/common.schemas.js';
+import { linkTokenParamsSchema, shareLinkSchema } from './sharing.schemas.js';
+import { createShareLink, resolveLinkToken, revokeShareLink } from './sharing.service.js';
 
 export const sharingRoutes: RoutePlugin = async (app, { context }) => {
   app.post(

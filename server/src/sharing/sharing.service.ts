@@ -1,6 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
 
-import type { ShareLink } from './sharing.schemas.js';
 import { generateToken } from '../auth/opaqueTokens.js';
 import {
   createBuildNotFoundError,
@@ -11,6 +10,7 @@ import type { Viewer } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { ApiError } from '../shared/errors/ApiError.js';
+import type { ShareLink } from './sharing.schemas.js';
 
 const LINK_TOKEN_PATTERN = /^[\w-]+$/;
 

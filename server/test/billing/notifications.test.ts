@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { sendReceipt, setUpAppStoreServer } from './appStoreServer.js';
 import { users } from '../../src/shared/database/tables/users.js';
 import {
   createRootCertificate,
@@ -10,6 +9,7 @@ import {
 } from '../support/appStoreFactories.js';
 import { createUser } from '../support/factories.js';
 import { fetchJson } from '../support/responses.js';
+import { sendReceipt, setUpAppStoreServer } from './appStoreServer.js';
 
 const root = await createRootCertificate();
 const signPayload = await createSigner(root);

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { sendReceipt, setUpAppStoreServer } from './appStoreServer.js';
 import { createFakeReceiptVerifier } from '../../dev/fakeReceiptVerifier.js';
 import { createAppStoreVerifier } from '../../src/billing/appStore/appStoreVerifier.js';
 import {
@@ -9,6 +8,7 @@ import {
   createTransactionPayload,
 } from '../support/appStoreFactories.js';
 import { createUser } from '../support/factories.js';
+import { sendReceipt, setUpAppStoreServer } from './appStoreServer.js';
 
 const root = await createRootCertificate();
 const otherRoot = await createRootCertificate();

@@ -2,9 +2,9 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
-import { createUser } from './factories.js';
 import { hashPassword } from '../../src/auth/passwords.js';
 import { logins } from '../../src/shared/database/tables/auth.js';
+import { createUser } from './factories.js';
 
 export const EMAIL = 'mira@example.com';
 export const PASSWORD = 'correct horse battery';

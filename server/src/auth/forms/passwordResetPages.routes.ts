@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { createFormErrorHandler } from './formErrors.js';
-import { newPasswordFormSchema, resetRequestFormSchema } from './forms.schemas.js';
 import type { RoutePlugin } from '../../context.js';
 import {
   findResetEmail,
@@ -9,6 +7,8 @@ import {
   RESET_LIFETIME_MINUTES,
   resetPassword,
 } from '../passwordReset.service.js';
+import { createFormErrorHandler } from './formErrors.js';
+import { newPasswordFormSchema, resetRequestFormSchema } from './forms.schemas.js';
 
 const resetParamsSchema = z.object({ resetToken: z.string() });
 

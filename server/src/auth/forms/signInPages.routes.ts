@@ -2,12 +2,12 @@ import type { FastifyReply } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { errors, type Provider } from 'oidc-provider';
 
-import { createFieldError, createFormErrorHandler } from './formErrors.js';
-import { accountFormSchema, signInFormSchema } from './forms.schemas.js';
-import { resetRequestPageRoutes } from './passwordResetPages.routes.js';
 import type { Context } from '../../context.js';
 import { createLogin, verifyCredentials } from '../logins.service.js';
 import { getSignInPath } from '../oidc/oidcClient.js';
+import { createFieldError, createFormErrorHandler } from './formErrors.js';
+import { accountFormSchema, signInFormSchema } from './forms.schemas.js';
+import { resetRequestPageRoutes } from './passwordResetPages.routes.js';
 
 /** Records the login and redirects to the provider, which then redirects to the app. */
 async function finishInteraction(

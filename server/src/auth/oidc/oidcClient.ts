@@ -1,8 +1,8 @@
 import type { ClientMetadata } from 'oidc-provider';
 
-import { SIGNING_ALGORITHM } from './signingKey.js';
 import { APP_SCHEME } from '../../shared/config/appScheme.js';
 import type { Config } from '../../shared/config/config.js';
+import { SIGNING_ALGORITHM } from './signingKey.js';
 
 export const OIDC_PATH = '/oidc';
 export const CLIENT_ID = 'brickorbit-app';

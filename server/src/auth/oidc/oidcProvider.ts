@@ -1,11 +1,11 @@
 import Provider, { type Grant, interactionPolicy, type KoaContextWithOIDC } from 'oidc-provider';
 
-import { createOidcAdapter } from './oidcAdapter.js';
-import { CLIENT_ID, getClientMetadata, getIssuer, getSignInPath } from './oidcClient.js';
-import { deriveSigningKeyPair } from './signingKey.js';
 import type { Context } from '../../context.js';
 import { deriveKey } from '../../shared/config/deriveKey.js';
 import { prepareUserLookup } from '../authentication.js';
+import { createOidcAdapter } from './oidcAdapter.js';
+import { CLIENT_ID, getClientMetadata, getIssuer, getSignInPath } from './oidcClient.js';
+import { deriveSigningKeyPair } from './signingKey.js';
 
 /** Long enough to reset a password in another browser and return to the sign-in form. */
 const INTERACTION_LIFETIME_SECONDS = 60 * 60;

@@ -1,11 +1,11 @@
 import type { FastifyRequest } from 'fastify';
 import { jwtVerify } from 'jose';
 
-import { CLIENT_ID, getIssuer, OIDC_PATH } from './oidcClient.js';
-import { deriveSigningKeyPair } from './signingKey.js';
 import type { Context } from '../../context.js';
 import { ApiError } from '../../shared/errors/ApiError.js';
 import type { AuthorizationGrant } from '../auth.schemas.js';
+import { CLIENT_ID, getIssuer, OIDC_PATH } from './oidcClient.js';
+import { deriveSigningKeyPair } from './signingKey.js';
 
 /** Calls the provider's token endpoint in process, and returns the subject of its ID token. */
 export async function redeemAuthorizationCode(

@@ -3,6 +3,9 @@ import { readFileSync } from 'node:fs';
 
 import type { z } from 'zod';
 
+import type { Config } from '../../shared/config/config.js';
+import { ApiError } from '../../shared/errors/ApiError.js';
+import type { ReceiptVerifier, StoreTransaction } from '../ReceiptVerifier.js';
 import {
   notificationPayloadSchema,
   renewalPayloadSchema,
@@ -10,9 +13,6 @@ import {
   transactionPayloadSchema,
 } from './appStore.schemas.js';
 import { verifySignedData } from './signedData.js';
-import type { Config } from '../../shared/config/config.js';
-import { ApiError } from '../../shared/errors/ApiError.js';
-import type { ReceiptVerifier, StoreTransaction } from '../ReceiptVerifier.js';
 
 /** Returns null for a purchase that was made without a user id as its `appAccountToken`. */
 function mapTransaction(payload: TransactionPayload): StoreTransaction | null {

@@ -1,6 +1,5 @@
 import { renderSVG } from 'uqr';
 
-import { renderPreviewImage } from './previewImage.js';
 import { getActivePlan } from '../../billing/plans.js';
 import { getViewableBuild } from '../../builds/buildQueries.js';
 import { mapBuild } from '../../builds/builds.mapper.js';
@@ -13,6 +12,7 @@ import { THEME_STYLES } from '../../pages/designTokens.js';
 import { ApiError } from '../../shared/errors/ApiError.js';
 import { listUserBuilds } from '../../users/profiles.service.js';
 import { type BuildLink, getBuildLinkPath } from '../sharing.service.js';
+import { renderPreviewImage } from './previewImage.js';
 
 export const SIGNED_OUT_VIEWER: Viewer = { userId: null };
 

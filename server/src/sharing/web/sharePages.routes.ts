@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { getBuildPage, getPreviewImage, SIGNED_OUT_VIEWER } from './buildPage.service.js';
 import {
   getCollection,
   listCollectionBuilds,
@@ -13,6 +12,7 @@ import { getProfile, listUserBuilds } from '../../users/profiles.service.js';
 import { handleParamsSchema } from '../../users/users.schemas.js';
 import { linkTokenParamsSchema } from '../sharing.schemas.js';
 import { resolveLinkToken } from '../sharing.service.js';
+import { getBuildPage, getPreviewImage, SIGNED_OUT_VIEWER } from './buildPage.service.js';
 
 /** `ar` is the sender's scale in percent. The page ignores a value that the app cannot send. */
 const arQuerySchema = z.object({
