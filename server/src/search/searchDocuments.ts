@@ -70,8 +70,8 @@ function matchDocuments(
 ): SQL {
   const isAfterCursor = matchRowsAfterCursor(timeColumn, idColumn, cursor) ?? sql`true`;
   const newestFirst = sql`order by ${timeColumn} desc, ${idColumn} desc`;
-  const hasPrefixes = sql`list_search_prefixes(folded_text)
-    @> list_search_keys(fold_search_text(${words.join(' ')}))`;
+  const foldedWords = sql`fold_search_text(${words.join(' ')})`;
+  const hasPrefixes = sql`list_search_prefixes(folded_text) @> list_search_keys(${foldedWords})`;
   const isInLatestTwoMonths = sql`array[get_month(${timeColumn})] && (
     select array[get_month(${timeColumn}), get_month(${timeColumn}) - interval '1 month']
     from ${table} where ${isAfterCursor} ${newestFirst} limit 1)`;
@@ -79,7 +79,7 @@ function matchDocuments(
   // `offset 0` makes PostgreSQL plan the subquery alone, so that `clauses` determine the index.
   const selectMatchesAmong = (clauses: SQL): SQL => sql`
     select ${idColumn} from (select * from ${table} ${clauses} offset 0) as ${table}
-    where ${isAfterCursor} and ${isMatch} ${newestFirst}`;
+    where ${foldedWords} <> '' and ${isAfterCursor} and ${isMatch} ${newestFirst}`;
 
   return matchPageCandidates(sourceIdColumn, {
     recentQueries: [

@@ -8,7 +8,7 @@ import { users } from '../shared/database/tables/users.js';
 import { getBuilderColumns, mapBuilder, matchFollowedUsers } from './builders.mapper.js';
 import type { Builder } from './users.schemas.js';
 
-const RECENT_BUILD_COUNT = 200;
+const RECENT_BUILD_COUNT = 100;
 const SUGGESTION_COUNT = 10;
 
 /** Returns the most followed among the builders who published recently and are not yet followed. */

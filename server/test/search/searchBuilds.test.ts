@@ -90,6 +90,14 @@ describe('matching of titles', () => {
     expect(await searchBuildIds(text)).toEqual([]);
   });
 
+  it('folds other scripts although the text has the C collation', async () => {
+    const { rows } = await server.context.database.execute(
+      sql`select fold_search_text('«ЗАМОК» Été' collate "C") as text`
+    );
+
+    expect(rows).toEqual([{ text: ' « замок» ete' }]);
+  });
+
   it('finds any title by its own text', async () => {
     const titles = fc
       .string({ unit: 'grapheme', maxLength: 20 })
@@ -127,7 +135,7 @@ describe('matching of other fields', () => {
     expect(await searchBuildIds(name)).toEqual([build.id]);
   });
 
-  it.each(['', ' ', '@'])('finds nothing for the empty text %j', async (text) => {
+  it.each(['', ' ', '@', '\u0301'])('finds nothing for the empty text %j', async (text) => {
     await createListedBuild(server, owner);
 
     expect(await searchBuildIds(text)).toEqual([]);
