@@ -34,8 +34,11 @@ export interface FrameView {
   frameToCamera: Matrix3;
   /** To crop coordinates. */
   projection: Projection;
+  tangent: number;
+  mask: FloatRaster;
   /** Camera depth. */
   depth: FloatRaster;
+  depthError: FloatRaster;
   normal: FloatRaster;
 }
 
@@ -73,5 +76,15 @@ export function convertViewToFrame(posedView: PosedView, frame: Frame): FrameVie
       transformVector(cameraToFrame, readVector(view.normal.data, index))
     );
   }
-  return { position, frameToCamera, projection, depth, normal };
+  const depthError = mapRaster(view.depthError, (error) => (error * posedView.halfWidth) / unit);
+  return {
+    position,
+    frameToCamera,
+    projection,
+    tangent,
+    mask: view.mapMask,
+    depth,
+    depthError,
+    normal,
+  };
 }

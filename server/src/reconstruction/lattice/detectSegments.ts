@@ -1,5 +1,5 @@
 import { convertToRadians } from '../math/scalar.js';
-import { computeMean } from '../math/statistics.js';
+import { computeCovariance, computeMean } from '../math/statistics.js';
 import type { Vector2 } from '../math/vector.js';
 import type { EdgePoint } from './detectEdges.js';
 
@@ -46,17 +46,19 @@ function growChain(seed: EdgePoint, unlinked: Map<number, EdgePoint>, side: numb
 
 /** Total least squares. Returns null if `points` are not on a straight line. */
 function fitSegment(points: Vector2[]): Segment | null {
-  const meanX = computeMean(points.map((point) => point[0]));
-  const meanY = computeMean(points.map((point) => point[1]));
-  const varianceX = computeMean(points.map((point) => (point[0] - meanX) ** 2));
-  const varianceY = computeMean(points.map((point) => (point[1] - meanY) ** 2));
-  const covariance = computeMean(points.map((point) => (point[0] - meanX) * (point[1] - meanY)));
+  const xs = points.map((point) => point[0]);
+  const ys = points.map((point) => point[1]);
+  const varianceX = computeCovariance(xs, xs);
+  const varianceY = computeCovariance(ys, ys);
+  const covariance = computeCovariance(xs, ys);
   const eigenvalueGap = Math.hypot(varianceX - varianceY, 2 * covariance);
   if ((varianceX + varianceY - eigenvalueGap) / 2 > MAX_LINE_ERROR_PIXELS ** 2) return null;
 
   const angle = Math.atan2(2 * covariance, varianceX - varianceY) / 2;
   // Points spread evenly over a length l have the variance l^2 / 12.
   const halfLength = Math.sqrt(3 * eigenvalueGap);
+  const meanX = computeMean(xs);
+  const meanY = computeMean(ys);
   const offsetX = halfLength * Math.cos(angle);
   const offsetY = halfLength * Math.sin(angle);
   return [

@@ -14,6 +14,14 @@ export function computeWeightedMean(values: ArrayLike<number>, weights: ArrayLik
   return sum / sumValues(weights);
 }
 
+export function computeCovariance(a: ArrayLike<number>, b: ArrayLike<number>): number {
+  const meanA = computeMean(a);
+  const meanB = computeMean(b);
+  let sum = 0;
+  for (let index = 0; index < a.length; index++) sum += (a[index] - meanA) * (b[index] - meanB);
+  return sum / a.length;
+}
+
 /** Returns the nearest-rank quantile for each of `fractions`, which are in 0..1. */
 export function computeQuantiles(values: ArrayLike<number>, fractions: number[]): number[] {
   const sorted = Float64Array.from(values).sort();

@@ -1,7 +1,7 @@
 import { clampValue } from '../math/scalar.js';
 import { addScaledVector, readVector, type Vector3 } from '../math/vector.js';
 import { getVoxelCoordinates, type Volume } from '../shape/volume.js';
-import type { TriangleMesh } from './triangleMesh.js';
+import type { QuadMesh } from './quadMesh.js';
 
 /** Logits saturate away from the surface, so larger magnitudes say nothing about its position. */
 const MAX_LOGIT = 4;
@@ -10,13 +10,13 @@ const MAX_LOGIT = 4;
  * Returns the closed surface at logit 0 by surface nets, in voxel coordinates. Each cell of 8 voxels
  * that the surface crosses has one vertex, and each crossed edge between 2 voxels one quad.
  */
-export function extractSurface(volume: Volume): TriangleMesh {
+export function extractSurface(volume: Volume): QuadMesh {
   const padded = padVolume(volume);
   const { side, logits } = padded;
   const strides = [side * side, side, 1];
   const cellVertices = new Int32Array(logits.length).fill(-1);
   const positions: number[] = [];
-  const indices: number[] = [];
+  const quads: number[] = [];
   const getCellVertex = (cell: number): number => {
     if (cellVertices[cell] < 0) {
       cellVertices[cell] = positions.length / 3;
@@ -35,10 +35,10 @@ export function extractSurface(volume: Volume): TriangleMesh {
       const b = getCellVertex(voxel - firstStride);
       const c = getCellVertex(voxel - firstStride - secondStride);
       const d = getCellVertex(voxel - secondStride);
-      indices.push(a, b, c, a, c, d);
+      quads.push(a, b, c, d);
     }
   }
-  return { positions: new Float32Array(positions), indices: new Uint32Array(indices) };
+  return { positions: new Float32Array(positions), quads: new Uint32Array(quads) };
 }
 
 /** Adds a layer of empty voxels on every side, which closes the surface at the grid's border. */

@@ -50,40 +50,60 @@ export function mirrorRaster(raster: FloatRaster): FloatRaster {
 
 /** Maximum over a square window of side `2 * radius + 1`. */
 export function dilateRaster(raster: FloatRaster, radius: number): FloatRaster {
-  return reduceWindows(raster, radius, -Infinity, Math.max);
+  return filterRowsAndTranspose(
+    filterRowsAndTranspose(raster, radius, dilateRow),
+    radius,
+    dilateRow
+  );
 }
 
 /** Mean over a square window of side `2 * radius + 1`, clamped at the border. */
 export function blurRaster(raster: FloatRaster, radius: number): FloatRaster {
-  return reduceWindows(raster, radius, 0, (sum, value) => sum + value / (2 * radius + 1));
+  return filterRowsAndTranspose(filterRowsAndTranspose(raster, radius, blurRow), radius, blurRow);
 }
 
-function reduceWindows(
-  raster: FloatRaster,
+/** Replaces each value of `row` with the result for the window that starts at it. */
+type RowFilter = (row: Float32Array, windowSize: number) => void;
+
+function dilateRow(row: Float32Array, windowSize: number): void {
+  for (let start = 0; start + windowSize <= row.length; start++) {
+    let max = row[start];
+    for (let index = start + 1; index < start + windowSize; index++)
+      if (row[index] > max) max = row[index];
+    row[start] = max;
+  }
+}
+
+function blurRow(row: Float32Array, windowSize: number): void {
+  let sum = 0;
+  for (let end = 0; end < row.length; end++) {
+    sum += row[end];
+    const start = end + 1 - windowSize;
+    if (start < 0) continue;
+    const mean = sum / windowSize;
+    sum -= row[start];
+    row[start] = mean;
+  }
+}
+
+function filterRowsAndTranspose(
+  { width, height, channelCount, data }: FloatRaster,
   radius: number,
-  initialValue: number,
-  reduceValue: (result: number, value: number) => number
+  filterRow: RowFilter
 ): FloatRaster {
-  const reduceRowsAndTranspose = ({
-    width,
-    height,
-    channelCount,
-    data,
-  }: FloatRaster): FloatRaster => {
-    const output = createFloatRaster(height, width, channelCount);
-    for (let row = 0; row < height; row++) {
+  const output = createFloatRaster(height, width, channelCount);
+  const paddedRow = new Float32Array(width + 2 * radius);
+  for (let row = 0; row < height; row++) {
+    for (let channel = 0; channel < channelCount; channel++) {
+      for (let index = 0; index < paddedRow.length; index++) {
+        const column = clampValue(index - radius, 0, width - 1);
+        paddedRow[index] = data[(row * width + column) * channelCount + channel];
+      }
+      filterRow(paddedRow, 2 * radius + 1);
       for (let column = 0; column < width; column++) {
-        for (let channel = 0; channel < channelCount; channel++) {
-          let result = initialValue;
-          for (let offset = -radius; offset <= radius; offset++) {
-            const pixel = row * width + clampValue(column + offset, 0, width - 1);
-            result = reduceValue(result, data[pixel * channelCount + channel]);
-          }
-          output.data[(column * height + row) * channelCount + channel] = result;
-        }
+        output.data[(column * height + row) * channelCount + channel] = paddedRow[column];
       }
     }
-    return output;
-  };
-  return reduceRowsAndTranspose(reduceRowsAndTranspose(raster));
+  }
+  return output;
 }

@@ -19,16 +19,9 @@ export async function predictShape(
   grid: Frame
 ): Promise<Volume> {
   const inputs = views.map((posedView) => {
-    const { view } = posedView.surface;
-    const { projection, depth, normal } = convertViewToFrame(posedView, grid);
-    const depthError = mapRaster(
-      view.depthError,
-      (error) => (error * posedView.halfWidth) / grid.unit
-    );
-    return {
-      projection,
-      maps: [view.mapMask, depth, depthError, normal, downsampleRaster(view.image)],
-    };
+    const { projection, mask, depth, depthError, normal } = convertViewToFrame(posedView, grid);
+    const color = downsampleRaster(posedView.surface.view.image);
+    return { projection, maps: [mask, depth, depthError, normal, color] };
   });
   const outputs = await runNetwork('shape', {
     maps: {
