@@ -1,4 +1,6 @@
 .panel-page {
+  --glow: #2dd4bf;
+
   display: flex;
   flex-direction: column;
   align-items: center;
@@ -7,7 +9,7 @@
 }
 
 .panel-page::before {
-  background: radial-gradient(max(50vw, 340px) max(40vw, 300px) at 50% 0, #2dd4bf, transparent);
+  background: radial-gradient(max(50vw, 340px) max(40vw, 300px) at 50% 0, var(--glow), transparent);
   opacity: 0.3;
 }
 
@@ -41,6 +43,13 @@
 .message {
   margin-block: auto;
   padding-bottom: 10vh;
+}
+
+/* The logo's top face has no contrast against a light teal. */
+@media (prefers-color-scheme: light) {
+  .panel-page {
+    --glow: #8b7bff;
+  }
 }
 
 @media (min-width: 600px) {

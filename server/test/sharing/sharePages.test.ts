@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { builds } from '../../src/shared/database/tables/builds.js';
 import { createBrowser } from '../support/authFactories.js';
 import { createPublishedBuild, createReadyBuild } from '../support/buildFactories.js';
+import { createListedBuilds } from '../support/communityFactories.js';
 import { createCollection, createUser } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
@@ -159,6 +160,17 @@ describe('profile and collection pages', () => {
     const page = await openPage({ u: '/u/mira', c: `/c/${collectionId}` }[prefix]);
 
     expect(page.body.match(/\w+ crane/g)).toEqual(['Published crane']);
+  });
+
+  it('links to older builds when a profile has more than one page', async () => {
+    const owner = await createUser(server, { handle: 'mira' });
+    await createListedBuilds(server, owner, 1, { title: 'Oldest crane' });
+    await createListedBuilds(server, owner, 20);
+    const [, nextQuery] = /href="([^"]+)" rel="next"/.exec((await openPage('/u/mira')).body);
+
+    const page = await openPage(`/u/mira${nextQuery}`);
+
+    expect(page.body).toContain('Oldest crane');
   });
 
   it('returns 404 for a private collection', async () => {
