@@ -26,10 +26,9 @@ async function loadCanvasKit(): Promise<void> {
 
 async function startPreview(): Promise<void> {
   exposePreviewControls();
-  // Skia reads the CanvasKit global when it is evaluated, so the app is imported afterwards.
+  // Skia reads the CanvasKit global when it is evaluated, so the app is required afterwards.
   await loadCanvasKit();
-  const { registerPreviewApp } = await import('./registerPreviewApp');
-  registerPreviewApp();
+  require('./registerPreviewApp').registerPreviewApp();
 }
 
 // The sign-in popup is redirected to this page too. It only hands the result to its opener.
