@@ -1,4 +1,4 @@
-import { useGetAccountQuery } from '~/store/api';
+import { useAccountRequest } from '~/hooks/useAccountRequest';
 import { useAppSelector } from '~/store/hooks';
 import { selectAccount, selectSessionStatus } from '~/store/sessionSlice';
 
@@ -8,7 +8,7 @@ export type SessionStage = 'signedOut' | 'loadingAccount' | 'profileSetup' | 're
 export function useSessionStage(): SessionStage {
   const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
   const account = useAppSelector(selectAccount);
-  useGetAccountQuery(undefined, { skip: !isSignedIn });
+  useAccountRequest();
 
   if (!isSignedIn) {
     return 'signedOut';

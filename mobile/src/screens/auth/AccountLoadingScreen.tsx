@@ -7,9 +7,8 @@ import { Button } from '~/atoms/Button';
 import { Wordmark } from '~/atoms/brand/Wordmark';
 import { Screen } from '~/components/layout/Screen';
 import { ErrorState } from '~/components/states/ErrorState';
+import { useAccountRequest } from '~/hooks/useAccountRequest';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
-import { useQueryState } from '~/hooks/useQueryState';
-import { useGetAccountQuery } from '~/store/api';
 import { useAppDispatch } from '~/store/hooks';
 import { signOut } from '~/store/sessionThunks';
 import { spacing } from '~/styles/theme';
@@ -20,7 +19,7 @@ export function AccountLoadingScreen(): ReactElement {
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
-  const { error, refresh } = useQueryState(useGetAccountQuery());
+  const { error, refresh } = useAccountRequest();
 
   return (
     <Screen edges={['top', 'bottom']}>
