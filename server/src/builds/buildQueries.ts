@@ -10,7 +10,8 @@ import { photos } from '../shared/database/tables/photos.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { createPage, matchRowsAfterCursor, type Page } from '../shared/http/pagination.js';
-import { mapBuild, mapOwnBuild } from './builds.mapper.js';
+import { mapUserSummary } from '../users/users.mapper.js';
+import { mapBuild, mapOwnBuild, OWN_BUILD_COLUMNS } from './builds.mapper.js';
 import type { Build, OwnBuild } from './builds.schemas.js';
 import {
   matchBuildsWithViewablePhotos,
@@ -77,15 +78,15 @@ export async function getBuild(context: Context, viewer: Viewer, buildId: string
 
 export async function listOwnBuilds(
   context: Context,
-  owner: UserRow,
+  user: UserRow,
   cursor: string | undefined
 ): Promise<Page<OwnBuild>> {
   const rows = await context.database
-    .select({ build: builds, coverPhotoKey: photos.smallImageKey })
+    .select({ build: OWN_BUILD_COLUMNS, coverPhotoKey: photos.smallImageKey })
     .from(builds)
     .leftJoin(photos, and(eq(photos.buildId, builds.id), eq(photos.angle, 'front')))
     .where(
-      and(eq(builds.ownerId, owner.id), matchRowsAfterCursor(builds.createdAt, builds.id, cursor))
+      and(eq(builds.ownerId, user.id), matchRowsAfterCursor(builds.createdAt, builds.id, cursor))
     )
     .orderBy(desc(builds.createdAt), desc(builds.id))
     .limit(OWN_BUILD_PAGE_SIZE + 1);
@@ -97,12 +98,15 @@ export async function listOwnBuilds(
     context,
     page.items.map(({ build }) => build)
   );
-  const items = page.items.map((row) =>
-    mapOwnBuild(
-      context,
-      { userId: owner.id },
-      { ...row, owner, jobStatus: jobStatuses.get(row.build.id) }
-    )
+  const viewer = { userId: user.id };
+  const owner = mapUserSummary(context, viewer, user);
+  const items = page.items.map(({ build, coverPhotoKey }) =>
+    mapOwnBuild(context, viewer, {
+      build,
+      owner,
+      coverPhotoKey,
+      jobStatus: jobStatuses.get(build.id),
+    })
   );
   return { ...page, items };
 }

@@ -11,25 +11,12 @@ import {
   type Page,
 } from '../shared/http/pagination.js';
 import { USER_SUMMARY_COLUMNS } from '../users/users.mapper.js';
-import { mapBuildSummary } from './builds.mapper.js';
+import { mapBuildSummary, SUMMARY_COLUMNS } from './builds.mapper.js';
 import type { BuildSummary } from './builds.schemas.js';
 import type { Viewer } from './buildVisibility.js';
 
 /** The selection that `mapBuildSummary` needs, from `builds` joined with their owners in `users`. */
-export const BUILD_SUMMARY_COLUMNS = {
-  build: {
-    id: builds.id,
-    title: builds.title,
-    theme: builds.theme,
-    setNumber: builds.setNumber,
-    pieceCount: builds.pieceCount,
-    thumbnailKey: builds.thumbnailKey,
-    smallThumbnailKey: builds.smallThumbnailKey,
-    publishedAt: builds.publishedAt,
-    hidden: builds.hidden,
-  },
-  owner: USER_SUMMARY_COLUMNS,
-};
+export const BUILD_SUMMARY_COLUMNS = { build: SUMMARY_COLUMNS, owner: USER_SUMMARY_COLUMNS };
 
 interface BuildSummaryQuery {
   /** Must include a condition of `buildVisibility.ts` that matches only published builds. */

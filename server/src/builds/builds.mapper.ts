@@ -2,46 +2,63 @@ import type { Context } from '../context.js';
 import type { JobStatus } from '../jobs/jobProgress.js';
 import { createMediaUrl } from '../media/mediaUrls.js';
 import { mapPhotos } from '../photos/photos.mapper.js';
-import type { BuildRow } from '../shared/database/tables/builds.js';
+import { type BuildRow, builds } from '../shared/database/tables/builds.js';
 import type { CollectionRow } from '../shared/database/tables/collections.js';
 import type { PhotoRow } from '../shared/database/tables/photos.js';
 import { mapUserSummary, type UserSummaryRow } from '../users/users.mapper.js';
+import type { UserSummary } from '../users/users.schemas.js';
 import type { Build, BuildSummary, OwnBuild } from './builds.schemas.js';
 import type { Viewer } from './buildVisibility.js';
 
+export const SUMMARY_COLUMNS = {
+  id: builds.id,
+  title: builds.title,
+  theme: builds.theme,
+  setNumber: builds.setNumber,
+  pieceCount: builds.pieceCount,
+  thumbnailKey: builds.thumbnailKey,
+  smallThumbnailKey: builds.smallThumbnailKey,
+  publishedAt: builds.publishedAt,
+  hidden: builds.hidden,
+};
+
+export const OWN_BUILD_COLUMNS = {
+  ...SUMMARY_COLUMNS,
+  status: builds.status,
+  collectionId: builds.collectionId,
+  isPublished: builds.isPublished,
+  failureReason: builds.failureReason,
+  failureAngle: builds.failureAngle,
+  createdAt: builds.createdAt,
+  updatedAt: builds.updatedAt,
+};
+
 export interface BuildSummaryRow {
-  build: Pick<
-    BuildRow,
-    | 'id'
-    | 'title'
-    | 'theme'
-    | 'setNumber'
-    | 'pieceCount'
-    | 'thumbnailKey'
-    | 'smallThumbnailKey'
-    | 'publishedAt'
-    | 'hidden'
-  >;
+  build: Pick<BuildRow, keyof typeof SUMMARY_COLUMNS>;
   owner: UserSummaryRow;
 }
 
-interface OwnBuildRows {
-  build: BuildRow;
-  owner: UserSummaryRow;
+interface OwnBuildSource {
+  build: Pick<BuildRow, keyof typeof OWN_BUILD_COLUMNS>;
+  owner: UserSummary;
   coverPhotoKey: string | null;
   jobStatus: JobStatus | undefined;
 }
 
-interface BuildDetailRows extends Omit<OwnBuildRows, 'coverPhotoKey'> {
+interface BuildSource {
+  build: BuildRow;
+  owner: UserSummaryRow;
   collection: CollectionRow | null;
   /** Empty when the viewer may not see the photos. */
   photoSlots: PhotoRow[];
+  jobStatus: JobStatus | undefined;
 }
 
-export function mapBuildSummary(
+function mapSummaryFields(
   context: Context,
   viewer: Viewer,
-  { build, owner }: BuildSummaryRow
+  build: BuildSummaryRow['build'],
+  owner: UserSummary
 ): BuildSummary {
   return {
     id: build.id,
@@ -51,16 +68,26 @@ export function mapBuildSummary(
     pieceCount: build.pieceCount,
     thumbnailUrl: createMediaUrl(context, viewer, build.thumbnailKey),
     smallThumbnailUrl: createMediaUrl(context, viewer, build.smallThumbnailKey),
-    owner: mapUserSummary(context, viewer, owner),
+    owner,
     publishedAt: build.publishedAt?.toISOString() ?? null,
     hidden: build.hidden,
   };
 }
 
-export function mapOwnBuild(context: Context, viewer: Viewer, rows: OwnBuildRows): OwnBuild {
-  const { build, coverPhotoKey, jobStatus } = rows;
+export function mapBuildSummary(
+  context: Context,
+  viewer: Viewer,
+  { build, owner }: BuildSummaryRow
+): BuildSummary {
+  return mapSummaryFields(context, viewer, build, mapUserSummary(context, viewer, owner));
+}
+
+export function mapOwnBuild(
+  context: Context,
+  viewer: Viewer,
+  { build, owner, coverPhotoKey, jobStatus }: OwnBuildSource
+): OwnBuild {
   return {
-    ...mapBuildSummary(context, viewer, rows),
     status: build.status,
     collectionId: build.collectionId,
     isPublished: build.isPublished,
@@ -73,6 +100,8 @@ export function mapOwnBuild(context: Context, viewer: Viewer, rows: OwnBuildRows
     },
     createdAt: build.createdAt.toISOString(),
     updatedAt: build.updatedAt.toISOString(),
+    // Last, because Node 20 is slow at adding properties after a leading spread.
+    ...mapSummaryFields(context, viewer, build, owner),
   };
 }
 
@@ -86,13 +115,14 @@ function mapDimensions({
   return { widthCm, heightCm, depthCm, isEstimated: isSizeEstimated };
 }
 
-export function mapBuild(context: Context, viewer: Viewer, rows: BuildDetailRows): Build {
-  const { build, photoSlots } = rows;
+export function mapBuild(context: Context, viewer: Viewer, source: BuildSource): Build {
+  const { build, photoSlots, jobStatus } = source;
+  const owner = mapUserSummary(context, viewer, source.owner);
   const isOwn = build.ownerId === viewer.userId;
-  const collection = isOwn || rows.collection?.visibility === 'public' ? rows.collection : null;
+  const collection = isOwn || source.collection?.visibility === 'public' ? source.collection : null;
   const coverPhotoKey = photoSlots.find(({ angle }) => angle === 'front')?.smallImageKey ?? null;
   return {
-    ...mapOwnBuild(context, viewer, { ...rows, coverPhotoKey }),
+    ...mapOwnBuild(context, viewer, { build, owner, coverPhotoKey, jobStatus }),
     collectionId: collection?.id ?? null,
     collection: collection && {
       id: collection.id,

@@ -96,7 +96,7 @@ async function getProgress(
 /** Returns the status by build id, for the builds that are queued, processing or failed. */
 export async function getJobStatuses(
   context: Context,
-  buildRows: BuildRow[]
+  buildRows: Pick<BuildRow, 'id' | 'status'>[]
 ): Promise<Map<string, JobStatus>> {
   const statuses = new Map<string, JobStatus>();
   const buildIds = buildRows
