@@ -16,7 +16,7 @@ export const modelsRoutes: RoutePlugin = async (app, { context }) => {
   app.put(
     '/builds/:id/size',
     {
-      config: { rateLimit: 'upload' },
+      config: { rateLimit: 'resize' },
       schema: {
         operationId: 'resizeBuild',
         tags,

@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 
-import { eq, isNull, lt, or } from 'drizzle-orm';
+import { eq, isNull, lt, or, sql } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
 import { unreferencedMedia } from '../shared/database/tables/media.js';
@@ -32,21 +32,24 @@ export async function readMedia({ mediaStore }: Context, key: string): Promise<B
   return buffer(await mediaStore.openFile(key));
 }
 
-/** A file whose deletion fails stays listed for the next run. */
-export async function deleteUnreferencedMedia(context: Context): Promise<void> {
-  const { database, mediaStore, logger, getCurrentTime } = context;
+/**
+ * Stops at the first failure and leaves the rest for the next run. The order is random, so that a
+ * file that can never be deleted does not block the others.
+ */
+export async function deleteUnreferencedMedia({
+  database,
+  mediaStore,
+  getCurrentTime,
+}: Context): Promise<void> {
   const { reservedUntil } = unreferencedMedia;
   const files = await database
     .select()
     .from(unreferencedMedia)
     .where(or(isNull(reservedUntil), lt(reservedUntil, getCurrentTime())))
+    .orderBy(sql`random()`)
     .limit(MAX_DELETIONS_PER_RUN);
   for (const { key } of files) {
-    try {
-      await mediaStore.deleteFile(key);
-      await database.delete(unreferencedMedia).where(eq(unreferencedMedia.key, key));
-    } catch (error) {
-      logger.warn({ err: error, key }, 'Media deletion failed');
-    }
+    await mediaStore.deleteFile(key);
+    await database.delete(unreferencedMedia).where(eq(unreferencedMedia.key, key));
   }
 }

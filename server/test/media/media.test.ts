@@ -159,7 +159,7 @@ describe('deleteUnreferencedMedia', () => {
   it('deletes a file in the next run when the store rejected its deletion', async () => {
     await sendDeleteRequest(server, owner, build);
     vi.spyOn(server.context.mediaStore, 'deleteFile').mockRejectedValueOnce(new Error('EIO'));
-    await deleteUnreferencedMedia(server.context);
+    await expect(deleteUnreferencedMedia(server.context)).rejects.toThrow('EIO');
 
     await deleteUnreferencedMedia(server.context);
 
