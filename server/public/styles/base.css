@@ -175,7 +175,7 @@ button {
 }
 
 @media (hover: hover) {
-  :is(button, .button):hover {
+  .button:hover {
     filter: brightness(1.1);
   }
 
