@@ -32,7 +32,8 @@ export default defineConfig({
       name: 'screenshots',
       testMatch: '*.screenshots.ts',
       timeout: 360_000,
-      use: { deviceScaleFactor: 2 },
+      // SCREENSHOT_SCALE=2 gives sharper images, which take longer to render.
+      use: { deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1) },
     },
   ],
 });
