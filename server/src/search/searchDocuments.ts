@@ -79,13 +79,15 @@ function matchDocuments(
   // `offset 0` makes PostgreSQL plan the subquery alone, so that `clauses` determine the index.
   const selectMatchesAmong = (clauses: SQL): SQL => sql`
     select ${idColumn} from (select * from ${table} ${clauses} offset 0) as ${table}
-    where ${foldedWords} <> '' and ${isAfterCursor} and ${isMatch} ${newestFirst}`;
+    where ${isAfterCursor} and ${isMatch} ${newestFirst}`;
 
-  return matchPageCandidates(sourceIdColumn, {
+  const isCandidate = matchPageCandidates(sourceIdColumn, {
     recentQueries: [
       selectMatchesAmong(sql`where ${isAfterCursor} ${newestFirst} limit ${RECENT_ROW_COUNT}`),
       selectMatchesAmong(sql`where ${hasPrefixes} and ${isInLatestTwoMonths}`),
     ],
     completeQuery: selectMatchesAmong(sql`where ${hasPrefixes}`),
   });
+  // Text such as a lone accent folds to '', which every document contains.
+  return sql`(${foldedWords} <> '' and ${isCandidate})`;
 }

@@ -14,6 +14,9 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Subqueries that never run count towards the cost at which PostgreSQL compiles a query, and
+    // compiling takes far longer than any query here.
+    onConnect: (client) => client.query('set jit = off'),
   });
   // Without these listeners, a connection that PostgreSQL closes terminates the process.
   const logConnectionError = (error: Error): void =>
