@@ -5,7 +5,13 @@ import {
   reportQueueQuerySchema,
   reportQueueSchema,
 } from './moderation.schemas.js';
-import { createReport, dismissReports, hideBuild, unhideBuild } from './moderation.service.js';
+import {
+  createReport,
+  dismissReports,
+  hideBuild,
+  moderateBuild,
+  unhideBuild,
+} from './moderation.service.js';
 import { listReports } from './reportQueue.service.js';
 
 const ACTION_ROUTES = [
@@ -77,7 +83,7 @@ export const moderationRoutes: RoutePlugin = async (app, { context }) => {
         },
       },
       async ({ user, params }, reply) => {
-        await applyAction(context, { userId: user.id }, params.id);
+        await moderateBuild(context, { userId: user.id }, params.id, applyAction);
         return reply.status(204).send();
       }
     );

@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
+import { createBuildNotFoundError } from '../builds/buildQueries.js';
 import { matchViewableBuilds, type Viewer } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import type { Queryable } from '../shared/database/database.js';
@@ -32,39 +33,31 @@ export async function createReport(
   });
 }
 
-export async function hideBuild(
+/** Applies `hideBuild`, `unhideBuild` or `dismissReports` to a build that the moderator may see. */
+export async function moderateBuild(
   { database }: Context,
   moderator: Viewer,
-  buildId: string
+  buildId: string,
+  applyAction: (transaction: Queryable, buildId: string) => Promise<void>
 ): Promise<void> {
   await database.transaction(async (transaction) => {
     await lockViewableBuild(transaction, moderator, buildId);
-    await transaction.update(builds).set({ hidden: true }).where(eq(builds.id, buildId));
-    await closeReports(transaction, buildId, 'actioned');
+    await applyAction(transaction, buildId);
   });
+}
+
+export async function hideBuild(transaction: Queryable, buildId: string): Promise<void> {
+  await transaction.update(builds).set({ hidden: true }).where(eq(builds.id, buildId));
+  await closeReports(transaction, buildId, 'actioned');
 }
 
 /** The build's reports stay closed. */
-export async function unhideBuild(
-  { database }: Context,
-  moderator: Viewer,
-  buildId: string
-): Promise<void> {
-  await database.transaction(async (transaction) => {
-    await lockViewableBuild(transaction, moderator, buildId);
-    await transaction.update(builds).set({ hidden: false }).where(eq(builds.id, buildId));
-  });
+export async function unhideBuild(transaction: Queryable, buildId: string): Promise<void> {
+  await transaction.update(builds).set({ hidden: false }).where(eq(builds.id, buildId));
 }
 
-export async function dismissReports(
-  { database }: Context,
-  moderator: Viewer,
-  buildId: string
-): Promise<void> {
-  await database.transaction(async (transaction) => {
-    await lockViewableBuild(transaction, moderator, buildId);
-    await closeReports(transaction, buildId, 'dismissed');
-  });
+export function dismissReports(transaction: Queryable, buildId: string): Promise<void> {
+  return closeReports(transaction, buildId, 'dismissed');
 }
 
 /** Returns false when no account has `handle`. The role applies from the user's next request. */
@@ -91,7 +84,7 @@ async function lockViewableBuild(
     .from(builds)
     .where(and(eq(builds.id, buildId), matchViewableBuilds(viewer)))
     .for('no key update');
-  if (!build) throw new ApiError('not_found', `No build has id ${buildId}`);
+  if (!build) throw createBuildNotFoundError(buildId);
   return build;
 }
 
