@@ -14,6 +14,11 @@ const KEY_INTENSITY = 0.35;
 /** In the camera's axes: right, up, towards the camera. */
 const KEY_DIRECTION = normalizeVector([-0.4, 0.6, 0.7]);
 const DISPLAY_GAMMA = 2.2;
+const GAMMA_TABLE_RESOLUTION = 1024;
+/** The factor on sRGB colour for linear factors from 0 to 2. A power per pixel is much slower. */
+const GAMMA_TABLE = new Float32Array(2 * GAMMA_TABLE_RESOLUTION).map(
+  (_, index) => (index / GAMMA_TABLE_RESOLUTION) ** (1 / DISPLAY_GAMMA)
+);
 
 /** Returns the factor on sRGB colour for a `normal` of any length. */
 function computeShading(normal: Float32Array, key: Vector3): number {
@@ -22,7 +27,8 @@ function computeShading(normal: Float32Array, key: Vector3): number {
   const skyFraction = (1 + normal[1] / length) / 2;
   const keyCosine = (normal[0] * key[0] + normal[1] * key[1] + normal[2] * key[2]) / length;
   const ambient = GROUND_INTENSITY + (SKY_INTENSITY - GROUND_INTENSITY) * skyFraction;
-  return (ambient + KEY_INTENSITY * Math.max(keyCosine, 0)) ** (1 / DISPLAY_GAMMA);
+  const irradiance = ambient + KEY_INTENSITY * Math.max(keyCosine, 0);
+  return GAMMA_TABLE[Math.floor(irradiance * GAMMA_TABLE_RESOLUTION)];
 }
 
 /** Replaces `normal` by the normal that a normal map's `texel` (0..255) encodes. */

@@ -17,7 +17,7 @@ import type { TexturedMesh } from './texturedMesh.js';
 /** The predicted normals are 160 px per photo, so a larger map would add bytes but little relief. */
 const NORMAL_MAP_SIZE = 1024;
 
-/** Unwraps the mesh and paints it from the photos. `textureSize` must be a multiple of 256. */
+/** Unwraps the mesh and paints it from the photos. `textureSize` must be a multiple of 512. */
 export async function textureMesh(
   { mesh, photos }: BuildGeometry,
   settings: Pick<QualitySettings, 'textureSize' | 'hasNormalMap'>

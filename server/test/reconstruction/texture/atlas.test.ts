@@ -1,7 +1,6 @@
 import { SphereGeometry, TorusKnotGeometry } from 'three';
 import { describe, expect, it } from 'vitest';
 
-import { createBox, createCube, weldGeometries } from './sceneFactories.js';
 import {
   dotVectors,
   getLength,
@@ -10,12 +9,13 @@ import {
 } from '../../../src/reconstruction/math/vector.js';
 import { NO_TRIANGLE } from '../../../src/reconstruction/rendering/rasterizeMesh.js';
 import { assignSides, SIDES } from '../../../src/reconstruction/texture/atlas/assignSides.js';
-import { createAtlas } from '../../../src/reconstruction/texture/atlas/createAtlas.js';
 import { computeCreaseNormals } from '../../../src/reconstruction/texture/atlas/creaseNormals.js';
+import { createAtlas } from '../../../src/reconstruction/texture/atlas/createAtlas.js';
 import { growCharts } from '../../../src/reconstruction/texture/atlas/growCharts.js';
 import { createTopology, NO_EDGE } from '../../../src/reconstruction/texture/atlas/meshTopology.js';
 import { packFootprints } from '../../../src/reconstruction/texture/atlas/packFootprints.js';
 import { rasterizeAtlas } from '../../../src/reconstruction/texture/atlas/rasterizeAtlas.js';
+import { createBox, createCube, weldGeometries } from './sceneFactories.js';
 
 function createMeshTopology(positions: number[], indices: number[]) {
   return createTopology({

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
+import { projectPoint } from '../../../src/reconstruction/math/projection.js';
+import { readVector } from '../../../src/reconstruction/math/vector.js';
+import { NO_TRIANGLE } from '../../../src/reconstruction/rendering/rasterizeMesh.js';
+import { fillGutters } from '../../../src/reconstruction/texture/baking/extendPixels.js';
+import { measureGrooves } from '../../../src/reconstruction/texture/baking/measureGrooves.js';
+import { prefilterPhoto } from '../../../src/reconstruction/texture/baking/prefilterPhoto.js';
 import {
   BLUE,
   createCube,
@@ -9,12 +15,6 @@ import {
   RED,
   YELLOW,
 } from './sceneFactories.js';
-import { projectPoint } from '../../../src/reconstruction/math/projection.js';
-import { readVector } from '../../../src/reconstruction/math/vector.js';
-import { NO_TRIANGLE } from '../../../src/reconstruction/rendering/rasterizeMesh.js';
-import { fillGutters } from '../../../src/reconstruction/texture/baking/extendPixels.js';
-import { measureGrooves } from '../../../src/reconstruction/texture/baking/measureGrooves.js';
-import { prefilterPhoto } from '../../../src/reconstruction/texture/baking/prefilterPhoto.js';
 
 describe('fillGutters', () => {
   it('copies the nearest chart texel into each gutter texel', () => {

@@ -1,6 +1,5 @@
 import { describe, expect, it } from 'vitest';
 
-import { BLUE, createChain, matchValues, RED, YELLOW } from './sceneFactories.js';
 import { scaleVector, type Vector3 } from '../../../src/reconstruction/math/vector.js';
 import { balanceLight } from '../../../src/reconstruction/texture/color/balanceLight.js';
 import { equalizePhotos } from '../../../src/reconstruction/texture/color/equalizePhotos.js';
@@ -11,6 +10,7 @@ import {
 } from '../../../src/reconstruction/texture/color/findPalette.js';
 import { levelSeams } from '../../../src/reconstruction/texture/color/levelSeams.js';
 import { measureLightStep } from '../../../src/reconstruction/texture/color/measureLightStep.js';
+import { BLUE, createChain, matchValues, RED, YELLOW } from './sceneFactories.js';
 
 function repeatColor(color: Vector3, count: number) {
   return Array.from({ length: count }, (): Vector3 => [...color]);

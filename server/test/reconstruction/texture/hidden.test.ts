@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 
-import { createSurface } from './sceneFactories.js';
 import { locateBrick } from '../../../src/reconstruction/texture/hidden/brickPattern.js';
 import { snapToBricks } from '../../../src/reconstruction/texture/hidden/snapToBricks.js';
 import { HIDDEN } from '../../../src/reconstruction/texture/sources/sourceMap.js';
+import { createSurface } from './sceneFactories.js';
 
 describe('locateBrick', () => {
   it('staggers the joints of successive courses by half a brick', () => {

@@ -1,6 +1,19 @@
 import { Matrix4 } from 'three';
 import { describe, expect, it } from 'vitest';
 
+import { projectPoint } from '../../../src/reconstruction/math/projection.js';
+import { readVector } from '../../../src/reconstruction/math/vector.js';
+import type { TriangleMesh } from '../../../src/reconstruction/mesh/triangleMesh.js';
+import { findCounterparts } from '../../../src/reconstruction/texture/sources/findCounterparts.js';
+import { findSymmetries } from '../../../src/reconstruction/texture/sources/findSymmetries.js';
+import { hideStreaks } from '../../../src/reconstruction/texture/sources/hideStreaks.js';
+import { mirrorProjection } from '../../../src/reconstruction/texture/sources/mirrorPlane.js';
+import {
+  computeVisibility,
+  scorePoint,
+} from '../../../src/reconstruction/texture/sources/photoVisibility.js';
+import { HIDDEN } from '../../../src/reconstruction/texture/sources/sourceMap.js';
+import { NO_SURFEL } from '../../../src/reconstruction/texture/surfels/createSurfels.js';
 import {
   createBox,
   createCube,
@@ -9,15 +22,10 @@ import {
   matchValues,
   weldGeometries,
 } from './sceneFactories.js';
-import { projectPoint } from '../../../src/reconstruction/math/projection.js';
-import { findMirrorPlanes } from '../../../src/reconstruction/texture/sources/findMirrorPlanes.js';
-import { hideStreaks } from '../../../src/reconstruction/texture/sources/hideStreaks.js';
-import { mirrorProjection } from '../../../src/reconstruction/texture/sources/mirrorPlane.js';
-import {
-  computeVisibility,
-  scorePoint,
-} from '../../../src/reconstruction/texture/sources/photoVisibility.js';
-import { HIDDEN } from '../../../src/reconstruction/texture/sources/sourceMap.js';
+
+function createLeaningBox() {
+  return weldGeometries(createBox().applyMatrix4(new Matrix4().makeShear(0, 0, 0, 0.5, 0, 0)));
+}
 
 describe('scorePoint', () => {
   const createVisibility = (photographedMesh = createCube()) =>
@@ -58,22 +66,50 @@ describe('mirrorProjection', () => {
   });
 });
 
-describe('findMirrorPlanes', () => {
+describe('findSymmetries', () => {
   it('finds the plane of a house that stands off-centre on its baseplate', () => {
     const mesh = weldGeometries(createBox(0.2, 0.003, 0.2), createBox().translate(0.04, 0.003, 0));
 
-    expect(findMirrorPlanes(createSurface(mesh))).toContainEqual({
-      axis: 0,
-      offset: expect.closeTo(0.04, 3),
-    });
+    const planes = findSymmetries(createSurface(mesh)).map(({ plane }) => plane);
+
+    expect(planes).toContainEqual({ axis: 0, offset: expect.closeTo(0.04, 3) });
   });
 
   it('finds no plane across the direction in which a build leans', () => {
-    const mesh = weldGeometries(
-      createBox().applyMatrix4(new Matrix4().makeShear(0, 0, 0, 0.5, 0, 0))
-    );
+    const symmetries = findSymmetries(createSurface(createLeaningBox()));
 
-    expect(findMirrorPlanes(createSurface(mesh)).map(({ axis }) => axis)).toEqual([0]);
+    expect(symmetries.map(({ plane }) => plane.axis)).toEqual([0]);
+  });
+});
+
+describe('findCounterparts', () => {
+  function pairFrontFace(mesh: TriangleMesh, offset: number, isGlobal: boolean) {
+    const surface = createSurface(mesh);
+    const front = [...surface.charts.keys()].filter(
+      (surfel) => surface.normals[3 * surfel + 2] > 0.8
+    );
+    const { surfels, displacements } = findCounterparts(
+      surface,
+      { plane: { axis: 2, offset }, isGlobal },
+      front
+    );
+    return front
+      .filter((surfel) => surfels[surfel] !== NO_SURFEL)
+      .map((surfel) => readVector(displacements, surfel));
+  }
+
+  it('displaces a face onto the opposite one when the plane is 1 mm off', () => {
+    const [displacement] = pairFrontFace(createCube(), 0.001, true);
+
+    expect(displacement).toEqual(matchValues([0, 0, 0.002], 1e-5));
+  });
+
+  it('pairs two parallel walls without global symmetry', () => {
+    expect(pairFrontFace(createCube(), 0, false)).not.toHaveLength(0);
+  });
+
+  it('pairs no part of two differently sloped faces without global symmetry', () => {
+    expect(pairFrontFace(createLeaningBox(), 0.025, false)).toHaveLength(0);
   });
 });
 

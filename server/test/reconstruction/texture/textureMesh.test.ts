@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { scaleVector, type Vector3 } from '../../../src/reconstruction/math/vector.js';
+import { textureMesh } from '../../../src/reconstruction/texture/textureMesh.js';
 import {
   BLUE,
   createBox,
@@ -11,8 +13,6 @@ import {
   weldGeometries,
   YELLOW,
 } from './sceneFactories.js';
-import { scaleVector, type Vector3 } from '../../../src/reconstruction/math/vector.js';
-import { textureMesh } from '../../../src/reconstruction/texture/textureMesh.js';
 
 const SETTINGS = { textureSize: 1024, hasNormalMap: false };
 const FRONT: Vector3 = [0, 0.05, 0.4];

@@ -1,15 +1,13 @@
 import { sumValues } from '../../math/statistics.js';
 import { dotVectors, readVector } from '../../math/vector.js';
 import { UNDERSIDE } from './assignSides.js';
+import { ATLAS_GRID_SIZE, CELL_UV_SIZE } from './atlasGrid.js';
 import type { Chart } from './growCharts.js';
 import type { MeshTopology } from './meshTopology.js';
 import { type Footprint, packFootprints } from './packFootprints.js';
 
-/** Cells along a side of the atlas. A cell belongs to at most one chart. */
-export const ATLAS_GRID_SIZE = 256;
-
 /** Around each chart, so two charts are at least twice as far apart. */
-const PADDING_CELLS = 0.3;
+const PADDING_CELLS = 0.25;
 /** The underside is plain, so it needs few texels. */
 const UNDERSIDE_DENSITY = 0.35;
 /** Fraction of the cells that first-fit packing usually manages to use. */
@@ -97,10 +95,10 @@ export function layOutCharts(mesh: MeshTopology, charts: Chart[]): ChartLayout {
     charts.forEach(({ triangles }, chart) => {
       flatCharts[chart].points.forEach((value, index) => {
         const cell = origins[chart][index % 2] + PADDING_CELLS + value * scale;
-        cornerUvs[6 * triangles[Math.floor(index / 6)] + (index % 6)] = cell / ATLAS_GRID_SIZE;
+        cornerUvs[6 * triangles[Math.floor(index / 6)] + (index % 6)] = cell * CELL_UV_SIZE;
       });
     });
-    return { cornerUvs, uvsPerMeter: scale / ATLAS_GRID_SIZE };
+    return { cornerUvs, uvsPerMeter: scale * CELL_UV_SIZE };
   }
   throw new Error(`${charts.length} charts do not fit an atlas of ${cellCount} cells`);
 }

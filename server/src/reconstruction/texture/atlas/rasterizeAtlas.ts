@@ -1,34 +1,32 @@
+import type { Vector2 } from '../../math/vector.js';
 import { type Fragments, NO_TRIANGLE, rasterizeMesh } from '../../rendering/rasterizeMesh.js';
 import type { Atlas } from './createAtlas.js';
 import { getNextCorner, getTriangle } from './meshTopology.js';
 
-/** Returns the length of a half-edge in a square grid of side `size` over the atlas. */
-export function measureEdge({ indices, uvs }: Atlas, edge: number, size: number): number {
+/** Returns the length of a half-edge in UV units. */
+export function measureEdge({ indices, uvs }: Atlas, edge: number): number {
   const start = 2 * indices[edge];
   const end = 2 * indices[getNextCorner(edge)];
-  return Math.hypot(uvs[end] - uvs[start], uvs[end + 1] - uvs[start + 1]) * size;
+  return Math.hypot(uvs[end] - uvs[start], uvs[end + 1] - uvs[start + 1]);
 }
 
-/** Returns the row-major index, in that grid, of the point at `fraction` along a half-edge. */
-export function locateEdgePoint(
-  { indices, uvs }: Atlas,
-  edge: number,
-  fraction: number,
-  size: number
-): number {
+/** Returns u, v at `fraction` along a half-edge. */
+export function interpolateEdge({ indices, uvs }: Atlas, edge: number, fraction: number): Vector2 {
   const start = 2 * indices[edge];
   const end = 2 * indices[getNextCorner(edge)];
-  const u = uvs[start] + fraction * (uvs[end] - uvs[start]);
-  const v = uvs[start + 1] + fraction * (uvs[end + 1] - uvs[start + 1]);
-  return Math.floor(v * size) * size + Math.floor(u * size);
+  return [
+    uvs[start] + fraction * (uvs[end] - uvs[start]),
+    uvs[start + 1] + fraction * (uvs[end + 1] - uvs[start + 1]),
+  ];
 }
 
 function coverEdge(atlas: Atlas, edge: number, texels: Fragments): void {
-  const stepCount = Math.floor(measureEdge(atlas, edge, texels.size)) + 1;
+  const stepCount = Math.floor(measureEdge(atlas, edge) * texels.size) + 1;
   const cornerWeights = [0, 0, 0];
   for (let step = 0; step <= stepCount; step++) {
     const fraction = step / stepCount;
-    const texel = locateEdgePoint(atlas, edge, fraction, texels.size);
+    const [u, v] = interpolateEdge(atlas, edge, fraction);
+    const texel = Math.floor(v * texels.size) * texels.size + Math.floor(u * texels.size);
     if (texels.triangles[texel] !== NO_TRIANGLE) continue;
     cornerWeights[edge % 3] = 1 - fraction;
     cornerWeights[(edge + 1) % 3] = fraction;

@@ -1,4 +1,4 @@
-import { ATLAS_GRID_SIZE } from '../atlas/layOutCharts.js';
+import { ATLAS_GRID_SIZE } from '../atlas/atlasGrid.js';
 import { NO_SURFEL, type Surfels } from '../surfels/createSurfels.js';
 
 /** Offsets in `CellBlend.values`. Gain and displacement have 3 components, premultiplied by weight. */

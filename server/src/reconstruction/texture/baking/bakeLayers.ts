@@ -6,9 +6,9 @@ import {
   NO_TRIANGLE,
 } from '../../rendering/rasterizeMesh.js';
 import { sampleColor } from '../../rendering/sampleColor.js';
+import { getCellSize, getFirstTexel } from '../atlas/atlasGrid.js';
 import type { Atlas } from '../atlas/createAtlas.js';
-import { ATLAS_GRID_SIZE } from '../atlas/layOutCharts.js';
-import { getFirstTexel, NO_SURFEL } from '../surfels/createSurfels.js';
+import { NO_SURFEL } from '../surfels/createSurfels.js';
 import type { Surface } from '../surfels/sampleSurface.js';
 import { CellBlend, DISPLACEMENT, GAIN, type SurfelAttributes, WEIGHT } from './CellBlend.js';
 
@@ -53,7 +53,7 @@ function accumulateLayer(
   layer: Layer | undefined,
   sums: Float32Array
 ): void {
-  const cellSize = texels.size / ATLAS_GRID_SIZE;
+  const cellSize = getCellSize(texels.size);
   const { values } = blend;
   if (!layer) color.fill(1);
   for (let row = 0; row < cellSize; row++) {
@@ -83,7 +83,7 @@ function writeCell(
   size: number,
   output: Uint8ClampedArray
 ): void {
-  const cellSize = size / ATLAS_GRID_SIZE;
+  const cellSize = getCellSize(size);
   for (let row = 0; row < cellSize; row++) {
     for (let column = 0; column < cellSize; column++) {
       const source = 4 * (row * cellSize + column);
@@ -107,7 +107,7 @@ export function bakeLayers(
   layers: Layer[]
 ): ByteRaster {
   const { size } = target.texels;
-  const cellSize = size / ATLAS_GRID_SIZE;
+  const cellSize = getCellSize(size);
   const blend = new CellBlend(target.surface, attributes, cellSize);
   const sums = new Float32Array(4 * cellSize * cellSize);
   const output = new Uint8ClampedArray(3 * size * size);

@@ -1,8 +1,8 @@
 import { clampValue } from '../../math/scalar.js';
 import { computeQuantiles } from '../../math/statistics.js';
 import { scaleVector, type Vector3 } from '../../math/vector.js';
+import { computeMedianVector } from '../computeMedianVector.js';
 import { computeRamp } from '../computeRamp.js';
-import { computeMedianColor } from './findPalette.js';
 
 /** The brightest bricks, at this quantile of the strongest channel, should reach the target value. */
 const HIGHLIGHT_QUANTILE = 0.95;
@@ -29,7 +29,7 @@ function isNeutral(color: Vector3): boolean {
 function computeWhiteBalance(colors: Vector3[]): Vector3 {
   const neutrals = colors.filter(isNeutral);
   if (neutrals.length === 0) return [1, 1, 1];
-  const cast = computeMedianColor(
+  const cast = computeMedianVector(
     neutrals.map((color) => scaleVector(color, 3 / (color[0] + color[1] + color[2])))
   );
   const exponent =

@@ -13,7 +13,7 @@ export interface ColorCorrection {
   colors: Float32Array;
 }
 
-export function listVisibleColors(labels: Uint8Array, colors: Float32Array): Vector3[] {
+function listVisibleColors(labels: Uint8Array, colors: Float32Array): Vector3[] {
   const visibleColors: Vector3[] = [];
   labels.forEach((label, surfel) => {
     if (label !== HIDDEN) visibleColors.push(readVector(colors, surfel));

@@ -1,12 +1,12 @@
 import { solveSymmetricSystem } from '../../math/linearSystem.js';
 import { readVector, type Vector3 } from '../../math/vector.js';
+import { computeMedianVector } from '../computeMedianVector.js';
 import type { Observation } from '../sources/observeSurfels.js';
-import { computeMedianColor } from './findPalette.js';
 import { measureLightStep } from './measureLightStep.js';
 
 const MIN_SHARED_SCORE = 0.2;
 /** The pull of each gain towards 1, in shared surfels. */
-const PRIOR_WEIGHT = 40;
+const PRIOR_WEIGHT = 20;
 
 /** The median light step from photo `first` to photo `second` over `surfelCount` shared surfels. */
 interface PhotoPair {
@@ -35,7 +35,7 @@ function comparePhotos(observations: Observation[]): PhotoPair[] {
     for (let first = 0; first < second; first++) {
       const steps = listLightSteps(observations[first], observations[second]);
       if (steps.length === 0) continue;
-      pairs.push({ first, second, step: computeMedianColor(steps), surfelCount: steps.length });
+      pairs.push({ first, second, step: computeMedianVector(steps), surfelCount: steps.length });
     }
   }
   return pairs;

@@ -1,5 +1,6 @@
-import { computeQuantiles, findMinimum } from '../../math/statistics.js';
+import { findMinimum } from '../../math/statistics.js';
 import type { Vector3 } from '../../math/vector.js';
+import { computeMedianVector } from '../computeMedianVector.js';
 
 export const NO_PALETTE_ENTRY = 255;
 
@@ -29,16 +30,6 @@ function measureSquaredDistance(a: Vector3, b: Vector3): number {
   );
 }
 
-export function computeMedianColor(colors: Vector3[]): Vector3 {
-  const [red, green, blue] = [0, 1, 2].flatMap((channel) =>
-    computeQuantiles(
-      colors.map((color) => color[channel]),
-      [0.5]
-    )
-  );
-  return [red, green, blue];
-}
-
 /** Returns the main brick colours among sRGB `colors`, most frequent first. */
 export function findPalette(colors: Vector3[]): Vector3[] {
   const stride = Math.ceil(colors.length / SAMPLE_COUNT);
@@ -53,7 +44,7 @@ export function findPalette(colors: Vector3[]): Vector3[] {
   const palette: Vector3[] = [];
   while (palette.length < MAX_COLOR_COUNT && clusters.length > 0) {
     const largest = new Set(findMinimum(clusters, (cluster) => -cluster.length));
-    palette.push(computeMedianColor([...largest]));
+    palette.push(computeMedianVector([...largest]));
     clusters = clusters
       .map((cluster) => cluster.filter((color) => !largest.has(color)))
       .filter((cluster) => cluster.length > MIN_CLUSTER_FRACTION * samples.length);

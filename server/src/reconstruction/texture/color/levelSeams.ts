@@ -6,9 +6,9 @@ import { measureLightStep } from './measureLightStep.js';
 /** Weak seam links average the steps along a seam instead of following each one. */
 const SEAM_WEIGHT = 0.5;
 /** A correction fades over about 1 / sqrt(DECAY) surfels. */
-const DECAY = 0.004;
-const OVERRELAXATION = 1.8;
-const ITERATION_COUNT = 28;
+const DECAY = 0.008;
+const OVERRELAXATION = 1.75;
+const ITERATION_COUNT = 22;
 
 interface LinkTargets {
   weights: Float32Array;

@@ -8,13 +8,13 @@ import { selectLabels } from '../surfels/selectLabels.js';
 import { mapLinks, smoothValues } from '../surfels/surfelGraph.js';
 
 /** Widens each vote, so that a thin rim does not decide the colour of the face beyond it. */
-const VOTE_SMOOTHING_PASS_COUNT = 6;
+const VOTE_SMOOTHING_PASS_COUNT = 3;
 /** A hidden face more likely has one of the build's main colours than an accent colour. */
 const FREQUENCY_EXPONENT = 0.25;
 /** Relative to a horizontal link. Bricks lie in courses, so colours mostly continue sideways. */
-const VERTICAL_LINK_WEIGHT = 0.3;
+const VERTICAL_LINK_WEIGHT = 0.15;
 /** Weak against the seam costs, so that borders come out short and straight or follow creases. */
-const HIDDEN_VOTE_WEIGHT = 0.15;
+const HIDDEN_VOTE_WEIGHT = 0.18;
 /** For a surfel that a photo shows too obliquely to paint it. */
 const GRAZING_VOTE_WEIGHT = 1.5;
 const VISIBLE_VOTE_WEIGHT = 30;

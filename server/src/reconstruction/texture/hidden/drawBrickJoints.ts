@@ -1,18 +1,18 @@
 import { readVector, type Vector3 } from '../../math/vector.js';
 import type { ByteRaster } from '../../raster/raster.js';
 import { interpolateAttribute, NO_TRIANGLE } from '../../rendering/rasterizeMesh.js';
-import { ATLAS_GRID_SIZE } from '../atlas/layOutCharts.js';
+import { getCellSize, getFirstTexel } from '../atlas/atlasGrid.js';
 import type { BakeTarget } from '../baking/bakeLayers.js';
 import { computeRamp } from '../computeRamp.js';
 import { HIDDEN } from '../sources/sourceMap.js';
-import { getFirstTexel, NO_SURFEL } from '../surfels/createSurfels.js';
+import { NO_SURFEL } from '../surfels/createSurfels.js';
 import { smoothValues } from '../surfels/surfelGraph.js';
 import { findMainAxis, locateBrick } from './brickPattern.js';
 
 const JOINT_HALF_WIDTH_TEXELS = 1.5;
 const JOINT_DARKENING = 0.3;
 /** Joints fade in over a few surfels, so that a small patch within a photo gets none. */
-const FADE_PASS_COUNT = 10;
+const FADE_PASS_COUNT = 5;
 
 /** Returns 1 for a flat wall or top, falling to 0 for a slope, a curve or an underside. */
 function measureSquareness([x, y, z]: Vector3): number {
@@ -28,7 +28,7 @@ export function drawBrickJoints(
   const isHidden = new Float32Array(labels).map((label) => Number(label === HIDDEN));
   const hiddenFractions = smoothValues(surface.graph, isHidden, FADE_PASS_COUNT);
   const halfWidth = JOINT_HALF_WIDTH_TEXELS / (atlas.uvsPerMeter * texels.size);
-  const cellSize = texels.size / ATLAS_GRID_SIZE;
+  const cellSize = getCellSize(texels.size);
   const point = new Float32Array(3);
   surface.cellSurfels.forEach((surfel, cell) => {
     if (surfel === NO_SURFEL || !isHidden[surfel]) return;

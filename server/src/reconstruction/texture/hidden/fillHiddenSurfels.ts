@@ -1,6 +1,5 @@
-import { sumValues } from '../../math/statistics.js';
+import { computeQuantiles, sumValues } from '../../math/statistics.js';
 import { readVector, scaleVector, type Vector3, writeVector } from '../../math/vector.js';
-import { listVisibleColors } from '../color/correctColors.js';
 import { createColorClassifier, findPalette, NO_PALETTE_ENTRY } from '../color/findPalette.js';
 import { HIDDEN, type SourceMap } from '../sources/sourceMap.js';
 import { extendValues } from '../surfels/extendValues.js';
@@ -9,7 +8,7 @@ import { mapLinks, smoothValues, type SurfelGraph } from '../surfels/surfelGraph
 import { continueColors } from './continueColors.js';
 import { snapToBricks } from './snapToBricks.js';
 
-const SHADE_SMOOTHING_PASS_COUNT = 12;
+const SHADE_SMOOTHING_PASS_COUNT = 6;
 /** The pull of a local shade towards the palette colour, relative to a fully visible neighbourhood. */
 const PALETTE_WEIGHT = 0.1;
 /** Shades spread within an area, and almost not at all into the next one. */
@@ -53,13 +52,24 @@ function measureLocalShade(
   );
 }
 
+/** Returns the better-scored half of the colours: at a grazing angle, glossy bricks mirror the table. */
+function listFrontalColors(scores: Float32Array, colors: Float32Array): Vector3[] {
+  const [medianScore] = computeQuantiles(
+    scores.filter((score) => score > 0),
+    [0.5]
+  );
+  return [...scores.keys()]
+    .filter((surfel) => scores[surfel] >= medianScore)
+    .map((surfel) => readVector(colors, surfel));
+}
+
 /** Colours the hidden surfels in plain areas of the build's own brick colours. */
 export function fillHiddenSurfels(
   surface: Surface,
   { labels, scores }: Pick<SourceMap, 'labels' | 'scores'>,
   colors: Float32Array
 ): HiddenFill {
-  const palette = findPalette(listVisibleColors(labels, colors));
+  const palette = findPalette(listFrontalColors(scores, colors));
   const classifyColor = createColorClassifier(palette);
   const knownEntries = labels.map((_, surfel) =>
     scores[surfel] === 0 ? NO_PALETTE_ENTRY : classifyColor(readVector(colors, surfel))

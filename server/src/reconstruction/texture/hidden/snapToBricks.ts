@@ -9,7 +9,7 @@ import { findMainAxis, locateBrick } from './brickPattern.js';
 const MIN_HIDDEN_FRACTION = 0.6;
 /** A curved or small chart is more likely a wheel or a slope than a wall. */
 const MIN_WALL_COSINE = 0.88;
-const MIN_WALL_SURFEL_COUNT = 600;
+const MIN_WALL_SURFEL_COUNT = 260;
 
 /** Returns the groups of a chart's hidden surfels that must each have one colour. */
 function listUniformAreas(

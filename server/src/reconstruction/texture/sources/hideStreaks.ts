@@ -13,7 +13,7 @@ const GRAZING_SCORE = 0.25;
 const MAX_VISIBLE_PER_HIDDEN_SURFEL = 2.5;
 const MAX_GRAZING_FRACTION = 1 / 3;
 /** A small part scores low because it is all outline, and has no other source of colour. */
-const MIN_HIDDEN_SURFEL_COUNT = 250;
+const MIN_HIDDEN_SURFEL_COUNT = 110;
 
 function isFragmentary(chartScores: number[]): boolean {
   const visibleScores = chartScores.filter((score) => score >= MIN_PAINT_SCORE);

@@ -1,6 +1,6 @@
 import { readVector, writeVector } from '../../math/vector.js';
-import { selectLabels } from '../surfels/selectLabels.js';
 import type { Surface } from '../surfels/sampleSurface.js';
+import { selectLabels } from '../surfels/selectLabels.js';
 import type { Observation } from './observeSurfels.js';
 import { HIDDEN, type SourceMap } from './sourceMap.js';
 

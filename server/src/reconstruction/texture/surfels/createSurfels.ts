@@ -4,8 +4,8 @@ import {
   interpolateAttribute,
   NO_TRIANGLE,
 } from '../../rendering/rasterizeMesh.js';
+import { ATLAS_GRID_SIZE, getCellSize, getFirstTexel } from '../atlas/atlasGrid.js';
 import type { Atlas } from '../atlas/createAtlas.js';
-import { ATLAS_GRID_SIZE } from '../atlas/layOutCharts.js';
 
 export const NO_SURFEL = -1;
 
@@ -23,15 +23,9 @@ export interface Surfels {
   cellSurfels: Int32Array;
 }
 
-/** Returns the index of the top left texel of an atlas cell. */
-export function getFirstTexel(cell: number, textureSize: number): number {
-  const cellSize = textureSize / ATLAS_GRID_SIZE;
-  return (Math.floor(cell / ATLAS_GRID_SIZE) * textureSize + (cell % ATLAS_GRID_SIZE)) * cellSize;
-}
-
 /** Returns the index offsets of a cell's texels from its first, nearest to its centre first. */
 function listTexelOffsets(textureSize: number): number[] {
-  const cellSize = textureSize / ATLAS_GRID_SIZE;
+  const cellSize = getCellSize(textureSize);
   const center = (cellSize - 1) / 2;
   return Array.from({ length: cellSize * cellSize }, (_, index) => ({
     x: index % cellSize,

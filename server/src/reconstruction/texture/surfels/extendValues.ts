@@ -1,19 +1,33 @@
 import type { SurfelGraph } from './surfelGraph.js';
 
-const RELAXATION_PASS_COUNT = 6;
+const RELAXATION_PASS_COUNT = 4;
 
-/** Returns the unknown surfels that are connected to a known one, nearest first. */
-function listByDistance({ offsets, neighbors }: SurfelGraph, isKnown: Uint8Array): number[] {
-  const isQueued = isKnown.slice();
-  const queue = [...isKnown.keys()].filter((surfel) => isKnown[surfel]);
-  const knownCount = queue.length;
-  for (const surfel of queue) {
-    for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
-      if (!isQueued[neighbors[link]]) queue.push(neighbors[link]);
-      isQueued[neighbors[link]] = 1;
+/**
+ * Returns the unknown surfels that are connected to a known one, nearest first. A link's length is
+ * inversely proportional to its weight. This is Dijkstra's algorithm with a bucket per distance.
+ */
+function listByDistance(
+  { offsets, neighbors }: SurfelGraph,
+  isKnown: Uint8Array,
+  linkWeights: Float32Array
+): number[] {
+  const maxWeight = linkWeights.reduce((max, weight) => Math.max(max, weight), 0);
+  const distances = new Float32Array(isKnown).map((known) => (known ? 0 : Infinity));
+  const buckets = [[...isKnown.keys()].filter((surfel) => isKnown[surfel])];
+  const unknownSurfels: number[] = [];
+  for (let distance = 0; distance < buckets.length; distance++) {
+    for (const surfel of buckets[distance] ?? []) {
+      if (distances[surfel] < distance) continue;
+      if (distance > 0) unknownSurfels.push(surfel);
+      for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
+        const neighborDistance = distance + Math.round(maxWeight / linkWeights[link]);
+        if (neighborDistance >= distances[neighbors[link]]) continue;
+        distances[neighbors[link]] = neighborDistance;
+        (buckets[neighborDistance] ??= []).push(neighbors[link]);
+      }
     }
   }
-  return queue.slice(knownCount);
+  return unknownSurfels;
 }
 
 /**
@@ -30,7 +44,7 @@ export function extendValues(
   const channelCount = values.length / isKnown.length;
   const extended = values.slice();
   const hasValue = isKnown.slice();
-  const unknownSurfels = listByDistance(graph, isKnown);
+  const unknownSurfels = listByDistance(graph, isKnown, linkWeights);
   for (let pass = 0; pass < RELAXATION_PASS_COUNT; pass++) {
     for (const surfel of unknownSurfels) {
       for (let channel = 0; channel < channelCount; channel++) {

@@ -12,12 +12,12 @@ import { computeRamp } from '../computeRamp.js';
 import { createSurfels, type Surfels } from './createSurfels.js';
 import { linkSurfels, mapLinks, smoothValues, type SurfelGraph } from './surfelGraph.js';
 
-const FLAT_SEAM_COST = 2.2;
-const CREASE_SEAM_COST = 0.6;
+const FLAT_SEAM_COST = 1.7;
+const CREASE_SEAM_COST = 0.5;
 /** Neighbours whose normals have a lower cosine lie across a crease. */
 const CREASE_COSINE = 0.85;
 /** A photo that shows a face also paints the small bumps on it. */
-const NORMAL_SMOOTHING_PASS_COUNT = 2;
+const NORMAL_SMOOTHING_PASS_COUNT = 1;
 
 export interface Surface extends Surfels {
   graph: SurfelGraph;

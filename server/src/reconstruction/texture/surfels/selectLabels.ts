@@ -1,7 +1,7 @@
 import { mapLinks, type SurfelGraph } from './surfelGraph.js';
 
 /** Sweeps alternate in direction, and each carries evidence across a whole chart. */
-const SWEEP_COUNT = 8;
+const SWEEP_COUNT = 6;
 /** Each surfel lies on about two chains of the graph, a row and a column, which share its belief. */
 const BELIEF_SHARE = 0.5;
 

@@ -1,6 +1,7 @@
+import type { Vector2 } from '../../math/vector.js';
+import { ATLAS_GRID_SIZE, CELL_UV_SIZE } from '../atlas/atlasGrid.js';
 import type { Atlas } from '../atlas/createAtlas.js';
-import { ATLAS_GRID_SIZE } from '../atlas/layOutCharts.js';
-import { locateEdgePoint, measureEdge } from '../atlas/rasterizeAtlas.js';
+import { interpolateEdge, measureEdge } from '../atlas/rasterizeAtlas.js';
 import { NO_SURFEL, type Surfels } from './createSurfels.js';
 
 /** Symmetric adjacency lists. The links of surfel `i` are `offsets[i]` up to `offsets[i + 1]`. */
@@ -18,6 +19,10 @@ export function createGraph(adjacencyLists: number[][]): SurfelGraph {
   const neighbors = new Int32Array(offsets[adjacencyLists.length]);
   adjacencyLists.forEach((list, surfel) => neighbors.set(list, offsets[surfel]));
   return { offsets, neighbors };
+}
+
+function locateCell([u, v]: Vector2): number {
+  return Math.floor(v / CELL_UV_SIZE) * ATLAS_GRID_SIZE + Math.floor(u / CELL_UV_SIZE);
 }
 
 /** Links the surfels that touch on the surface, within a chart and across chart borders. */
@@ -38,18 +43,13 @@ export function linkSurfels(atlas: Atlas, { count, charts, cellSurfels }: Surfel
     if (above !== NO_SURFEL && charts[above] === charts[surfel]) addLink(surfel, above);
   });
   for (const [edge, opposite] of atlas.borderEdges) {
-    const stepCount =
-      Math.floor(
-        Math.max(
-          measureEdge(atlas, edge, ATLAS_GRID_SIZE),
-          measureEdge(atlas, opposite, ATLAS_GRID_SIZE)
-        )
-      ) + 1;
+    const length = Math.max(measureEdge(atlas, edge), measureEdge(atlas, opposite));
+    const stepCount = Math.floor(length / CELL_UV_SIZE) + 1;
     for (let step = 0; step < stepCount; step++) {
       const fraction = (step + 0.5) / stepCount;
       addLink(
-        cellSurfels[locateEdgePoint(atlas, edge, fraction, ATLAS_GRID_SIZE)],
-        cellSurfels[locateEdgePoint(atlas, opposite, 1 - fraction, ATLAS_GRID_SIZE)]
+        cellSurfels[locateCell(interpolateEdge(atlas, edge, fraction))],
+        cellSurfels[locateCell(interpolateEdge(atlas, opposite, 1 - fraction))]
       );
     }
   }

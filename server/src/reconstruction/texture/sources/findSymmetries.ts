@@ -7,9 +7,16 @@ const RAY_RESOLUTION = 40;
 const MIN_AXIS_COSINE = 0.6;
 /** A midpoint supports the planes within this fraction of the model's longest side. */
 const VOTE_RADIUS = 0.025;
+const MIN_SUPPORT = 0.25;
 /** Most builds have one mirror plane, so the better axis needs less evidence than the other. */
-const MIN_BEST_SUPPORT = 0.3;
-const MIN_SECOND_SUPPORT = 0.6;
+const MIN_BEST_GLOBAL_SUPPORT = 0.4;
+const MIN_SECOND_GLOBAL_SUPPORT = 0.7;
+
+export interface Symmetry {
+  plane: MirrorPlane;
+  /** Whether the whole shape is symmetric, rather than only some of its faces. */
+  isGlobal: boolean;
+}
 
 /** For a grid of rays along `axis`, returns the midpoints between entering and leaving the model. */
 function listMidpoints({ count, positions, normals, modelSize }: Surface, axis: 0 | 2): number[] {
@@ -45,7 +52,7 @@ function measureSupport(midpoints: number[], offset: number, radius: number): nu
  * Returns the lattice planes about which much of the shape is symmetric, best first. Voting finds the
  * plane of a house that stands off-centre on its baseplate, which the bounding box would miss.
  */
-export function findMirrorPlanes(surface: Surface): MirrorPlane[] {
+export function findSymmetries(surface: Surface): Symmetry[] {
   const radius = VOTE_RADIUS * surface.modelSize;
   return ([0, 2] as const)
     .map((axis) => {
@@ -57,6 +64,9 @@ export function findMirrorPlanes(surface: Surface): MirrorPlane[] {
       return { axis, offset, support: measureSupport(midpoints, offset, radius) };
     })
     .sort((a, b) => b.support - a.support)
-    .filter(({ support }, rank) => support > (rank === 0 ? MIN_BEST_SUPPORT : MIN_SECOND_SUPPORT))
-    .map(({ axis, offset }) => ({ axis, offset }));
+    .filter(({ support }) => support > MIN_SUPPORT)
+    .map(({ axis, offset, support }, rank) => ({
+      plane: { axis, offset },
+      isGlobal: support > (rank === 0 ? MIN_BEST_GLOBAL_SUPPORT : MIN_SECOND_GLOBAL_SUPPORT),
+    }));
 }
