@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
@@ -31,7 +32,6 @@ export function SheetContent({
       aria-label={title}
       aria-hidden={!isTopSheet}
       onAccessibilityEscape={onClose}
-      style={{ paddingBottom: insets.bottom + spacing.lg }}
       $isInteractive={isTopSheet}>
       <Column $gap="xs">
         <AppText role="heading" variant="heading">
@@ -44,12 +44,13 @@ export function SheetContent({
         )}
       </Column>
       {children}
+      <View style={{ height: insets.bottom }} />
     </Container>
   );
 }
 
 const Container = styled.View<{ $isInteractive: boolean }>`
   gap: ${spacing.lg}px;
-  padding: ${spacing.xs}px ${spacing.screen}px;
+  padding: ${spacing.xs}px ${spacing.screen}px 0;
   pointer-events: ${({ $isInteractive }) => ($isInteractive ? 'auto' : 'none')};
 `;
