@@ -1,1 +1,45 @@
-export const discover = {} as const;
+export const discover = {
+  explore: {
+    audience: 'Whose builds to show',
+    everyone: 'Everyone',
+    following: 'Following',
+    suggestedBuilders: 'Builders to follow',
+  },
+  card: {
+    label: '{{title}}, by @{{handle}}',
+    viewerBadge: '3D',
+    openViewer: 'Open in 3D',
+  },
+  empty: {
+    title: 'No builds yet',
+    everyone: 'Photograph a build and publish it to be the first one here.',
+    following: 'Builds from the people you follow will show up here.',
+    setTheme: 'Nobody has published a build in {{name}}. Yours could be the first.',
+    followingSetTheme: 'Nobody you follow has published a build in {{name}}.',
+    capture: 'Capture a build',
+    seeEveryone: 'See everyone',
+    seeAllThemes: 'See all themes',
+  },
+  search: {
+    placeholder: 'Builds, builders or themes',
+    segments: 'Kind of result',
+    builds: 'Builds',
+    builders: 'Builders',
+    browse: 'Browse by theme',
+    recent: 'Recent searches',
+    clearRecent: 'Clear',
+    clearRecentLabel: 'Clear recent searches',
+    repeatSearch: 'Search for {{text}}',
+    offline: 'Reconnect to search for builds and builders.',
+  },
+  noMatches: {
+    title: 'No matches',
+    builds: 'No build matches “{{text}}”. Try the start of a title, theme, set number or name.',
+    buildsInSetTheme: 'No build in {{name}} matches “{{text}}”.',
+    builders: 'No builder matches “{{text}}”. Try the start of a name or handle.',
+    searchAllThemes: 'Search all themes',
+    searchBuilders: 'Search builders',
+    searchBuilds: 'Search builds',
+  },
+  setTheme: { topBuilders: 'Top builders', newest: 'Newest' },
+} as const;
