@@ -25,6 +25,9 @@ export function createMemoryFiles(): MemoryFiles {
 
     return {
       importFile: copyFile,
+      async writeFile(name, bytes) {
+        contents.set(toUri(name), bytes);
+      },
       downloadFile: jest.fn(copyFile),
       getUri: async (name) => toUri(name),
       getSize: async (name) => contents.get(toUri(name))?.length ?? null,
@@ -45,6 +48,10 @@ export function createMemoryFiles(): MemoryFiles {
     documents: createFileStore('documents'),
     cache: createFileStore('cache'),
     readBytes,
+    async deleteTemporaryFile(uri) {
+      contents.delete(uri);
+    },
+    cacheImage: jest.fn(async (_url: string) => {}),
     clearImageCache: jest.fn(async () => {}),
   };
 }

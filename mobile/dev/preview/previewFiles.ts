@@ -44,6 +44,8 @@ function createFileStore(cacheName: string): FileStore {
       await writeBlob(name, await response.blob());
     },
 
+    writeFile: (name, bytes) => writeBlob(name, new Blob([bytes])),
+
     async downloadFile(url, name, { onProgress, signal } = {}) {
       const response = await axios.get<Blob>(url, {
         adapter: addOfflineControl(axios.getAdapter('xhr')),
@@ -79,6 +81,8 @@ export const previewFiles: FileService = {
     const response = await fetch(uri);
     return new Uint8Array(await response.arrayBuffer());
   },
-  // Images are in the browser's HTTP cache, which a page cannot clear.
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+  // Images are in the browser's HTTP cache, which a page does not control.
+  cacheImage: async () => {},
   clearImageCache: async () => {},
 };

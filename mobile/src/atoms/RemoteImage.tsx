@@ -2,6 +2,8 @@ import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { createImageSource } from '~/utils/imageSource';
+
 const FADE_DURATION_MS = 200;
 
 type RemoteImageProps = Omit<ImageProps, 'source'> & {
@@ -12,13 +14,12 @@ type RemoteImageProps = Omit<ImageProps, 'source'> & {
 
 export function RemoteImage({ url, label, ...imageProps }: RemoteImageProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  // The query of a media URL holds an access grant that changes; the path identifies the bytes.
-  const [cacheKey] = url.split('?');
+  const source = createImageSource(url);
 
   return (
     <Image
-      source={{ uri: url, cacheKey }}
-      recyclingKey={cacheKey}
+      source={source}
+      recyclingKey={source.cacheKey}
       cachePolicy="memory-disk"
       transition={isMotionReduced ? 0 : FADE_DURATION_MS}
       accessible={label !== undefined}

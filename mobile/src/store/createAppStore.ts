@@ -5,6 +5,8 @@ import type { Services } from '~/services/Services';
 import { createResponseCache } from '~/services/storage/responseCache';
 
 import { api } from './api';
+import { addDraftListeners } from './drafts/draftListeners';
+import { addLibraryListeners } from './library/libraryListeners';
 import { addOfflineCacheListeners } from './offlineCacheListeners';
 import { createRootReducer } from './rootReducer';
 import { addSessionListeners } from './sessionListeners';
@@ -21,6 +23,8 @@ export function createAppStore(services: Services): AppStore {
     Services
   >({ extra: services, onError: (error) => services.crashReporting.reportError(error) });
   addSessionListeners(startListening);
+  addDraftListeners(startListening);
+  addLibraryListeners(startListening);
   addOfflineCacheListeners(startListening, createResponseCache(services.storage));
 
   const store = configureStore({

@@ -23,7 +23,6 @@ const SAVED_ENDPOINT_NAMES = [
   'listCollections',
   'listFollowersPages',
   'listFollowingPages',
-  'listOwnBuildsPages',
   'listPlans',
   'listSuggestedBuilders',
   'listThemes',

@@ -4,6 +4,9 @@ import type { KeyValueStorage } from '~/services/storage/KeyValueStorage';
 
 import { api } from './api';
 import { deepLinkSlice } from './deepLinkSlice';
+import { draftsSlice } from './drafts/draftsSlice';
+import { uploadQueueSlice } from './drafts/uploadQueueSlice';
+import { librarySlice } from './library/librarySlice';
 import { networkSlice } from './networkSlice';
 import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferencesSlice';
@@ -12,9 +15,12 @@ import { sessionSlice } from './sessionSlice';
 const reducers = {
   api: api.reducer,
   deepLink: deepLinkSlice.reducer,
+  drafts: draftsSlice.reducer,
+  library: librarySlice.reducer,
   network: networkSlice.reducer,
   preferences: preferencesSlice.reducer,
   session: sessionSlice.reducer,
+  uploadQueue: uploadQueueSlice.reducer,
 };
 
 export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof reducers)[Name]> };
@@ -22,6 +28,12 @@ export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof re
 export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
   return combineReducers({
     ...reducers,
+    drafts: persistSlice(draftsSlice, { storage, version: 1 }),
+    library: persistSlice(librarySlice, {
+      storage,
+      version: 1,
+      whitelist: ['buildsById', 'hasSynced', 'unannouncedIds'],
+    }),
     preferences: persistSlice(preferencesSlice, { storage, version: 1 }),
     session: persistSlice(sessionSlice, { storage, version: 1, whitelist: ['account'] }),
   });

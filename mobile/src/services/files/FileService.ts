@@ -11,6 +11,8 @@ export interface DownloadOptions {
 export interface FileStore {
   /** Copies the file at `sourceUri` to `name`, replacing any file of that name. */
   importFile(sourceUri: string, name: string): Promise<void>;
+  /** Replaces any file of that name. */
+  writeFile(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
   /** Downloads `url` to `name`. A failed or aborted download leaves no file of that name. */
   downloadFile(url: string, name: string, options?: DownloadOptions): Promise<void>;
   /** Returns a URI for images and native modules, valid until the app restarts. */
@@ -31,6 +33,10 @@ export interface FileService {
   /** The operating system may delete these when storage is low. */
   cache: FileStore;
   readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** Deletes a file that a native module wrote to the cache. Any other URI is left alone. */
+  deleteTemporaryFile(uri: string): Promise<void>;
+  /** Downloads `url` into the disk cache that RemoteImage reads, unless it is there already. */
+  cacheImage(url: string): Promise<void>;
   /** Removes every remote image from memory and disk. */
   clearImageCache(): Promise<void>;
 }

@@ -1,8 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
+import { Platform } from 'react-native';
+
+import { createImageSource } from '~/utils/imageSource';
 
 import type { FileService, FileStore } from './FileService';
+
+/** The fixed size of Android's image cache. The default on iOS has no limit. */
+const MAX_IMAGE_CACHE_BYTES = 250 * 1024 * 1024;
 
 function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) {
@@ -23,6 +29,8 @@ function createFileStore(rootDirectory: Directory): FileStore {
     async importFile(sourceUri, name) {
       await new File(sourceUri).copy(prepareDestination(name), { overwrite: true });
     },
+
+    writeFile: async (name, bytes) => prepareDestination(name).write(bytes),
 
     async downloadFile(url, name, { onProgress, signal } = {}) {
       // Android leaves a partial file behind when a download fails.
@@ -65,10 +73,25 @@ function createFileStore(rootDirectory: Directory): FileStore {
 }
 
 export function createDeviceFiles(): FileService {
+  if (Platform.OS === 'ios') {
+    Image.configureCache({ maxDiskSize: MAX_IMAGE_CACHE_BYTES });
+  }
   return {
     documents: createFileStore(Paths.document),
     cache: createFileStore(Paths.cache),
     readBytes: (uri) => new File(uri).bytes(),
+    async deleteTemporaryFile(uri) {
+      if (uri.startsWith(Paths.cache.uri)) {
+        deleteIfExists(new File(uri));
+      }
+    },
+    async cacheImage(url) {
+      const source = createImageSource(url);
+      // `Image.prefetch` takes no cache key, so its entry would expire with the URL's grant.
+      if ((await Image.getCachePathAsync(source.cacheKey)) === null) {
+        (await Image.loadAsync(source)).release();
+      }
+    },
     async clearImageCache() {
       await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },

@@ -28,7 +28,6 @@ export const api = pagedApi.enhanceEndpoints({
     getSharedBuild: { providesTags: ['BuildDetail'] },
     getBuildAr: { providesTags: ['BuildDetail'] },
     getBuildExport: { providesTags: ['BuildDetail'] },
-    listOwnBuildsPages: { providesTags: ['BuildList'] },
     listUserBuildsPages: { providesTags: ['BuildList'] },
     listCollectionBuildsPages: { providesTags: ['BuildList'] },
     getFeedPages: {
