@@ -1,13 +1,17 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, Ref } from 'react';
+import type { ScrollView } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Icon, type IconName } from '~/atoms/Icon';
 import { PressableScale, type PressableScaleProps } from '~/atoms/PressableScale';
 import { radii, sizes, spacing } from '~/styles/theme';
+import { formatNumber } from '~/utils/formatNumber';
 
 type ChipProps = Omit<PressableScaleProps, 'children'> & {
   label: string;
+  /** Follows the label, and stays visible when the label is truncated. */
+  count?: number;
   icon?: IconName;
   iconTint?: string;
   isSelected?: boolean;
@@ -15,6 +19,7 @@ type ChipProps = Omit<PressableScaleProps, 'children'> & {
 
 export function Chip({
   label,
+  count,
   icon,
   iconTint,
   isSelected = false,
@@ -29,15 +34,23 @@ export function Chip({
         <Label variant="caption" weight="medium" color={contentColor} numberOfLines={1}>
           {label}
         </Label>
+        {count !== undefined && (
+          <AppText variant="caption" color={isSelected ? contentColor : 'textMuted'}>
+            {formatNumber(count)}
+          </AppText>
+        )}
       </Pill>
     </Target>
   );
 }
 
+type ChipRowProps = PropsWithChildren<{ ref?: Ref<ScrollView> }>;
+
 /** Scrolls horizontally from edge to edge, and applies the screen margin itself. */
-export function ChipRow({ children }: PropsWithChildren): ReactElement {
+export function ChipRow({ ref, children }: ChipRowProps): ReactElement {
   return (
     <Scroll
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

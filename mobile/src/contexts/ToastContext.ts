@@ -1,4 +1,4 @@
-import { createContext } from 'react';
+import { createContext, type ReactNode } from 'react';
 
 export type ToastTone = 'success' | 'error' | 'info';
 
@@ -6,6 +6,8 @@ export type ToastOptions = {
   message: string;
   /** Defaults to `success`. */
   tone?: ToastTone;
+  /** Replaces the tone's icon. */
+  leading?: ReactNode;
   action?: { label: string; onPress: () => void };
 };
 

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Row } from '~/atoms/Flex';
+import { IconButton } from '~/atoms/IconButton';
 import { PressableScale, type PressableScaleProps } from '~/atoms/PressableScale';
 import { RemoteImage } from '~/atoms/RemoteImage';
 import { SelectionMark } from '~/atoms/forms/SelectionMark';
@@ -29,6 +31,8 @@ type BuildTileProps = Omit<PressableScaleProps, 'children'> & {
   footer?: ReactNode;
   /** When defined, the tile is a checkbox and its state replaces `marks`. */
   isSelected?: boolean;
+  /** Adds a menu button beside the title. A long press calls it too. */
+  onOpenMenu?: () => void;
 };
 
 export function BuildTile({
@@ -41,43 +45,63 @@ export function BuildTile({
   marks,
   footer,
   isSelected,
+  onOpenMenu,
   ...pressableProps
 }: BuildTileProps): ReactElement {
+  const { t } = useTranslation();
   const isSelectable = isSelected !== undefined;
 
   return (
-    <PressableScale
-      role={isSelectable ? 'checkbox' : 'button'}
-      aria-checked={isSelected}
-      aria-label={`${title}, ${subtitle}`}
-      {...pressableProps}>
-      <Thumbnail themeSlug={themeSlug} url={thumbnailUrl}>
-        {thumbnailUrl === null && photoUrl !== null && (
-          <>
-            <RemoteImage url={photoUrl} style={StyleSheet.absoluteFill} />
-            <Scrim />
-          </>
-        )}
-        <Row $gap="xs">
-          <BadgeSlot>{badge}</BadgeSlot>
-          {isSelectable ? (
-            <MarkCircle>
-              <SelectionMark isSelected={isSelected} />
-            </MarkCircle>
-          ) : (
-            marks
+    <View>
+      <PressableScale
+        role={isSelectable ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        aria-label={`${title}, ${subtitle}`}
+        onLongPress={onOpenMenu}
+        {...pressableProps}>
+        <Thumbnail themeSlug={themeSlug} url={thumbnailUrl}>
+          {thumbnailUrl === null && photoUrl !== null && (
+            <>
+              <RemoteImage url={photoUrl} style={StyleSheet.absoluteFill} />
+              <Scrim />
+            </>
           )}
-        </Row>
-        {footer}
-        {isSelected && <SelectionOutline $isSelected $radius={radii.card} />}
-      </Thumbnail>
-      <AppText variant="label" numberOfLines={1}>
-        {title}
-      </AppText>
-      <AppText variant="caption" color="textMuted" numberOfLines={2}>
-        {subtitle}
-      </AppText>
-    </PressableScale>
+          <Row $gap="xs">
+            <BadgeSlot>{badge}</BadgeSlot>
+            {isSelectable ? (
+              <MarkCircle>
+                <SelectionMark isSelected={isSelected} />
+              </MarkCircle>
+            ) : (
+              marks
+            )}
+          </Row>
+          {footer}
+          {isSelected && <SelectionOutline $isSelected $radius={radii.card} />}
+        </Thumbnail>
+        <AppText
+          variant="label"
+          numberOfLines={1}
+          style={onOpenMenu && { marginRight: spacing.lg }}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+      </PressableScale>
+      {onOpenMenu && (
+        <MenuLayer>
+          <ThumbnailSpacer />
+          <MenuButton
+            variant="plain"
+            icon="dots-vertical"
+            color="textMuted"
+            label={t('actions.moreFor', { title })}
+            onPress={onOpenMenu}
+          />
+        </MenuLayer>
+      )}
+    </View>
   );
 }
 
@@ -87,6 +111,24 @@ const Thumbnail = styled(BuildThumbnail)`
   margin-bottom: ${spacing.sm}px;
   padding: ${spacing.sm}px ${spacing.sm}px ${spacing.md}px;
   border-radius: ${radii.card}px;
+`;
+
+// A sibling of the tile, because screen readers cannot reach a button inside another.
+const MenuLayer = styled.View`
+  position: absolute;
+  inset: 0;
+  pointer-events: box-none;
+`;
+
+const ThumbnailSpacer = styled.View`
+  aspect-ratio: ${TILE_ASPECT_RATIO};
+  pointer-events: none;
+`;
+
+// The margins align the icon, not its larger target, with the title and the tile's edge.
+const MenuButton = styled(IconButton)`
+  align-self: flex-end;
+  margin: -${spacing.xs}px -${spacing.md}px 0 0;
 `;
 
 const Scrim = styled.View`

@@ -22,7 +22,13 @@ const SHADOW = `0px 8px 24px ${applyOpacity(palette.black, 0.24)}`;
 type ToastProps = ToastOptions & { onDismiss: () => void };
 
 /** Shown at the top, where neither the keyboard, the tab bar nor a sheet covers it. */
-export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps): ReactElement {
+export function Toast({
+  message,
+  tone = 'success',
+  leading,
+  action,
+  onDismiss,
+}: ToastProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -37,7 +43,7 @@ export function Toast({ message, tone = 'success', action, onDismiss }: ToastPro
       entering={FadeInUp}
       exiting={FadeOutUp}
       style={{ top: insets.top + spacing.sm, boxShadow: SHADOW }}>
-      <Icon {...TONE_ICONS[tone]} />
+      {leading ?? <Icon {...TONE_ICONS[tone]} />}
       <Message variant="label" weight="medium">
         {message}
       </Message>

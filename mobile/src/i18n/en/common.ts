@@ -11,6 +11,7 @@ export const common = {
     edit: 'Edit',
     goBack: 'Go back',
     more: 'More options',
+    moreFor: 'Options for {{title}}',
     next: 'Next',
     openSettings: 'Open Settings',
     remove: 'Remove',
@@ -62,6 +63,7 @@ export const common = {
     note: "You're offline",
     bannerTitle: "You're offline.",
     bannerMessage: 'Showing what was saved.',
+    reconnect: 'Reconnect to do this.',
     message: "This hasn't been saved on your phone yet. Reconnect to load it.",
   },
   error: {
