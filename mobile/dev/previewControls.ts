@@ -1,4 +1,5 @@
 import { DEFAULT_AR_CONTROLS, type ArControls } from './ar/arControls';
+import { type CameraControls, DEFAULT_CAMERA_CONTROLS } from './camera/cameraControls';
 
 /**
  * Everything that steers the stand-ins. Change it from
@@ -8,7 +9,7 @@ import { DEFAULT_AR_CONTROLS, type ArControls } from './ar/arControls';
  *
  * Values must be JSON.
  */
-export interface PreviewControls extends ArControls {
+export interface PreviewControls extends ArControls, CameraControls {
   /** Overrides the server's address. Read once, when the page loads. */
   apiUrl: string | null;
   /** While false, the network stand-in reports offline, and requests and downloads fail. */
@@ -17,6 +18,7 @@ export interface PreviewControls extends ArControls {
 
 export const DEFAULT_PREVIEW_CONTROLS: PreviewControls = {
   ...DEFAULT_AR_CONTROLS,
+  ...DEFAULT_CAMERA_CONTROLS,
   apiUrl: null,
   isOnline: true,
 };

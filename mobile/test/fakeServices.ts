@@ -12,6 +12,7 @@ import { createFakeServer } from './fakeServer';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { createMockAr } from './mockAr';
+import { createMockCamera, createMockPhotos } from './mockCamera';
 import { addOfflineControl, fakeNetwork } from '../dev/fakeNetwork';
 
 export interface FakeServiceOptions {
@@ -62,10 +63,12 @@ export function createFakeServices({
     }),
     ar: createMockAr(),
     auth: { requestAuthorization: jest.fn(async (): Promise<AuthorizationGrant | null> => grant) },
+    camera: createMockCamera(),
     crashReporting,
     files,
     modelCache: createModelCache({ fileStore: files.cache, storage }),
     network: fakeNetwork,
+    photos: createMockPhotos(),
     sharing: { shareLink: jest.fn(async () => {}), shareFile: jest.fn(async () => {}) },
     storage,
   } satisfies Services;

@@ -29,3 +29,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mockBottomSheet').mockBottomSheet);
+
+// The preset's mock returns no UUID and an all-zero digest.
+jest.mock('expo-crypto', () => {
+  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    digest: async (algorithm: string, data: Uint8Array) =>
+      createHash(algorithm).update(data).digest(),
+  };
+});

@@ -3,6 +3,7 @@ import { getAdapter } from 'axios';
 import { registerApp } from '~/registerApp';
 import { createApiClient } from '~/services/api/axiosApiClient';
 import { createDeviceAuth } from '~/services/auth/deviceAuth';
+import { createDevicePhotos } from '~/services/camera/devicePhotos';
 import { createModelCache } from '~/services/files/modelCache';
 import { plainStorage } from '~/services/storage/plainStorage';
 
@@ -12,6 +13,8 @@ import { previewSecureStorage } from './previewSecureStorage';
 import { previewSharing } from './previewSharing';
 import { getDevApiUrl } from '../apiUrl';
 import { createFakeAr } from '../ar/fakeAr';
+import { SampleViewfinder } from '../camera/SampleViewfinder';
+import { createFakeCamera } from '../camera/fakeCamera';
 import { addOfflineControl, fakeNetwork } from '../fakeNetwork';
 import { getPreviewControls } from '../previewControls';
 
@@ -27,10 +30,12 @@ export function registerPreviewApp(): void {
     }),
     ar: createFakeAr(),
     auth: createDeviceAuth(baseUrl),
+    camera: createFakeCamera(SampleViewfinder),
     crashReporting: previewCrashReporting,
     files: previewFiles,
     modelCache: createModelCache({ fileStore: previewFiles.cache, storage: plainStorage }),
     network: fakeNetwork,
+    photos: createDevicePhotos(previewFiles),
     sharing: previewSharing,
     storage: plainStorage,
   });

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useUploadQueue } from '~/hooks/drafts/useUploadQueue';
 import { useOfflinePrefetch } from '~/hooks/useOfflinePrefetch';
 import { TabBar } from '~/navigation/TabBar';
 import type { RootScreenProps, TabParamList } from '~/navigation/routes';
@@ -17,6 +18,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactElement {
   usePendingDeepLink(navigation);
   useOfflinePrefetch();
+  useUploadQueue();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -1,6 +1,8 @@
 import type { ApiClient } from './api/ApiClient';
 import type { ArService } from './ar/ArService';
 import type { AuthService } from './auth/AuthService';
+import type { CameraService } from './camera/CameraService';
+import type { PhotoService } from './camera/PhotoService';
 import type { CrashReportingService } from './crashReporting/CrashReportingService';
 import type { FileService } from './files/FileService';
 import type { ModelCache } from './files/modelCache';
@@ -13,10 +15,12 @@ export interface Services {
   api: ApiClient;
   ar: ArService;
   auth: AuthService;
+  camera: CameraService;
   crashReporting: CrashReportingService;
   files: FileService;
   modelCache: ModelCache;
   network: NetworkService;
+  photos: PhotoService;
   sharing: SharingService;
   storage: KeyValueStorage;
 }

@@ -1,6 +1,8 @@
 import type { Services } from './Services';
 import { createApiClient } from './api/axiosApiClient';
 import { createDeviceAuth } from './auth/deviceAuth';
+import { createDeviceCamera } from './camera/deviceCamera';
+import { createDevicePhotos } from './camera/devicePhotos';
 import { createBugsnagCrashReporting } from './crashReporting/bugsnagCrashReporting';
 import { createDeviceFiles } from './files/deviceFiles';
 import { createModelCache } from './files/modelCache';
@@ -28,10 +30,12 @@ export function createDeviceServices({
   return {
     api: createApiClient({ baseUrl, secureStorage, crashReporting }),
     auth: createDeviceAuth(baseUrl),
+    camera: createDeviceCamera(),
     crashReporting,
     files,
     modelCache: createModelCache({ fileStore: files.cache, storage: plainStorage }),
     network,
+    photos: createDevicePhotos(files),
     sharing: createDeviceSharing(files.cache),
     storage: plainStorage,
   };

@@ -9,12 +9,14 @@ interface PreferencesState {
   viewerBackgroundColor: string | null;
   /** The last colour from the picker. It is kept while a swatch is selected. */
   viewerCustomColor: string | null;
+  hasSeenCaptureTips: boolean;
 }
 
 const initialState: PreferencesState = {
   appearance: 'system',
   viewerBackgroundColor: null,
   viewerCustomColor: null,
+  hasSeenCaptureTips: false,
 };
 
 export const preferencesSlice = createSlice({
@@ -31,15 +33,23 @@ export const preferencesSlice = createSlice({
       state.viewerBackgroundColor = payload;
       state.viewerCustomColor = payload;
     },
+    captureTipsSeen(state) {
+      state.hasSeenCaptureTips = true;
+    },
   },
   selectors: {
+    selectHasSeenCaptureTips: (state) => state.hasSeenCaptureTips,
     selectAppearance: (state) => state.appearance,
     selectViewerBackgroundColor: (state) => state.viewerBackgroundColor,
     selectViewerCustomColor: (state) => state.viewerCustomColor,
   },
 });
 
-export const { setAppearance, setViewerBackgroundColor, setViewerCustomColor } =
+export const { captureTipsSeen, setAppearance, setViewerBackgroundColor, setViewerCustomColor } =
   preferencesSlice.actions;
-export const { selectAppearance, selectViewerBackgroundColor, selectViewerCustomColor } =
-  preferencesSlice.selectors;
+export const {
+  selectAppearance,
+  selectHasSeenCaptureTips,
+  selectViewerBackgroundColor,
+  selectViewerCustomColor,
+} = preferencesSlice.selectors;

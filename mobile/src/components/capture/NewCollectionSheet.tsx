@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '~/atoms/Button';
+import { Fill, Row } from '~/atoms/Flex';
+import { ControlledTextField } from '~/atoms/forms/ControlledTextField';
+import { Sheet } from '~/components/overlays/Sheet';
+import { Notice } from '~/components/states/Notice';
+import { useNewCollectionForm } from '~/hooks/capture/useNewCollectionForm';
+import { type Collection, inputLimits } from '~/store/api';
+
+type NewCollectionProps = { onCreated: (collection: Collection) => void; onClose: () => void };
+
+export function NewCollectionSheet(props: NewCollectionProps): ReactElement {
+  const { t } = useTranslation('capture');
+
+  return (
+    <Sheet
+      isOpen
+      isLocked
+      title={t('collections.new')}
+      message={t('collections.newMessage')}
+      onClose={props.onClose}>
+      <NameForm {...props} />
+    </Sheet>
+  );
+}
+
+function NameForm({ onCreated, onClose }: NewCollectionProps): ReactElement {
+  const { t } = useTranslation(['capture', 'common']);
+  const { control, isSaving, saveError, submitForm } = useNewCollectionForm(onCreated);
+
+  return (
+    <>
+      <ControlledTextField
+        control={control}
+        name="name"
+        label={t('collections.name')}
+        characterLimit={inputLimits.CollectionName.maxLength}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+      {saveError !== undefined && (
+        <Notice tone="danger" icon="alert-circle-outline" message={saveError} />
+      )}
+      <Row $gap="sm">
+        <Fill>
+          <Button
+            variant="neutral"
+            label={t('common:actions.cancel')}
+            isDisabled={isSaving}
+            onPress={onClose}
+          />
+        </Fill>
+        <Fill>
+          <Button label={t('collections.create')} isLoading={isSaving} onPress={submitForm} />
+        </Fill>
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { inputLimits } from '~/store/api';
+import { createTextSchema } from '~/utils/textSchema';
+
+export function useCollectionNameSchema(): z.ZodString {
+  const { t } = useTranslation('capture');
+
+  return createTextSchema(inputLimits.CollectionName, {
+    required: t('collections.nameRequired'),
+    tooLong: t('form.tooLong', inputLimits.CollectionName),
+  });
+}

@@ -1,0 +1,46 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type Control, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useCollectionNameSchema } from '~/hooks/capture/useCollectionNameSchema';
+import { useErrorMessage } from '~/hooks/useErrorMessage';
+import { api, type Collection, useCreateCollectionMutation } from '~/store/api';
+import { useAppDispatch } from '~/store/hooks';
+
+interface NewCollectionForm {
+  control: Control<{ name: string }>;
+  isSaving: boolean;
+  saveError: string | undefined;
+  submitForm: () => void;
+}
+
+export function useNewCollectionForm(
+  onCreated: (collection: Collection) => void
+): NewCollectionForm {
+  const dispatch = useAppDispatch();
+  const getErrorMessage = useErrorMessage();
+  const [createCollection, { isLoading, error }] = useCreateCollectionMutation();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ name: useCollectionNameSchema() })),
+    defaultValues: { name: '' },
+  });
+
+  const submitForm = handleSubmit(async (body) => {
+    // The keyboard's Done key stays enabled during the request.
+    if (isLoading) {
+      return;
+    }
+    const { data: collection } = await createCollection({ body });
+    if (collection) {
+      // Lets the caller name the collection before the list has been refetched.
+      dispatch(
+        api.util.updateQueryData('listCollections', undefined, (list) => {
+          list.items = [...list.items.filter(({ id }) => id !== collection.id), collection];
+        })
+      );
+      onCreated(collection);
+    }
+  });
+
+  return { control, isSaving: isLoading, saveError: error && getErrorMessage(error), submitForm };
+}

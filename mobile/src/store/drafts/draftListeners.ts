@@ -1,0 +1,36 @@
+import { selectDrafts } from './draftSelectors';
+import { draftCompleted } from './draftsSlice';
+import { libraryPageReceived } from '../library/libraryApi';
+import type { AppStartListening, RootState } from '../types';
+
+function listPhotoFileNames({ drafts }: RootState): string[] {
+  return drafts.items.flatMap(({ photos }) =>
+    Object.values(photos).map(({ fileName }) => fileName)
+  );
+}
+
+export function addDraftListeners(startListening: AppStartListening): void {
+  // A photo's file lives exactly as long as a draft refers to it.
+  startListening({
+    predicate: (_action, state, previousState) => state.drafts.items !== previousState.drafts.items,
+    effect: async (_action, { extra: { files }, getOriginalState, getState }) => {
+      const fileNames = new Set(listPhotoFileNames(getState()));
+      const unusedFileNames = listPhotoFileNames(getOriginalState()).filter(
+        (fileName) => !fileNames.has(fileName)
+      );
+      await Promise.all(unusedFileNames.map((fileName) => files.documents.deleteFile(fileName)));
+    },
+  });
+
+  // A job can exist without the app knowing, when the response to `createJob` was lost.
+  startListening({
+    actionCreator: libraryPageReceived,
+    effect: ({ payload: builds }, { dispatch, getState }) => {
+      for (const draft of selectDrafts(getState())) {
+        if (builds.some(({ id, status }) => id === draft.id && status !== 'uploading')) {
+          dispatch(draftCompleted({ draftId: draft.id }));
+        }
+      }
+    },
+  });
+}

@@ -1,0 +1,93 @@
+import type { BuildDetails } from '~/utils/capture/buildDetails';
+
+import {
+  type Draft,
+  type DraftProblem,
+  isDraftSubmitted,
+  type QueuedDeletion,
+  type SubmittedDraft,
+} from './Draft';
+import { fetchBuildStatus, saveBuild, UNTRACKED } from './buildRequests';
+import { selectDraft, selectDrafts, selectQueuedDeletions } from './draftSelectors';
+import {
+  deletionFinished,
+  draftCompleted,
+  draftSubmitted,
+  submissionStarted,
+  uploadStopped,
+} from './draftsSlice';
+import { uploadDraft } from './uploadDraft';
+import { toDraftProblem } from './uploadErrors';
+import { queueRunEnded, queueRunStarted, uploadInterrupted } from './uploadQueueSlice';
+import { api, toApiError } from '../api';
+import type { AppThunk } from '../types';
+
+type TaskResult = 'done' | 'retry';
+type ProblemListener = (draft: SubmittedDraft, problem: DraftProblem) => void;
+
+/**
+ * Queues the draft once the server has accepted its build. It rejects with the API error
+ * otherwise, such as `quota_exceeded`, and the draft stays local.
+ */
+export const submitDraft =
+  (draft: Draft, details: BuildDetails): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    dispatch(submissionStarted({ draftId: draft.id }));
+    await dispatch(saveBuild(draft, details));
+    dispatch(draftSubmitted({ draftId: draft.id, details }));
+  };
+
+const runUpload =
+  (draft: SubmittedDraft, onProblem?: ProblemListener): AppThunk<Promise<TaskResult>> =>
+  async (dispatch, getState) => {
+    const draftId = draft.id;
+    try {
+      await dispatch(uploadDraft(draft));
+      dispatch(draftCompleted({ draftId }));
+    } catch (error) {
+      // The error concerns an earlier version of the draft. The next run takes the current one.
+      if (selectDraft(getState(), draftId) !== draft) {
+        return 'done';
+      }
+      const problem = toDraftProblem(error);
+      if (!problem) {
+        dispatch(uploadInterrupted({ draftId }));
+        return 'retry';
+      }
+      dispatch(uploadStopped({ draftId, problem }));
+      dispatch(api.util.invalidateTags(['Account']));
+      onProblem?.(draft, problem);
+    }
+    return 'done';
+  };
+
+const runDeletion =
+  ({ buildId: id, deletableStatuses }: QueuedDeletion): AppThunk<Promise<TaskResult>> =>
+  async (dispatch) => {
+    try {
+      if (deletableStatuses.includes(await dispatch(fetchBuildStatus(id)))) {
+        await dispatch(api.endpoints.deleteBuild.initiate({ id }, UNTRACKED)).unwrap();
+      }
+    } catch (error) {
+      if (toApiError(error).code !== 'not_found') {
+        return 'retry';
+      }
+    }
+    dispatch(deletionFinished(id));
+    return 'done';
+  };
+
+/** Attempts each queued deletion and upload once, in turn. A failure does not block the rest. */
+export const runUploadQueue =
+  (onProblem?: ProblemListener): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    dispatch(queueRunStarted());
+    const results: TaskResult[] = [];
+    for (const deletion of selectQueuedDeletions(getState())) {
+      results.push(await dispatch(runDeletion(deletion)));
+    }
+    for (const draft of selectDrafts(getState()).filter(isDraftSubmitted)) {
+      results.push(await dispatch(runUpload(draft, onProblem)));
+    }
+    dispatch(queueRunEnded({ hasFailed: results.includes('retry') }));
+  };
