@@ -4,12 +4,14 @@ import type { KeyValueStorage } from '~/services/storage/KeyValueStorage';
 
 import { api } from './api';
 import { deepLinkSlice } from './deepLinkSlice';
+import { recentSearchesSlice } from './discover/recentSearchesSlice';
 import { draftsSlice } from './drafts/draftsSlice';
 import { uploadQueueSlice } from './drafts/uploadQueueSlice';
 import { librarySlice } from './library/librarySlice';
 import { networkSlice } from './networkSlice';
 import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { pendingFollowsSlice } from './profile/pendingFollowsSlice';
 import { sessionSlice } from './sessionSlice';
 
 const reducers = {
@@ -18,7 +20,9 @@ const reducers = {
   drafts: draftsSlice.reducer,
   library: librarySlice.reducer,
   network: networkSlice.reducer,
+  pendingFollows: pendingFollowsSlice.reducer,
   preferences: preferencesSlice.reducer,
+  recentSearches: recentSearchesSlice.reducer,
   session: sessionSlice.reducer,
   uploadQueue: uploadQueueSlice.reducer,
 };
@@ -35,6 +39,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
       whitelist: ['buildsById', 'hasSynced', 'unannouncedIds'],
     }),
     preferences: persistSlice(preferencesSlice, { storage, version: 1 }),
+    recentSearches: persistSlice(recentSearchesSlice, { storage, version: 1 }),
     session: persistSlice(sessionSlice, { storage, version: 1, whitelist: ['account'] }),
   });
 }

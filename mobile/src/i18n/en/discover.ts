@@ -18,7 +18,6 @@ export const discover = {
     followingSetTheme: 'Nobody you follow has published a build in {{name}}.',
     capture: 'Capture a build',
     seeEveryone: 'See everyone',
-    seeAllThemes: 'See all themes',
   },
   search: {
     placeholder: 'Builds, builders or themes',

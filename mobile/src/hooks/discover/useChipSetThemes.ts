@@ -1,0 +1,18 @@
+import { useOwnProfile } from '~/hooks/useAccount';
+import { useSetThemes } from '~/hooks/useSetThemes';
+import type { ThemeSummary } from '~/store/api';
+
+export function sortByBuildCount(setThemes: readonly ThemeSummary[]): ThemeSummary[] {
+  return [...setThemes].sort((first, second) => second.buildCount - first.buildCount);
+}
+
+/** The catalogue in the order of the filter chips: the user's favourites, then by build count. */
+export function useChipSetThemes(): ThemeSummary[] {
+  const { favoriteThemes } = useOwnProfile();
+  const setThemes = sortByBuildCount(useSetThemes().setThemes);
+
+  return [
+    ...setThemes.filter(({ slug }) => favoriteThemes.includes(slug)),
+    ...setThemes.filter(({ slug }) => !favoriteThemes.includes(slug)),
+  ];
+}
