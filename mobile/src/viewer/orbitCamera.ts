@@ -24,7 +24,7 @@ const FAR_DISTANCE = 8;
 
 /** Perspective makes the bounding sphere's outline this much larger than its radius. */
 const OUTLINE_SCALE = CAMERA_DISTANCE / Math.sqrt(CAMERA_DISTANCE ** 2 - 1);
-const HORIZONTAL_MARGIN_POINTS = 8;
+const HORIZONTAL_MARGIN_POINTS = 16;
 
 /**
  * Returns the points per model radius at which the model fits `viewport` from every direction.

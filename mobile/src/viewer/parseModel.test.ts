@@ -1,5 +1,6 @@
 /** @jest-environment @shopify/react-native-skia/jestEnv.js */
 import '@shopify/react-native-skia/jestSetup';
+import { readFileSync } from 'node:fs';
 
 import { parseModel } from './parseModel';
 import { createGlb } from '../../test/viewer/createGlb';
@@ -27,6 +28,13 @@ test('decodes the embedded texture without binary Blobs or browser image decodin
   expect([map.image.width, map.image.height]).toEqual([16, 16]);
   expect(getRoundedPixel(map, 8, 1)).toEqual([1, 0, 0, 1]);
   expect(getRoundedPixel(map, 8, 14)).toEqual([0, 0, 1, 1]);
+});
+
+test("loads the dev server's red brick, as the server's GLB writer generated it", async () => {
+  const model = await parseModel(readFileSync(require.resolve('../../test/viewer/redBrick.glb')));
+
+  expect(getRoundedPixel(model.mesh.material.map, 0, 0)).toEqual([1, 0, 0, 1]);
+  expect(model.size.x).toBeCloseTo(0.16);
 });
 
 test('treats the base colour as sRGB and the normal map as linear data', async () => {

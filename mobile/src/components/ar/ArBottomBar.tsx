@@ -25,14 +25,20 @@ export function ArBottomBar({ controls, onShareLink }: ArBottomBarProps): ReactE
 
   return (
     <Bar $gap="lg" style={{ paddingBottom: insets.bottom + spacing.lg }}>
-      {!isCoaching && <OverlayPill label={t(session.isPlaced ? 'gestureHint' : 'placeHint')} />}
+      {session.isPlaced && !isCoaching && !session.hasUsedGesture && (
+        <OverlayPill label={t('gestureHint')} />
+      )}
       {!session.isPlaced && isCoaching && <ArCoreNotice />}
       {!session.isPlaced && !isCoaching && (
-        <PlaceButton
-          icon="cube-scan"
-          label={t('place')}
-          onPress={() => dispatch({ type: 'placementRequested' })}
-        />
+        <>
+          <OverlayPill label={t(session.hasSurface ? 'placeHint' : 'surfaceHint')} />
+          <PlaceButton
+            icon="cube-scan"
+            label={t('place')}
+            isDisabled={!session.hasSurface}
+            onPress={() => dispatch({ type: 'placementRequested' })}
+          />
+        </>
       )}
       {session.isPlaced && (
         <Buttons>

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
@@ -17,6 +18,9 @@ const TRACKING_ICONS = {
   interrupted: 'crosshairs-question',
 } as const;
 
+/** Tracking often drops for a few frames, which is not worth a message. */
+const DELAYED_FADE_IN = FadeIn.delay(400);
+
 type ArCoachingProps = { topic: ArCoachingTopic };
 
 export function ArCoaching({ topic }: ArCoachingProps): ReactElement {
@@ -28,7 +32,7 @@ export function ArCoaching({ topic }: ArCoachingProps): ReactElement {
   }, [message]);
 
   return (
-    <Overlay>
+    <Overlay entering={DELAYED_FADE_IN}>
       <Card $gap="lg">
         {topic === 'searching' ? (
           <SurfaceSearchIllustration />
@@ -48,7 +52,7 @@ export function ArCoaching({ topic }: ArCoachingProps): ReactElement {
   );
 }
 
-const Overlay = styled.View`
+const Overlay = styled(Animated.View)`
   position: absolute;
   inset: 0;
   align-items: center;

@@ -18,6 +18,7 @@ export function useArGesture(
       .enabled(isPlaced)
       .runOnJS(true)
       .maxPointers(1)
+      .onStart(() => dispatch({ type: 'dragStarted' }))
       .onChange(({ changeX, changeY }) => moveModelBy(changeX, changeY));
     const pinch = Gesture.Pinch()
       .enabled(isPlaced)

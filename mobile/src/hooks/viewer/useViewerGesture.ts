@@ -4,29 +4,31 @@ import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 import type { OrbitController } from '~/viewer/OrbitController';
 
 const DRAG_THRESHOLD_POINTS = 3;
+const DOUBLE_TAP_RADIUS_POINTS = 24;
 
 function createViewerGesture(orbit: OrbitController): ComposedGesture {
   // Fingers rarely lift together, and the one that remains after a pinch must not spin the model.
-  let isMultiTouch = false;
+  // The flag is boxed because the worklets Babel plugin copies variables that callbacks capture.
+  const touches = { isMultiple: false };
 
   const drag = Gesture.Pan()
     .runOnJS(true)
     .averageTouches(true)
     .minDistance(DRAG_THRESHOLD_POINTS)
     .onBegin(() => {
-      isMultiTouch = false;
+      touches.isMultiple = false;
       orbit.setTouched(true);
     })
     .onChange(({ numberOfPointers, changeX, changeY }) => {
-      isMultiTouch ||= numberOfPointers > 1;
-      if (isMultiTouch) {
+      touches.isMultiple ||= numberOfPointers > 1;
+      if (touches.isMultiple) {
         orbit.panBy(changeX, changeY);
       } else {
         orbit.rotateBy(changeX, changeY);
       }
     })
     .onEnd(({ velocityX, velocityY }) => {
-      if (!isMultiTouch) {
+      if (!touches.isMultiple) {
         orbit.startInertia(velocityX, velocityY);
       }
     })
@@ -41,7 +43,7 @@ function createViewerGesture(orbit: OrbitController): ComposedGesture {
   const doubleTap = Gesture.Tap()
     .runOnJS(true)
     .numberOfTaps(2)
-    .maxDistance(24)
+    .maxDistance(DOUBLE_TAP_RADIUS_POINTS)
     .onStart(() => orbit.resetPose());
 
   return Gesture.Simultaneous(drag, pinch, doubleTap);

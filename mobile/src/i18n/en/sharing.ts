@@ -33,6 +33,6 @@ export const sharing = {
     notFoundTitle: 'This link no longer works',
     notFoundMessage:
       'The builder may have turned it off or removed the build. Ask them for a new one.',
-    arLocked: 'Shared in AR, which needs Builder or Master.',
+    arLocked: 'AR needs a paid plan.',
   },
 } as const;

@@ -1,6 +1,11 @@
 import { createArSession, getCoachingTopic, reduceArSession } from './arSession';
 
-const READY = { trackingState: 'normal', hasSurface: true, isModelLoaded: true };
+const READY = {
+  trackingState: 'normal',
+  hasSurface: true,
+  hasFoundSurface: true,
+  isModelLoaded: true,
+};
 
 function createSession(overrides = {}, scalePercent = 100) {
   return { ...createArSession(scalePercent), ...READY, ...overrides };
@@ -24,7 +29,8 @@ test.each([
 
 test.each([
   [{ trackingState: 'initializing' }, 'searching'],
-  [{ hasSurface: false }, 'searching'],
+  [{ hasSurface: false, hasFoundSurface: false }, 'searching'],
+  [{ hasSurface: false }, null],
   [{ trackingState: 'insufficient_light' }, 'insufficient_light'],
   [{ isPlaced: true, hasSurface: false }, null],
   [{ isPlaced: true, trackingState: 'initializing' }, 'interrupted'],

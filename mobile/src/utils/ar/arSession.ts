@@ -4,7 +4,11 @@ import { HOME_POSE } from '~/viewer/orbitPose';
 
 export interface ArSession {
   trackingState: ArTrackingState;
+  /** A surface lies under the reticle now. */
   hasSurface: boolean;
+  /** Stays true, so that the coaching does not flash each time the reticle crosses a table's edge. */
+  hasFoundSurface: boolean;
+  hasUsedGesture: boolean;
   isModelLoaded: boolean;
   isPlaced: boolean;
   /** Life size, or the sender's scale when opened from a link. A reset returns to it. */
@@ -21,6 +25,7 @@ export type ArAction =
   | { type: 'surfaceChanged'; hasSurface: boolean }
   | { type: 'modelLoaded' }
   | { type: 'placementRequested' }
+  | { type: 'dragStarted' }
   | { type: 'pinchStarted' }
   | { type: 'pinchChanged'; factor: number }
   | { type: 'scaleSelected'; scalePercent: number }
@@ -37,6 +42,8 @@ export function createArSession(requestedScalePercent: number): ArSession {
   return {
     trackingState: 'initializing',
     hasSurface: false,
+    hasFoundSurface: false,
+    hasUsedGesture: false,
     isModelLoaded: false,
     isPlaced: false,
     initialScalePercent: scalePercent,
@@ -48,14 +55,14 @@ export function createArSession(requestedScalePercent: number): ArSession {
 
 /** Returns what the user must be told before the model can be placed or seen, or null. */
 export function getCoachingTopic(session: ArSession): ArCoachingTopic | null {
-  const { trackingState, isPlaced, hasSurface, isModelLoaded } = session;
+  const { trackingState, isPlaced, hasFoundSurface, isModelLoaded } = session;
   if (trackingState === 'initializing') {
     return isPlaced ? 'interrupted' : 'searching';
   }
   if (trackingState !== 'normal') {
     return trackingState;
   }
-  return isPlaced || (hasSurface && isModelLoaded) ? null : 'searching';
+  return isPlaced || (hasFoundSurface && isModelLoaded) ? null : 'searching';
 }
 
 export function reduceArSession(session: ArSession, action: ArAction): ArSession {
@@ -63,13 +70,21 @@ export function reduceArSession(session: ArSession, action: ArAction): ArSession
     case 'trackingChanged':
       return { ...session, trackingState: action.trackingState };
     case 'surfaceChanged':
-      return { ...session, hasSurface: action.hasSurface };
+      return {
+        ...session,
+        hasSurface: action.hasSurface,
+        hasFoundSurface: session.hasFoundSurface || action.hasSurface,
+      };
     case 'modelLoaded':
       return { ...session, isModelLoaded: true };
     case 'placementRequested':
-      return getCoachingTopic(session) === null ? { ...session, isPlaced: true } : session;
+      return session.hasSurface && getCoachingTopic(session) === null
+        ? { ...session, isPlaced: true }
+        : session;
+    case 'dragStarted':
+      return { ...session, hasUsedGesture: true };
     case 'pinchStarted':
-      return { ...session, pinchStartPercent: session.scalePercent };
+      return { ...session, hasUsedGesture: true, pinchStartPercent: session.scalePercent };
     case 'pinchChanged':
       return {
         ...session,
