@@ -1,0 +1,1 @@
+"""Generates free-style builds, such as children make, from basic parts."""

@@ -1,0 +1,1 @@
+"""The two networks, their weight files and their ONNX export."""

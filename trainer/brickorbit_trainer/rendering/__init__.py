@@ -1,0 +1,1 @@
+"""Renders synthetic phone photos of builds, with ground truth."""

@@ -1,0 +1,1 @@
+"""Scores reconstructed GLB files against the ground truth of the benchmark."""
