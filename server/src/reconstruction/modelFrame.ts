@@ -1,5 +1,5 @@
 import { convertPointToFrame, convertViewToFrame, type Frame } from './alignment/frame.js';
-import type { PosedView } from './alignment/posedView.js';
+import { getLogMetricScale, type PosedView } from './alignment/posedView.js';
 import type { BuildGeometry, CalibratedPhoto } from './buildGeometry.js';
 import { multiplyMatrices, type Matrix3 } from './math/matrix.js';
 import { createProjection } from './math/projection.js';
@@ -45,7 +45,7 @@ function chooseAxes(cameraDirection: Vector3): Matrix3 {
 
 function estimateMetersPerUnit(views: PosedView[]): number {
   const logScale = computeWeightedMean(
-    views.map(({ surface, halfWidth }) => surface.view.camera.logMetric - Math.log(halfWidth)),
+    views.map(getLogMetricScale),
     views.map(({ surface }) => surface.view.cameraErrors.logMetric ** -2)
   );
   return METRIC_UNIT_METERS * Math.exp(logScale);

@@ -1,14 +1,9 @@
-import { alignViews } from './alignment/alignViews.js';
-import type { BuildGeometry } from './buildGeometry.js';
-import { buildMesh } from './buildMesh.js';
 import { subtractVectors } from './math/vector.js';
 import { computeBounds } from './mesh/triangleMesh.js';
 import { writeModelFiles } from './modelFiles/writeModelFiles.js';
-import { convertToModelFrame } from './modelFrame.js';
-import { createNetworkRunner, type NetworkRunner } from './networks/networkRunner.js';
-import { QUALITY_SETTINGS, type QualitySettings } from './qualitySettings.js';
-import { fitGrid } from './shape/fitGrid.js';
-import { predictShape } from './shape/predictShape.js';
+import { createNetworkRunner } from './networks/networkRunner.js';
+import { QUALITY_SETTINGS } from './qualitySettings.js';
+import { reconstructGeometry } from './reconstructGeometry.js';
 import { textureMesh } from './texture/textureMesh.js';
 import {
   PHOTO_ANGLES,
@@ -18,7 +13,6 @@ import {
 } from './types.js';
 import { decodePhoto } from './views/decodePhoto.js';
 import { predictViews } from './views/predictViews.js';
-import type { BuildView } from './views/view.js';
 
 /**
  * Turns 2 to 4 photos of a build into model files. Rejects with a `ReconstructionError` if the photos
@@ -40,7 +34,7 @@ export async function reconstructModel({
   );
 
   onStage?.('shaping');
-  const geometry = await reconstructGeometry(runNetwork, views, settings);
+  const geometry = await reconstructGeometry(runNetwork, views, settings.maxTriangleCount);
 
   onStage?.('texturing');
   const texturedMesh = await textureMesh(geometry, settings);
@@ -54,18 +48,6 @@ export async function reconstructModel({
     dimensions: { width, height, depth },
     usedAngles: geometry.photos.map(({ angle }) => angle),
   };
-}
-
-async function reconstructGeometry(
-  runNetwork: NetworkRunner,
-  views: BuildView[],
-  settings: QualitySettings
-): Promise<BuildGeometry> {
-  const posedViews = alignViews(views);
-  const grid = fitGrid(posedViews);
-  const volume = await predictShape(runNetwork, posedViews, grid);
-  const mesh = await buildMesh(volume, grid, posedViews, settings.maxTriangleCount);
-  return convertToModelFrame(mesh, posedViews);
 }
 
 /** Returns `photos` in the order of PHOTO_ANGLES. */

@@ -1,33 +1,54 @@
 import { findMinimum } from '../math/statistics.js';
+import { checkLimits } from '../validation/checkLimits.js';
+import { measureMismatch } from '../validation/measureMismatch.js';
 import type { BuildView } from '../views/view.js';
 import { computeAngleCost } from './anglePrior.js';
 import { createPosedView, type PosedView } from './posedView.js';
-import { refinePoses } from './refinePoses.js';
+import { refinePoses, SEARCH_ITERATION_COUNT } from './refinePoses.js';
+import { refineWithSymmetry, type AlignedViews } from './refineWithSymmetry.js';
 import { createViewSurface, type ViewSurface } from './viewSurface.js';
 
 const QUADRANTS = [0, 1, 2, 3];
 /** Quadrants with a higher `computeAngleCost` are not tried. */
 const MAX_ANGLE_COST = 18;
-const SEARCH_ITERATION_COUNT = 6;
-const FINAL_ITERATION_COUNT = 12;
+/** Limits of `measureMismatch`. Leaving a photo out loses less than failing, so it takes less evidence. */
+const MAX_BACK_MISMATCH = 1;
+const MAX_OPTIONAL_MISMATCH = 0.8;
 
-/** Places `views`, front first, in one frame. They are added one at a time, each in its best quadrant. */
-export function alignViews(views: BuildView[]): PosedView[] {
-  const [front, ...others] = views.map(createViewSurface);
-  const aligned = [createPosedView(front, 0)];
-  for (const surface of others) aligned.push(chooseQuadrant(aligned, surface));
-  return refinePoses(aligned, FINAL_ITERATION_COUNT).views;
+/**
+ * Places `views` (front, back, then any others) in one frame. Throws `different_builds` if the back
+ * does not fit the front; any other view that does not fit is left out.
+ */
+export function alignViews(views: BuildView[]): AlignedViews {
+  const [front, back, ...others] = views.map(createViewSurface);
+  let aligned = addView([createPosedView(front, 0)], back);
+  checkLimits('back', [
+    {
+      code: 'different_builds',
+      name: 'mismatch with the front photo',
+      value: measureLastMismatch(aligned),
+      max: MAX_BACK_MISMATCH,
+    },
+  ]);
+  for (const surface of others) {
+    const extended = addView(aligned, surface);
+    if (measureLastMismatch(extended) <= MAX_OPTIONAL_MISMATCH) aligned = extended;
+  }
+  return refineWithSymmetry(aligned);
 }
 
-function chooseQuadrant(aligned: PosedView[], surface: ViewSurface): PosedView {
-  const getAngleCost = (view: PosedView): number =>
-    computeAngleCost(surface.view.photo.angle, view.azimuth - aligned[0].azimuth);
-  const candidates = QUADRANTS.map((quadrant) => createPosedView(surface, quadrant)).filter(
-    (view) => getAngleCost(view) < MAX_ANGLE_COST
-  );
-  if (candidates.length === 1) return candidates[0];
-  return findMinimum(
-    candidates,
-    (view) => getAngleCost(view) + refinePoses([...aligned, view], SEARCH_ITERATION_COUNT).cost
-  );
+/** Returns `aligned` and the new view, refined together with the new view in its best quadrant. */
+function addView(aligned: PosedView[], surface: ViewSurface): PosedView[] {
+  const candidates = QUADRANTS.flatMap((quadrant) => {
+    const view = createPosedView(surface, quadrant);
+    const angleCost = computeAngleCost(surface.view.photo.angle, view.azimuth - aligned[0].azimuth);
+    if (angleCost >= MAX_ANGLE_COST) return [];
+    const { views, cost } = refinePoses([...aligned, view], SEARCH_ITERATION_COUNT);
+    return { views, cost: cost + angleCost };
+  });
+  return findMinimum(candidates, ({ cost }) => cost).views;
+}
+
+function measureLastMismatch(views: PosedView[]): number {
+  return measureMismatch(views[views.length - 1], views.slice(0, -1));
 }

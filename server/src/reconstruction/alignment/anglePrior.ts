@@ -16,10 +16,10 @@ const AZIMUTH_HYPOTHESES: Record<PhotoAngle, AzimuthHypothesis[]> = {
     { meanDegrees: -90, deviationDegrees: 12, cost: 0 },
     { meanDegrees: 90, deviationDegrees: 12, cost: 12 },
   ],
-  // A top photo can be taken from any side.
+  // A top photo can be taken from any side, but another than the front needs clear evidence.
   top: [
     { meanDegrees: 0, deviationDegrees: 25, cost: 0 },
-    { meanDegrees: 0, deviationDegrees: Infinity, cost: 4 },
+    { meanDegrees: 0, deviationDegrees: Infinity, cost: 14 },
   ],
 };
 

@@ -1,5 +1,6 @@
 import type { Residual } from '../math/leastSquares.js';
-import { computeMean, findMinimum } from '../math/statistics.js';
+import { transformVector, transposeMatrix } from '../math/matrix.js';
+import { computeMean } from '../math/statistics.js';
 import {
   addScaledVector,
   addVectors,
@@ -10,9 +11,9 @@ import {
   subtractVectors,
   type Vector3,
 } from '../math/vector.js';
-import { createJacobian, getPixelRay, unprojectPixel, type PosedView } from './posedView.js';
+import { createJacobian, unprojectPixel, type PosedView } from './posedView.js';
 import { getCauchyCost, getCauchyWeight, SURFACE_DEVIATION } from './robustLoss.js';
-import { sampleSurface } from './viewSurface.js';
+import { isCutOff, sampleSurface } from './viewSurface.js';
 
 /** Standard deviation of the residual once the views are aligned, in world units. */
 const TANGENCY_DEVIATION = 0.003;
@@ -29,6 +30,8 @@ interface TangentPoint {
   point: Vector3;
   /** Of the point's epipolar plane around the baseline, in radians. */
   angle: number;
+  /** The photo ends here, so the true tangent point is unknown. */
+  isOnBorder: boolean;
 }
 
 /** Epipolar tangency: the two planes through both cameras that touch the build touch both outlines. */
@@ -44,8 +47,9 @@ export function compareOutlines(
   if (Math.max(...angles) - Math.min(...angles) >= MAX_OUTLINE_SPAN_RADIANS) return [];
 
   const variance = TANGENCY_DEVIATION ** 2 + tolerance ** 2 - SURFACE_DEVIATION ** 2;
-  return sourceTangents.map((own, index) => {
+  return sourceTangents.flatMap((own, index) => {
     const other = targetTangents[index];
+    if (own.isOnBorder || other.isOnBorder) return [];
     const angle = computeMean([own.angle, other.angle]);
     const gradient = addScaledVector(
       scaleVector(frame.sideways, Math.cos(angle)),
@@ -78,13 +82,21 @@ function createEpipolarFrame(source: PosedView, target: PosedView): EpipolarFram
 
 /** Returns the outline points with the lowest and the highest angle. */
 function findTangentPoints(view: PosedView, { forward, sideways }: EpipolarFrame): TangentPoint[] {
-  const outline = view.surface.outline.map((coordinates) => {
-    const ray = getPixelRay(view, coordinates);
-    return { coordinates, angle: Math.atan2(dotVectors(ray, sideways), dotVectors(ray, forward)) };
+  const worldToCamera = transposeMatrix(view.rotation);
+  const localForward = transformVector(worldToCamera, forward);
+  const localSideways = transformVector(worldToCamera, sideways);
+  const { outline } = view.surface;
+  const angles = outline.map((point) => {
+    const ray: Vector3 = [point[0] * view.tangent, point[1] * view.tangent, 1];
+    return Math.atan2(dotVectors(ray, localSideways), dotVectors(ray, localForward));
   });
-  return [1, -1].map((sign) => {
-    const { coordinates, angle } = findMinimum(outline, (candidate) => sign * candidate.angle);
+  return [Math.min(...angles), Math.max(...angles)].map((angle) => {
+    const coordinates = outline[angles.indexOf(angle)];
     const { depth } = sampleSurface(view.surface.maps, coordinates);
-    return { point: unprojectPixel(view, coordinates, depth), angle };
+    return {
+      point: unprojectPixel(view, coordinates, depth),
+      angle,
+      isOnBorder: isCutOff(view.surface, ...coordinates),
+    };
   });
 }

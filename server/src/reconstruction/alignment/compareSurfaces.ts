@@ -13,7 +13,7 @@ import {
 import { sampleCropMap } from '../raster/raster.js';
 import { createJacobian, getCameraDepth, getPixelRay, type PosedView } from './posedView.js';
 import { getCauchyCost, getCauchyWeight } from './robustLoss.js';
-import { sampleSurface, type SurfaceSample } from './viewSurface.js';
+import { getMaskDistance, sampleSurface, type SurfaceSample } from './viewSurface.js';
 
 /** Depth errors are correlated, so the samples of a view together weigh as much as this many. */
 const EFFECTIVE_SAMPLE_COUNT = 40;
@@ -57,7 +57,8 @@ export function compareSurfaces(
   const residuals: Residual[] = [];
   source.points.forEach((point, index) => {
     const [u, v, targetDepth] = projectPoint(target.projection, point);
-    if (targetDepth <= 0) return;
+    const maskDistance = getMaskDistance(target.surface, u, v);
+    if (targetDepth <= 0 || maskDistance === null) return;
     const sample = source.surface.samples[index];
     const projected: ProjectedSample = {
       source,
@@ -67,8 +68,7 @@ export function compareSurfaces(
       targetCoordinates: [u, v],
       targetDepth,
     };
-    const cropDistance = Math.max(Math.abs(u) - 1, Math.abs(v) - 1, 0);
-    const maskDistance = sampleCropMap(target.surface.maskDistance, u, v) + cropDistance;
+
     const coneDistance = maskDistance * targetDepth * target.tangent;
     const residual =
       coneDistance > MAX_INSIDE_DISTANCE

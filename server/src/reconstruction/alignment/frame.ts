@@ -1,11 +1,10 @@
 import {
-  createScaling,
   multiplyMatrices,
   transformVector,
   transposeMatrix,
   type Matrix3,
 } from '../math/matrix.js';
-import { createProjection, type Projection } from '../math/projection.js';
+import type { Projection } from '../math/projection.js';
 import {
   addScaledVector,
   readVector,
@@ -14,7 +13,9 @@ import {
   writeVector,
   type Vector3,
 } from '../math/vector.js';
+import { downsampleRaster } from '../raster/filters.js';
 import { createFloatRaster, mapRaster, type FloatRaster } from '../raster/raster.js';
+import { createCropProjection } from '../views/cropCamera.js';
 import { getPixelCoordinates } from '../views/mask.js';
 import { getCameraDepth, type PosedView } from './posedView.js';
 
@@ -40,6 +41,7 @@ export interface FrameView {
   depth: FloatRaster;
   depthError: FloatRaster;
   normal: FloatRaster;
+  color: FloatRaster;
 }
 
 export function convertPointToFrame(point: Vector3, { origin, axes, unit }: Frame): Vector3 {
@@ -52,17 +54,12 @@ export function convertPointToWorld(point: Vector3, { origin, axes, unit }: Fram
 
 export function convertViewToFrame(posedView: PosedView, frame: Frame): FrameView {
   const { axes, unit } = frame;
-  const {
-    tangent,
-    surface: { view },
-  } = posedView;
+  const { tangent } = posedView;
+  const { view } = posedView.surface;
   const cameraToFrame = multiplyMatrices(axes, posedView.rotation);
   const frameToCamera = transposeMatrix(cameraToFrame);
   const position = convertPointToFrame(posedView.position, frame);
-  const projection = createProjection(
-    multiplyMatrices(createScaling([1 / tangent, 1 / tangent, 1]), frameToCamera),
-    position
-  );
+  const projection = createCropProjection(frameToCamera, position, tangent);
   const side = view.depth.width;
   const depth = mapRaster(
     view.depth,

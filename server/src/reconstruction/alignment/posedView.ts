@@ -1,12 +1,11 @@
 import {
   createRotation,
-  createScaling,
   multiplyMatrices,
   transformVector,
   transposeMatrix,
   type Matrix3,
 } from '../math/matrix.js';
-import { createProjection, type Projection } from '../math/projection.js';
+import type { Projection } from '../math/projection.js';
 import {
   addScaledVector,
   crossVectors,
@@ -15,6 +14,7 @@ import {
   type Vector2,
   type Vector3,
 } from '../math/vector.js';
+import { createCropProjection } from '../views/cropCamera.js';
 import { estimateRotation } from '../views/rotationEstimate.js';
 import type { View } from '../views/view.js';
 import type { ViewSurface } from './viewSurface.js';
@@ -74,10 +74,7 @@ export function createPosedView(
   const referenceOffset = transformVector(correction, [-center[0], camera.height, -center[2]]);
   const referencePoint = addScaledVector(readVector(parameters, 1), referenceOffset, halfWidth);
   const position = addScaledVector(referencePoint, worldToCamera[2], -distance);
-  const projection = createProjection(
-    multiplyMatrices(createScaling([1 / tangent, 1 / tangent, 1]), worldToCamera),
-    position
-  );
+  const projection = createCropProjection(worldToCamera, position, tangent);
   const pose = {
     surface,
     quadrant,
@@ -117,6 +114,11 @@ export function unprojectPixel(pose: ViewPose, coordinates: Vector2, depth: numb
   );
 }
 
+/** Returns the view's estimate of log(world unit / 0.1 m). */
+export function getLogMetricScale({ surface, halfWidth }: PosedView): number {
+  return surface.view.camera.logMetric - Math.log(halfWidth);
+}
+
 /** Returns the prior standard deviation of each parameter. */
 export function getPriorDeviations(view: View): number[] {
   const { camera, cameraErrors } = view;
@@ -133,10 +135,13 @@ export function getPriorDeviations(view: View): number[] {
 
 /** Returns d(gradient . point) / d(parameters) for a point that moves with a view. */
 export function createJacobian(point: Vector3, gradient: Vector3, depthTerms: Vector3): number[] {
+  const rotation = crossVectors(point, gradient);
+  // Spread syntax is several times slower, and this runs for every residual.
+  // prettier-ignore
   return [
-    ...crossVectors(point, gradient),
-    ...gradient,
+    rotation[0], rotation[1], rotation[2],
+    gradient[0], gradient[1], gradient[2],
     dotVectors(point, gradient),
-    ...depthTerms,
+    depthTerms[0], depthTerms[1], depthTerms[2],
   ];
 }

@@ -4,10 +4,12 @@ import {
   createNormalEquations,
   solveNormalEquations,
   type NormalEquations,
+  type Residual,
 } from '../math/leastSquares.js';
 import { convertToRadians } from '../math/scalar.js';
 import { compareOutlines } from './compareOutlines.js';
 import { compareSurfaces } from './compareSurfaces.js';
+import { mirrorJacobian, mirrorView, type MirrorAxis } from './mirrorView.js';
 import {
   createPosedView,
   getPriorDeviations,
@@ -16,11 +18,18 @@ import {
 } from './posedView.js';
 import { SURFACE_DEVIATION } from './robustLoss.js';
 
+/** Enough to rank alternatives, and enough to converge. */
+export const SEARCH_ITERATION_COUNT = 6;
+export const FINAL_ITERATION_COUNT = 12;
+
 /** The first iteration tolerates this much extra misalignment, in world units and radians. */
 const INITIAL_DISTANCE_TOLERANCE = 0.03;
 const INITIAL_ANGLE_TOLERANCE = convertToRadians(10);
 /** Factor on both tolerances per iteration. */
 const TOLERANCE_DECAY = 0.6;
+
+/** Weight of a comparison with a mirrored view: few builds are symmetric in every part. */
+const MIRROR_WEIGHT = 0.7;
 
 export interface Alignment {
   views: PosedView[];
@@ -28,11 +37,22 @@ export interface Alignment {
   cost: number;
 }
 
-/** Refines the parameters of all views together by robust Gauss-Newton iterations. */
-export function refinePoses(initialViews: PosedView[], iterationCount: number): Alignment {
+/**
+ * Refines the parameters of all views together by robust Gauss-Newton iterations.
+ * With `mirrorAxis`, the views must also agree with their mirror images.
+ */
+export function refinePoses(
+  initialViews: PosedView[],
+  iterationCount: number,
+  mirrorAxis: MirrorAxis | null = null
+): Alignment {
   let alignment: Alignment = { views: initialViews, cost: Infinity };
   for (let iteration = 0; iteration < iterationCount; iteration++) {
-    const equations = buildNormalEquations(alignment.views, TOLERANCE_DECAY ** iteration);
+    const equations = buildNormalEquations(
+      alignment.views,
+      TOLERANCE_DECAY ** iteration,
+      mirrorAxis
+    );
     const parameters = solveNormalEquations(equations);
     const views = alignment.views.map(({ surface, quadrant }, index) =>
       createPosedView(
@@ -46,7 +66,11 @@ export function refinePoses(initialViews: PosedView[], iterationCount: number): 
   return alignment;
 }
 
-function buildNormalEquations(views: PosedView[], toleranceFactor: number): NormalEquations {
+function buildNormalEquations(
+  views: PosedView[],
+  toleranceFactor: number,
+  mirrorAxis: MirrorAxis | null
+): NormalEquations {
   const tolerance = SURFACE_DEVIATION + INITIAL_DISTANCE_TOLERANCE * toleranceFactor;
   const angleTolerance = INITIAL_ANGLE_TOLERANCE * toleranceFactor;
   const equations = createNormalEquations(
@@ -58,13 +82,33 @@ function buildNormalEquations(views: PosedView[], toleranceFactor: number): Norm
     for (const residual of compareLattice(source.surface.lines, source.rotation, angleTolerance)) {
       addResidual(equations, residual, [sourceOffset]);
     }
+    const compareViews = (target: PosedView, targetIndex: number): Residual[] => [
+      ...compareSurfaces(source, target, tolerance),
+      ...(sourceIndex <= targetIndex ? compareOutlines(source, target, tolerance) : []),
+    ];
     views.forEach((target, targetIndex) => {
-      if (sourceIndex === targetIndex) return;
-      const residuals = compareSurfaces(source, target, tolerance);
-      if (sourceIndex < targetIndex) residuals.push(...compareOutlines(source, target, tolerance));
+      const residuals = target === source ? [] : compareViews(target, targetIndex);
+      if (mirrorAxis !== null) {
+        const mirrored = compareViews(mirrorView(target, mirrorAxis), targetIndex);
+        residuals.push(
+          ...mirrored.map((residual) => convertMirroredResidual(residual, mirrorAxis))
+        );
+      }
       const offsets = [sourceOffset, targetIndex * PARAMETER_COUNT];
       for (const residual of residuals) addResidual(equations, residual, offsets);
     });
   });
   return equations;
+}
+
+function convertMirroredResidual(
+  { value, weight, cost, jacobians }: Residual,
+  axis: MirrorAxis
+): Residual {
+  return {
+    value,
+    weight: weight * MIRROR_WEIGHT,
+    cost: cost * MIRROR_WEIGHT,
+    jacobians: [jacobians[0], mirrorJacobian(jacobians[1], axis)],
+  };
 }

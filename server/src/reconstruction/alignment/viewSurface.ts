@@ -3,10 +3,11 @@ import type { Vector2, Vector3 } from '../math/vector.js';
 import { computeDistanceTransform } from '../raster/distanceTransform.js';
 import { blurRaster, downsampleRaster, remapPixels } from '../raster/filters.js';
 import { mapRaster, sampleCropMap, type FloatRaster } from '../raster/raster.js';
+import { findTouchedBorders, type FrameBorder } from '../views/frameBorders.js';
 import { getOutline, getPixelCoordinates, listMaskPixels, MASK_THRESHOLD } from '../views/mask.js';
-import type { BuildView, View } from '../views/view.js';
+import type { BuildView } from '../views/view.js';
 
-const SAMPLE_COUNT = 500;
+const SAMPLE_COUNT = 320;
 /** Multiples of this, modulo 1, cover 0..1 evenly. */
 const GOLDEN_RATIO_FRACTION = 0.6180339887;
 const NORMAL_BLUR_PIXELS = 2;
@@ -30,13 +31,14 @@ export interface SurfaceSample {
 
 /** The lookup maps and sample points of a view. None of them depends on its pose. */
 export interface ViewSurface {
-  view: View;
+  view: BuildView;
   maps: SurfaceMaps;
   /** Distance to the mask in crop coordinates; 0 inside it. */
   maskDistance: FloatRaster;
   samples: SurfaceSample[];
   outline: Vector2[];
   lines: EdgeLine[];
+  touchedBorders: FrameBorder[];
 }
 
 export function createViewSurface(view: BuildView): ViewSurface {
@@ -57,7 +59,26 @@ export function createViewSurface(view: BuildView): ViewSurface {
   });
   const maskDistance = mapRaster(distances, (pixels) => (2 * Math.max(pixels - 0.5, 0)) / side);
   const lines = createEdgeLines(view.segments, view.photo.pixels, view.crop);
-  return { view, maps, maskDistance, samples, outline: getOutline(view.mask), lines };
+  return {
+    view,
+    maps,
+    maskDistance,
+    samples,
+    outline: getOutline(view.mask),
+    lines,
+    touchedBorders: findTouchedBorders(view),
+  };
+}
+
+/** Returns the distance to the mask in crop coordinates, or null where the photo cuts the build off. */
+export function getMaskDistance(surface: ViewSurface, u: number, v: number): number | null {
+  if (isCutOff(surface, u, v)) return null;
+  return sampleCropMap(surface.maskDistance, u, v) + Math.max(Math.abs(u) - 1, Math.abs(v) - 1, 0);
+}
+
+/** Whether crop coordinates are on or beyond a border of the photo that the build touches. */
+export function isCutOff({ touchedBorders }: ViewSurface, u: number, v: number): boolean {
+  return touchedBorders.some(({ line }) => line[0] * u + line[1] * v + line[2] < 0);
 }
 
 export function sampleSurface(maps: SurfaceMaps, coordinates: Vector2): SurfaceSample {

@@ -45,5 +45,8 @@ export function mapRaster(
   raster: FloatRaster,
   mapValue: (value: number, index: number) => number
 ): FloatRaster {
-  return { ...raster, data: raster.data.map(mapValue) };
+  const output = createFloatRaster(raster.width, raster.height, raster.channelCount);
+  for (let index = 0; index < output.data.length; index++)
+    output.data[index] = mapValue(raster.data[index], index);
+  return output;
 }

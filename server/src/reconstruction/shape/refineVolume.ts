@@ -9,9 +9,13 @@ import type { Volume } from './volume.js';
 const LOGIT_BIAS = 0.5;
 
 /** Corrects the shape network's output with the evidence of `views`, which are in the grid's frame. */
-export function refineVolume(volume: Volume, views: FrameView[]): Volume {
+export function refineVolume(
+  volume: Volume,
+  views: FrameView[],
+  mirroredViews: FrameView[]
+): Volume {
   const logits = volume.logits.slice();
   for (let voxel = 0; voxel < logits.length; voxel++) logits[voxel] -= LOGIT_BIAS;
-  const detailed = fuseDepthDetail({ ...volume, logits }, views);
+  const detailed = fuseDepthDetail({ ...volume, logits }, [...views, ...mirroredViews]);
   return fillCavities(removeFragments(restoreSilhouettes(detailed, views)));
 }

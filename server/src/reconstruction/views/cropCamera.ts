@@ -6,6 +6,7 @@ import {
   transposeMatrix,
   type Matrix3,
 } from '../math/matrix.js';
+import { createProjection, type Projection } from '../math/projection.js';
 import { crossVectors, normalizeVector, type Vector2, type Vector3 } from '../math/vector.js';
 import type { Raster } from '../raster/raster.js';
 
@@ -120,4 +121,14 @@ export function getCropToPhoto(size: PhotoSize, camera: CropCamera): Matrix3 {
     getRayToPhoto(size, camera),
     createScaling([camera.tangent, camera.tangent, 1])
   );
+}
+
+/** Returns the projection to the crop coordinates of a crop camera at `position`. */
+export function createCropProjection(
+  worldToCamera: Matrix3,
+  position: Vector3,
+  tangent: number
+): Projection {
+  const intrinsics = createScaling([1 / tangent, 1 / tangent, 1]);
+  return createProjection(multiplyMatrices(intrinsics, worldToCamera), position);
 }

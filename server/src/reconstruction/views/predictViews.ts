@@ -2,7 +2,8 @@ import { findBuildSegments } from '../lattice/findBuildSegments.js';
 import { refineFocalLength } from '../lattice/refineFocalLength.js';
 import type { NetworkRunner } from '../networks/networkRunner.js';
 import { runViewNetwork, runViewNetworkWithMirror } from '../networks/viewNetwork.js';
-import { ReconstructionError } from '../ReconstructionError.js';
+import { checkBuild } from '../validation/checkBuild.js';
+import { checkPhoto } from '../validation/checkPhoto.js';
 import { aimCropCamera, createFullFrameCamera, type CropCamera } from './cropCamera.js';
 import type { Photo } from './decodePhoto.js';
 import { estimateFocalLength, MAIN_CAMERA_FOCAL_LENGTH_MM } from './focalLength.js';
@@ -12,11 +13,15 @@ import { getPhotoOutline, predictView, type BuildView, type View } from './view.
 const INITIAL_CROP_MARGIN = 1.2;
 const FINAL_CROP_MARGIN = 1.08;
 
-/** Locates and crops the build in each photo, with 4 runs of the view network per photo. */
+/**
+ * Locates and crops the build in each photo, with 4 runs of the view network per photo. The cheapest
+ * checks run first, so that an unusable photo fails early.
+ */
 export async function predictViews(
   runNetwork: NetworkRunner,
   photos: Photo[]
 ): Promise<BuildView[]> {
+  photos.forEach(checkPhoto);
   const initialViews: BuildView[] = [];
   for (const photo of photos) initialViews.push(await locateBuild(runNetwork, photo));
 
@@ -39,13 +44,10 @@ async function locateBuild(runNetwork: NetworkRunner, photo: Photo): Promise<Bui
   const fullFrameView = await predictCrop(fullFrame);
   const crop = aimAtBuild(fullFrameView, MAIN_CAMERA_FOCAL_LENGTH_MM, INITIAL_CROP_MARGIN);
   const view = await predictCrop(crop);
+  checkBuild(fullFrameView, view);
   return { ...view, segments: findBuildSegments(view) };
 }
 
 function aimAtBuild(view: View, focalLengthMm: number, margin: number): CropCamera {
-  const outline = getPhotoOutline(view);
-  if (outline.length === 0) {
-    throw new ReconstructionError('no_build_found', view.photo.angle, 'The build mask is empty');
-  }
-  return aimCropCamera(view.photo.pixels, outline, focalLengthMm, margin);
+  return aimCropCamera(view.photo.pixels, getPhotoOutline(view), focalLengthMm, margin);
 }

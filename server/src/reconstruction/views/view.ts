@@ -11,9 +11,10 @@ import {
 } from '../networks/viewNetwork.js';
 import { downsampleRaster } from '../raster/filters.js';
 import { mapRaster, type FloatRaster } from '../raster/raster.js';
+import { ReconstructionError } from '../ReconstructionError.js';
 import { applyHomography, getCropToPhoto, type CropCamera } from './cropCamera.js';
 import type { Photo } from './decodePhoto.js';
-import { getOutline, keepBuildComponents } from './mask.js';
+import { getOutline, keepBuildComponents, listMaskPixels } from './mask.js';
 import { warpCrop } from './warpCrop.js';
 
 /** A crop of a photo and what the view network predicts for it. */
@@ -52,6 +53,9 @@ export async function predictView(
     mapRaster(output.maskLogit, (logit) => 1 / (1 + Math.exp(-logit)))
   );
   const mapMask = downsampleRaster(mask);
+  if (listMaskPixels(mapMask).length === 0) {
+    throw new ReconstructionError('no_build_found', photo.angle, 'The build mask is empty');
+  }
   const meanDepth = computeWeightedMean(output.depth.data, mapMask.data);
   return {
     photo,
