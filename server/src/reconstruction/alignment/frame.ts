@@ -83,5 +83,6 @@ export function convertViewToFrame(posedView: PosedView, frame: Frame): FrameVie
     depth,
     depthError,
     normal,
+    color: downsampleRaster(view.image),
   };
 }
