@@ -1,5 +1,9 @@
 import { createContext, type ReactNode } from 'react';
 
+export const SHORT_TOAST_DURATION_MS = 3500;
+/** For a toast with an action or an error. */
+export const LONG_TOAST_DURATION_MS = 7000;
+
 export type ToastTone = 'success' | 'error' | 'info';
 
 export type ToastOptions = {

@@ -2,6 +2,8 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
 import { useUploadQueue } from '~/hooks/drafts/useUploadQueue';
+import { useCompletionBanner } from '~/hooks/library/useCompletionBanner';
+import { useJobPolling } from '~/hooks/library/useJobPolling';
 import { useOfflinePrefetch } from '~/hooks/useOfflinePrefetch';
 import { TabBar } from '~/navigation/TabBar';
 import type { RootScreenProps, TabParamList } from '~/navigation/routes';
@@ -19,6 +21,8 @@ export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactElem
   usePendingDeepLink(navigation);
   useOfflinePrefetch();
   useUploadQueue();
+  useJobPolling();
+  useCompletionBanner(navigation);
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -7,6 +7,7 @@ import { deepLinkSlice } from './deepLinkSlice';
 import { recentSearchesSlice } from './discover/recentSearchesSlice';
 import { draftsSlice } from './drafts/draftsSlice';
 import { uploadQueueSlice } from './drafts/uploadQueueSlice';
+import { libraryFiltersSlice } from './library/libraryFiltersSlice';
 import { librarySlice } from './library/librarySlice';
 import { networkSlice } from './networkSlice';
 import { persistSlice } from './persistSlice';
@@ -19,6 +20,7 @@ const reducers = {
   deepLink: deepLinkSlice.reducer,
   drafts: draftsSlice.reducer,
   library: librarySlice.reducer,
+  libraryFilters: libraryFiltersSlice.reducer,
   network: networkSlice.reducer,
   pendingFollows: pendingFollowsSlice.reducer,
   preferences: preferencesSlice.reducer,

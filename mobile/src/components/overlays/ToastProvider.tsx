@@ -2,10 +2,12 @@ import { useEffect, useMemo, useState, type PropsWithChildren, type ReactElement
 import { AccessibilityInfo } from 'react-native';
 
 import { Toast } from '~/components/overlays/Toast';
-import { ToastContext, type ToastOptions } from '~/contexts/ToastContext';
-
-const SHORT_DURATION_MS = 3500;
-const LONG_DURATION_MS = 7000;
+import {
+  LONG_TOAST_DURATION_MS,
+  SHORT_TOAST_DURATION_MS,
+  ToastContext,
+  type ToastOptions,
+} from '~/contexts/ToastContext';
 
 export function ToastProvider({ children }: PropsWithChildren): ReactElement {
   const [toast, setToast] = useState<ToastOptions | null>(null);
@@ -17,7 +19,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
     const durationMs =
-      toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+      toast.action || toast.tone === 'error' ? LONG_TOAST_DURATION_MS : SHORT_TOAST_DURATION_MS;
     const timeout = setTimeout(() => setToast(null), durationMs);
     return () => clearTimeout(timeout);
   }, [toast]);

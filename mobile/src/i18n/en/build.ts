@@ -93,7 +93,6 @@ export const build = {
   },
   details: {
     byline: '@{{handle}} · {{date}}',
-    ownerLabel: 'Profile of {{name}}',
     pieces_one: 'piece',
     pieces_other: 'pieces',
     size: 'cm',
@@ -103,15 +102,13 @@ export const build = {
     about: 'About this build',
     setNumber: 'Set {{setNumber}}',
     collection: 'Collection',
-    visibility: 'Visibility',
-    notPublished: 'Not published',
-    moreBuilds: 'More from {{name}}',
+    moreBuilds: 'More from this builder',
   },
   notices: {
-    hiddenTitle: 'A moderator hid this build.',
+    hiddenTitle: 'A moderator hid this build',
     hiddenMessage:
       "It was reported, and now only you can see it. It's gone from Explore, search and your profile, and its links don't open.",
-    hiddenAction: 'Think this is a mistake? Contact support',
+    hiddenAction: 'Contact support',
     hiddenForModerator: 'Only its owner and moderators can see it.',
     linkTitle: 'Shared with you.',
     linkMessage: "It isn't published, so only people with the link can see it.",
@@ -123,8 +120,7 @@ export const build = {
     failedLabel: '{{angle}} photo, needs retaking',
     title: '{{angle}} · {{position}} of {{total}}',
     hint: 'Pinch or double-tap to zoom',
-    unavailableTitle: 'No photos to show',
-    unavailableMessage: 'The builder keeps the photos of this build private.',
+    unavailable: { title: 'No photos to show', message: 'They have been removed or made private.' },
   },
   publish: {
     action: 'Publish',

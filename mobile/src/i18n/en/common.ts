@@ -64,6 +64,7 @@ export const common = {
     bannerTitle: "You're offline.",
     bannerMessage: 'Showing what was saved.',
     reconnect: 'Reconnect to do this.',
+    reconnectToSave: 'Reconnect to save your changes.',
     message: "This hasn't been saved on your phone yet. Reconnect to load it.",
   },
   error: {

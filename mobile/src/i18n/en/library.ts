@@ -3,10 +3,7 @@ export const library = {
     open: 'Search and filter',
     placeholder: 'Search your builds',
   },
-  chips: {
-    all: 'All',
-    unsorted: 'Unsorted',
-  },
+  allBuilds: 'All',
   sort: {
     title: 'Sort by',
     label: 'Sort by, {{order}}',
@@ -53,21 +50,21 @@ export const library = {
   collection: {
     newTitle: 'New collection',
     editTitle: 'Edit collection',
-    create: 'Create',
     created: 'Collection created',
     saved: 'Collection saved',
     openPage: 'View public page',
     addTo: 'Add to {{name}}',
-    name: 'Name',
     namePlaceholder: 'Living room shelf',
     visibilityLabel: 'Who can see it',
-    visibility: { private: 'Private', public: 'Public' },
+    audiences: { private: 'Only you see it', public: 'On your profile' },
     visibilityDescriptions: {
       private: 'Only you see this collection. Builds you publish from it still appear in Explore.',
       public: 'Shown on your profile with its published builds.',
     },
-    notFoundTitle: 'Collection not found',
-    notFoundMessage: 'It has been deleted. Its builds are in Unsorted.',
+    notFound: {
+      title: 'Collection not found',
+      message: 'It has been deleted. Its builds are in Unsorted.',
+    },
     delete: {
       action: 'Delete collection',
       title: 'Delete “{{name}}”?',

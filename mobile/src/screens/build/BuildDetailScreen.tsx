@@ -1,41 +1,48 @@
 import type { ReactElement } from 'react';
-import { styled } from 'styled-components/native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '~/atoms/AppText';
-import { Column } from '~/atoms/Flex';
-import { Screen } from '~/components/layout/Screen';
-import { ScreenHeader } from '~/components/layout/ScreenHeader';
-import { ScrollLayout } from '~/components/layout/ScrollLayout';
-import { BuildActions } from '~/components/sharing/BuildActions';
-import { ModelPreview } from '~/components/viewer/ModelPreview';
-import { useBuild } from '~/hooks/useBuild';
+import { QueryStateScreen } from '~/components/states/QueryStateScreen';
+import { useBuildDetail, type BuildViewProps } from '~/hooks/build/useBuildDetail';
 import type { RootScreenProps } from '~/navigation/routes';
-import { spacing } from '~/styles/theme';
+import { BuildDetailSheets } from '~/views/build/BuildDetailSheets';
+import { BuildFailedView } from '~/views/build/BuildFailedView';
+import { BuildLoadingView } from '~/views/build/BuildLoadingView';
+import { BuildProcessingView } from '~/views/build/BuildProcessingView';
+import { BuildReadyView } from '~/views/build/BuildReadyView';
+import { BuildUploadingView } from '~/views/build/BuildUploadingView';
 
-export function BuildDetailScreen({
-  navigation,
-  route: { params },
-}: RootScreenProps<'BuildDetail'>): ReactElement {
-  const { data: build } = useBuild(params);
+export function BuildDetailScreen({ route }: RootScreenProps<'BuildDetail'>): ReactElement {
+  const { t } = useTranslation('build');
+  const detail = useBuildDetail(route.params);
+  const { data: build } = detail;
 
-  return (
-    <Screen edges={[]}>
-      <ScreenHeader isOverlay onBack={navigation.goBack} />
-      {build && (
-        <ScrollLayout contentContainerStyle={{ paddingHorizontal: 0, paddingTop: 0 }}>
-          <ModelPreview build={build} linkToken={params.linkToken} />
-          <Body $gap="lg">
-            <AppText role="heading" variant="heading">
-              {build.title}
-            </AppText>
-            <BuildActions build={build} linkToken={params.linkToken} />
-          </Body>
-        </ScrollLayout>
-      )}
-    </Screen>
+  if (build && !detail.isNotFound) {
+    return (
+      <>
+        <BuildStatusView build={build} detail={detail} />
+        <BuildDetailSheets build={build} detail={detail} />
+      </>
+    );
+  }
+  return detail.error ? (
+    <QueryStateScreen query={detail} notFoundText={t('notFound', { returnObjects: true })} />
+  ) : (
+    <BuildLoadingView />
   );
 }
 
-const Body = styled(Column)`
-  padding: 0 ${spacing.screen}px;
-`;
+function BuildStatusView(props: BuildViewProps): ReactElement {
+  const { status, failure } = props.build;
+
+  if (status === 'ready') {
+    return <BuildReadyView {...props} />;
+  }
+  if (status === 'uploading') {
+    return <BuildUploadingView {...props} />;
+  }
+  return failure ? (
+    <BuildFailedView {...props} failure={failure} />
+  ) : (
+    <BuildProcessingView {...props} />
+  );
+}

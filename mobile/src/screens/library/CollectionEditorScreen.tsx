@@ -1,16 +1,27 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { Screen } from '~/components/layout/Screen';
-import { ScreenHeader } from '~/components/layout/ScreenHeader';
+import { FormSkeleton } from '~/components/states/FormSkeleton';
+import { QueryStateScreen } from '~/components/states/QueryStateScreen';
+import { useOwnCollection } from '~/hooks/library/useOwnCollection';
 import type { RootScreenProps } from '~/navigation/routes';
+import { CollectionEditorView } from '~/views/library/CollectionEditorView';
 
 export function CollectionEditorScreen({
-  navigation,
   route,
 }: RootScreenProps<'CollectionEditor'>): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title={route.name} onBack={navigation.goBack} />
-    </Screen>
+  const { t } = useTranslation('library');
+  const { collectionId } = route.params;
+  const query = useOwnCollection(collectionId);
+
+  return collectionId === undefined || query.data ? (
+    <CollectionEditorView collection={query.data} />
+  ) : (
+    <QueryStateScreen
+      query={query}
+      title={t('collection.editTitle')}
+      notFoundText={t('collection.notFound', { returnObjects: true })}
+      skeleton={<FormSkeleton fieldCount={3} />}
+    />
   );
 }

@@ -1,16 +1,43 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { LargeHeader } from '~/components/layout/LargeHeader';
 import { Screen } from '~/components/layout/Screen';
+import { CollectionChips } from '~/components/library/CollectionChips';
+import { StaleDataBanner } from '~/components/states/StaleDataBanner';
+import { useMyBuilds } from '~/hooks/library/useMyBuilds';
+import { useIsOnline } from '~/hooks/useIsOnline';
 import type { TabScreenProps } from '~/navigation/routes';
+import { LibraryGrid } from '~/views/library/LibraryGrid';
+import { LibraryHeader } from '~/views/library/LibraryHeader';
+import { LibrarySheets } from '~/views/library/LibrarySheets';
+import { SelectionFooter } from '~/views/library/SelectionFooter';
 
-export function MyBuildsScreen(_props: TabScreenProps<'MyBuilds'>): ReactElement {
-  const { t } = useTranslation();
+export function MyBuildsScreen({ navigation }: TabScreenProps<'MyBuilds'>): ReactElement {
+  const isOnline = useIsOnline();
+  const myBuilds = useMyBuilds();
+  const { items, collections } = myBuilds;
 
   return (
     <Screen>
-      <LargeHeader title={t('tabs.myBuilds')} />
+      <LibraryHeader myBuilds={myBuilds} />
+      {(myBuilds.hasSynced || items.length > 0) && (
+        <StaleDataBanner
+          isOffline={!isOnline}
+          hasError={myBuilds.hasError}
+          onRetry={myBuilds.refresh}
+        />
+      )}
+      {(items.length > 0 || (myBuilds.hasSynced && collections.length > 0)) && (
+        <CollectionChips
+          collections={collections}
+          items={items}
+          selectedId={myBuilds.filters.collectionId}
+          onSelect={(collectionId) => myBuilds.changeFilters({ collectionId })}
+          onEdit={(collectionId) => navigation.navigate('CollectionEditor', { collectionId })}
+        />
+      )}
+      <LibraryGrid myBuilds={myBuilds} />
+      {myBuilds.selectedIds && <SelectionFooter myBuilds={myBuilds} />}
+      <LibrarySheets myBuilds={myBuilds} />
     </Screen>
   );
 }

@@ -3,6 +3,8 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { libraryApi } from './libraryApi';
 import { selectLibraryBuilds, selectUnannouncedBuilds } from './librarySlice';
 import { api } from '../api';
+import { selectDrafts } from '../drafts/draftSelectors';
+import { draftMoved } from '../drafts/draftsSlice';
 import { sessionEnded } from '../sessionSlice';
 import type { AppStartListening } from '../types';
 
@@ -35,7 +37,32 @@ function addThumbnailListener(startListening: AppStartListening): void {
   });
 }
 
+function addCollectionListeners(startListening: AppStartListening): void {
+  // A new collection is selected at once, before the list has been refetched.
+  startListening({
+    matcher: api.endpoints.createCollection.matchFulfilled,
+    effect: ({ payload: collection }, { dispatch }) => {
+      dispatch(
+        api.util.updateQueryData('listCollections', undefined, (list) => {
+          list.items = [...list.items.filter(({ id }) => id !== collection.id), collection];
+        })
+      );
+    },
+  });
+
+  // The server moves a deleted collection's builds to Unsorted, but it does not know the drafts.
+  startListening({
+    matcher: api.endpoints.deleteCollection.matchFulfilled,
+    effect: ({ meta }, { dispatch, getState }) => {
+      selectDrafts(getState())
+        .filter(({ values }) => values.collectionId === meta.arg.originalArgs.id)
+        .forEach(({ id }) => dispatch(draftMoved({ draftId: id, collectionId: null })));
+    },
+  });
+}
+
 export function addLibraryListeners(startListening: AppStartListening): void {
   addCompletionListener(startListening);
   addThumbnailListener(startListening);
+  addCollectionListeners(startListening);
 }

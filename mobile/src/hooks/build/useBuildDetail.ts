@@ -1,0 +1,44 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { useBuild } from '~/hooks/useBuild';
+import type { QueryState } from '~/hooks/useQueryState';
+import type { BuildParams } from '~/navigation/routes';
+import type { Build } from '~/store/api';
+import { BUILD_POLLING_INTERVAL_MS } from '~/utils/build/buildStatus';
+
+export type BuildSheetName =
+  'menu' | 'move' | 'size' | 'publish' | 'unpublish' | 'delete' | 'report' | 'hide';
+
+export interface BuildDetail extends QueryState<Build> {
+  linkToken: string | undefined;
+  openSheetName: BuildSheetName | null;
+  openSheet: (name: BuildSheetName) => void;
+  closeSheet: () => void;
+  closeDeletedBuild: () => void;
+}
+
+/** The props of every view of a loaded build. */
+export type BuildViewProps = { build: Build; detail: BuildDetail };
+
+export function useBuildDetail(params: BuildParams): BuildDetail {
+  const navigation = useNavigation();
+  const query = useBuild(params, useIsFocused() ? BUILD_POLLING_INTERVAL_MS : 0);
+  const [openSheetName, setOpenSheetName] = useState<BuildSheetName | null>(null);
+  // A deleted build answers 404 while its screen is still sliding out.
+  const [queryAtDeletion, setQueryAtDeletion] = useState<QueryState<Build>>();
+
+  return {
+    ...(queryAtDeletion ?? query),
+    linkToken: params.linkToken,
+    openSheetName,
+    openSheet: setOpenSheetName,
+    closeSheet: () => setOpenSheetName(null),
+    closeDeletedBuild() {
+      setQueryAtDeletion(query);
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  };
+}

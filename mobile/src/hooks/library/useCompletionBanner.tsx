@@ -1,0 +1,81 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useState } from 'react';
+
+import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
+import { LONG_TOAST_DURATION_MS, type ToastOptions } from '~/contexts/ToastContext';
+import { useIsAppActive } from '~/hooks/useIsAppActive';
+import { useToast } from '~/hooks/useToast';
+import { i18n } from '~/i18n';
+import type { RootScreenProps } from '~/navigation/routes';
+import { useAppDispatch, useAppSelector } from '~/store/hooks';
+import type { LibraryBuild } from '~/store/library/libraryBuild';
+import { completionsAnnounced, selectUnannouncedBuilds } from '~/store/library/librarySlice';
+import { sizes, spacing } from '~/styles/theme';
+import { formatCompletionMessage } from '~/utils/library/formatCompletionMessage';
+
+type RootNavigation = RootScreenProps<'Tabs'>['navigation'];
+
+const THUMBNAIL_STYLE = {
+  width: sizes.target,
+  height: sizes.target,
+  marginVertical: spacing.xs,
+  marginLeft: -spacing.sm,
+  borderRadius: spacing.md,
+};
+
+function isBuildOpen(navigation: RootNavigation, buildId: string): boolean {
+  const params = navigation.getState().routes.at(-1)?.params;
+  return params !== undefined && 'buildId' in params && params.buildId === buildId;
+}
+
+function createBanner(builds: LibraryBuild[], navigation: RootNavigation): ToastOptions {
+  const message = formatCompletionMessage(builds);
+  const tone = builds.some(({ status }) => status === 'failed') ? 'error' : 'success';
+  const label = i18n.t('completion.view', { ns: 'build' });
+  const [build] = builds;
+  if (!build || builds.length > 1) {
+    const onPress = (): void => navigation.popTo('Tabs', { screen: 'MyBuilds' });
+    return { message, tone, action: { label, onPress } };
+  }
+  const onPress = (): void => navigation.push('BuildDetail', { buildId: build.id });
+  return {
+    message,
+    tone,
+    leading: build.smallThumbnailUrl && (
+      <BuildThumbnail
+        themeSlug={build.theme}
+        url={build.smallThumbnailUrl}
+        style={THUMBNAIL_STYLE}
+      />
+    ),
+    action: isBuildOpen(navigation, build.id) ? undefined : { label, onPress },
+  };
+}
+
+/** Announces each finished job once. Jobs that end while a banner is showing share the next one. */
+export function useCompletionBanner(navigation: RootNavigation): void {
+  const dispatch = useAppDispatch();
+  const { showToast } = useToast();
+  const isAppActive = useIsAppActive();
+  const builds = useAppSelector(selectUnannouncedBuilds);
+  const [isShowing, setIsShowing] = useState(false);
+
+  useEffect(() => {
+    if (builds.length === 0 || isShowing || !isAppActive) {
+      return;
+    }
+    const banner = createBanner(builds, navigation);
+    showToast(banner);
+    void notificationAsync(NotificationFeedbackType[banner.tone === 'error' ? 'Error' : 'Success']);
+    dispatch(completionsAnnounced(builds.map(({ id }) => id)));
+    setIsShowing(true);
+  }, [builds, dispatch, isAppActive, isShowing, navigation, showToast]);
+
+  useEffect(() => {
+    if (!isShowing) {
+      return undefined;
+    }
+    const timeout = setTimeout(() => setIsShowing(false), LONG_TOAST_DURATION_MS);
+    return () => clearTimeout(timeout);
+  }, [isShowing]);
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import { HideBuildSheet } from '~/components/build/HideBuildSheet';
+import { BuildMenuSheet } from '~/components/build/sheets/BuildMenuSheet';
+import { DeleteBuildsSheet } from '~/components/build/sheets/DeleteBuildsSheet';
+import { MoveBuildsSheet } from '~/components/build/sheets/MoveBuildsSheet';
+import { PublishSheet } from '~/components/build/sheets/PublishSheet';
+import { ReportSheet } from '~/components/build/sheets/ReportSheet';
+import { UnpublishSheet } from '~/components/build/sheets/UnpublishSheet';
+import { BuildSizeSheet } from '~/components/viewer/BuildSizeSheet';
+import type { BuildViewProps } from '~/hooks/build/useBuildDetail';
+import { useBuildDetailActions } from '~/hooks/build/useBuildDetailActions';
+import { toBuildItem } from '~/utils/library/libraryItems';
+
+export function BuildDetailSheets({ build, detail }: BuildViewProps): ReactElement | null {
+  const { openSheetName, openSheet, closeSheet, closeDeletedBuild, linkToken } = detail;
+  const actions = useBuildDetailActions(build, openSheet);
+  const items = [toBuildItem(build)];
+
+  switch (openSheetName) {
+    case 'menu':
+      return <BuildMenuSheet title={build.title} actions={actions} onClose={closeSheet} />;
+    case 'move':
+      return <MoveBuildsSheet items={items} onClose={closeSheet} />;
+    case 'size':
+      return <BuildSizeSheet isOpen build={build} onClose={closeSheet} />;
+    case 'publish':
+      return <PublishSheet build={build} onClose={closeSheet} />;
+    case 'unpublish':
+      return <UnpublishSheet buildId={build.id} onClose={closeSheet} />;
+    case 'delete':
+      return <DeleteBuildsSheet items={items} onClose={closeSheet} onDeleted={closeDeletedBuild} />;
+    case 'report':
+      return <ReportSheet buildId={build.id} linkToken={linkToken} onClose={closeSheet} />;
+    case 'hide':
+      return <HideBuildSheet build={build} onClose={closeSheet} />;
+    case null:
+      return null;
+  }
+}
