@@ -5,16 +5,11 @@ import { getPreviewControls, setPreviewControls } from '../previewControls';
 
 /** Draws the model on a simulated table. See arControls.ts for the states that it can enter. */
 export function createFakeAr(): ArService {
-  const hasCameraPermission = async (): Promise<boolean> => getPreviewControls().isCameraAllowed;
-
   return {
     // Like ARCore, the simulation loads the GLB.
     engine: 'arcore',
     SceneView: FakeArSceneView,
     getAvailability: async () => getPreviewControls().arAvailability,
     requestInstall: async () => setPreviewControls({ arAvailability: 'available' }),
-    hasCameraPermission,
-    requestCameraPermission: hasCameraPermission,
-    openSettings: async () => setPreviewControls({ isCameraAllowed: true }),
   };
 }

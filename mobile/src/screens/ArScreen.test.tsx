@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { ArScreen } from '~/screens/ArScreen';
 
 import { createFakeAr } from '../../dev/ar/fakeAr';
+import { createFakeCamera } from '../../dev/camera/fakeCamera';
 import { setPreviewControls } from '../../dev/previewControls';
 import { createFailure } from '../../test/fakeServer';
 import { createBuildServices, pressControl, renderRoute } from '../../test/viewer/renderRoute';
@@ -19,10 +20,14 @@ beforeEach(() => {
 });
 
 function createArServices(planId = 'builder') {
-  const services = { ...createBuildServices(planId), ar: createFakeAr() };
+  const services = {
+    ...createBuildServices(planId),
+    ar: createFakeAr(),
+    camera: createFakeCamera(() => null),
+  };
   services.server.stubRoute('GET /builds/build-1/ar', { glbUrl, usdzUrl });
   services.files.contents.set(usdzUrl, new Uint8Array([2]));
-  jest.spyOn(services.ar, 'requestCameraPermission');
+  jest.spyOn(services.camera, 'requestPermission');
   return services;
 }
 
@@ -55,7 +60,7 @@ test('does not ask a Free user for the camera', async () => {
   const { services } = await renderAr(createArServices('free'));
 
   expect(await screen.findByRole('button', { name: 'See plans' })).toBeVisible();
-  expect(services.ar.requestCameraPermission).not.toHaveBeenCalled();
+  expect(services.camera.requestPermission).not.toHaveBeenCalled();
 });
 
 test('leads to the Paywall when the server says that the plan has lapsed', async () => {
@@ -85,7 +90,7 @@ test('asks for the camera once ARCore is installed', async () => {
   await pressControl('Install');
 
   await screen.findByRole('button', { name: 'Place here' });
-  expect(services.ar.requestCameraPermission).toHaveBeenCalledTimes(1);
+  expect(services.camera.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test('starts without a second prompt once the camera is allowed in Settings', async () => {
@@ -95,7 +100,7 @@ test('starts without a second prompt once the camera is allowed in Settings', as
   await pressControl('Open Settings');
 
   await screen.findByRole('button', { name: 'Place here' });
-  expect(services.ar.requestCameraPermission).toHaveBeenCalledTimes(1);
+  expect(services.camera.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -77,7 +77,7 @@ describe('loading', () => {
     const modelUrl = 'https://api.test/media/build-1.glb?grant=new';
     services.server.stubRoute('GET /builds/build-1', createBuild({ title: 'Renamed', modelUrl }));
 
-    act(() => void store.dispatch(api.util.invalidateTags(['BuildDetail'])));
+    await act(async () => store.dispatch(api.util.invalidateTags(['BuildDetail'])));
 
     await screen.findByRole('img', { name: '3D model of Renamed' });
     expect(parseModel).toHaveBeenCalledTimes(1);

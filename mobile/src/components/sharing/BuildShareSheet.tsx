@@ -5,13 +5,13 @@ import { styled } from 'styled-components/native';
 import { Badge } from '~/atoms/Badge';
 import { Button } from '~/atoms/Button';
 import { Column, Row } from '~/atoms/Flex';
+import { MutationSheet } from '~/components/overlays/MutationSheet';
 import { Sheet } from '~/components/overlays/Sheet';
 import { LinkPanel, LinkPanelSkeleton } from '~/components/sharing/LinkPanel';
-import { RevokeLinkSheet } from '~/components/sharing/RevokeLinkSheet';
 import { RetryNote } from '~/components/states/RetryNote';
 import { useBuildLink } from '~/hooks/sharing/useBuildLink';
 import { useAccount } from '~/hooks/useAccount';
-import type { Build } from '~/store/api';
+import { useRevokeShareLinkMutation, type Build } from '~/store/api';
 import { LIFE_SIZE_PERCENT } from '~/utils/ar/arScale';
 
 type BuildLinkProps = {
@@ -31,14 +31,10 @@ export function BuildShareSheet({
   const { build, scalePercent } = linkProps;
   const { t } = useTranslation('sharing');
   const [isConfirmingRevocation, setIsConfirmingRevocation] = useState(false);
+  const [revokeShareLink] = useRevokeShareLinkMutation();
   // AR on the web page follows the owner's plan, which only the owner's app knows.
   const hasWebAr = useAccount().plan.hasAr && build.isOwn;
   const isArLink = scalePercent !== undefined;
-
-  function closeBothSheets(): void {
-    setIsConfirmingRevocation(false);
-    onClose();
-  }
 
   return (
     <>
@@ -66,9 +62,16 @@ export function BuildShareSheet({
         <BuildLink {...linkProps} onRevoke={() => setIsConfirmingRevocation(true)} />
       </Sheet>
       {isConfirmingRevocation && (
-        <RevokeLinkSheet
-          buildId={build.id}
-          onRevoked={closeBothSheets}
+        <MutationSheet
+          isDestructive
+          title={t('revoke.title')}
+          message={t('revoke.message')}
+          confirmLabel={t('revoke.confirm')}
+          confirmIcon="link-variant-off"
+          cancelLabel={t('revoke.cancel')}
+          successMessage={t('revoke.done')}
+          onSubmit={() => revokeShareLink({ id: build.id }).unwrap()}
+          onSuccess={onClose}
           onClose={() => setIsConfirmingRevocation(false)}
         />
       )}

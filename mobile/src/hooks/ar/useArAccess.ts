@@ -19,7 +19,7 @@ export interface ArAccess {
  * app returns to the foreground, since both are changed outside the app.
  */
 export function useArAccess(isEnabled: boolean): ArAccess {
-  const { ar, crashReporting } = useServices();
+  const { ar, camera, crashReporting } = useServices();
   const isAppActive = useIsAppActive();
   const [status, setStatus] = useState<ArAccessStatus>('checking');
   const [checkCount, setCheckCount] = useState(0);
@@ -36,10 +36,10 @@ export function useArAccess(isEnabled: boolean): ArAccess {
       }
       // Closing the prompt itself returns the app to the foreground, which must not prompt again.
       const permission = hasPromptedRef.current
-        ? ar.hasCameraPermission()
-        : ar.requestCameraPermission();
+        ? camera.getPermission()
+        : camera.requestPermission();
       hasPromptedRef.current = true;
-      return (await permission) ? 'granted' : 'camera_denied';
+      return (await permission) === 'granted' ? 'granted' : 'camera_denied';
     }
 
     let isCurrent = true;
@@ -52,7 +52,7 @@ export function useArAccess(isEnabled: boolean): ArAccess {
     return () => {
       isCurrent = false;
     };
-  }, [ar, checkCount, crashReporting, isAppActive, isEnabled]);
+  }, [ar, camera, checkCount, crashReporting, isAppActive, isEnabled]);
 
   const checkAgain = (): void => setCheckCount((count) => count + 1);
 
@@ -64,7 +64,7 @@ export function useArAccess(isEnabled: boolean): ArAccess {
   return {
     status,
     installEngine: () => ar.requestInstall().then(checkAgain, reportFailure),
-    openSettings: () => ar.openSettings().then(checkAgain, reportFailure),
+    openSettings: () => camera.openSettings().then(checkAgain, reportFailure),
     checkAgain,
     reportFailure,
   };

@@ -12,8 +12,4 @@ export interface ArService {
   getAvailability(): Promise<ArAvailability>;
   /** Opens the system's prompt to install the engine. Check availability again on return. */
   requestInstall(): Promise<void>;
-  hasCameraPermission(): Promise<boolean>;
-  /** Shows the system's prompt, unless the user has already refused it for good. */
-  requestCameraPermission(): Promise<boolean>;
-  openSettings(): Promise<void>;
 }

@@ -1,5 +1,4 @@
-import { Camera } from 'expo-camera';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import type { ArService } from './ArService';
 import { ArPlacementView, arViewModule } from '../../../modules/ar-view';
@@ -10,8 +9,5 @@ export function createDeviceAr(): ArService {
     SceneView: ArPlacementView,
     getAvailability: () => arViewModule.getAvailability(),
     requestInstall: () => arViewModule.requestInstall(),
-    hasCameraPermission: async () => (await Camera.getCameraPermissionsAsync()).granted,
-    requestCameraPermission: async () => (await Camera.requestCameraPermissionsAsync()).granted,
-    openSettings: () => Linking.openSettings(),
   };
 }
