@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '~/atoms/Badge';
 import { BuildTile } from '~/components/builds/BuildTile';
+import { SetThemeMark } from '~/components/setThemes/SetThemeMark';
 import { useCommunityNavigation } from '~/hooks/discover/useCommunityNavigation';
 import { useSetThemes } from '~/hooks/useSetThemes';
 import type { BuildSummary } from '~/store/api';
-import { getSetThemeStyle } from '~/styles/setThemes';
 
 const STATUS_ICONS = {
   hidden: { icon: 'eye-off', iconColor: 'danger' },
@@ -32,7 +32,6 @@ export function PublishedBuildTile({
   const { openBuild } = useCommunityNavigation();
   const { title, theme, pieceCount, owner } = build;
   const themeName = useSetThemes().getSetTheme(theme).name;
-  const { icon, color } = getSetThemeStyle(theme);
   const detail = pieceCount === null ? themeName : t('common:counts.pieces', { count: pieceCount });
   const subtitle = isOwnerImplied ? detail : `@${owner.handle}`;
   const status = build.hidden ? 'hidden' : isPinned && 'pinned';
@@ -46,7 +45,7 @@ export function PublishedBuildTile({
       themeSlug={theme}
       thumbnailUrl={build.smallThumbnailUrl}
       badge={badgeProps && <Badge {...badgeProps} />}
-      marks={<Badge isIconOnly label={themeName} icon={icon} iconTint={color} />}
+      marks={<SetThemeMark slug={theme} />}
       onPress={() => {
         onOpen?.();
         openBuild(build.id);

@@ -21,7 +21,12 @@ export const profile = {
       own: 'Make a collection public and it will show up here.',
       other: "@{{handle}} hasn't shared a collection yet.",
     },
-    action: 'Open My Builds',
+    collectionBuilds: {
+      title: 'No builds yet',
+      own: 'Only published builds show up here. Publish one from this collection.',
+      other: "@{{handle}} hasn't published a build from this collection yet.",
+    },
+    action: { own: 'Open My Builds', other: 'Explore builds' },
   },
   notFound: {
     title: 'Builder not found',
@@ -39,7 +44,6 @@ export const profile = {
   },
   followList: {
     segments: 'Which builders to show',
-    action: 'Explore builds',
     followers: {
       label: 'Followers',
       title: 'No followers yet',
@@ -55,11 +59,11 @@ export const profile = {
   },
   share: {
     action: 'Share profile',
-    title: 'Share this profile',
     message: 'Anyone with the link can see the published builds in a browser. No account needed.',
   },
   block: {
     action: 'Block',
+    description: 'Hides you from each other',
     title: 'Block @{{handle}}?',
     message:
       "You won't see each other's profiles or builds in the app, and you'll stop following each other. We won't tell them. You can unblock them in Settings.",
@@ -67,12 +71,10 @@ export const profile = {
   },
   collection: {
     title: 'Collection',
-    private: 'Private',
+    private: 'Only you can see it',
+    public: 'Public',
     edit: 'Edit collection',
     share: 'Share collection',
-    shareTitle: 'Share this collection',
-    emptyOwn: 'Only published builds show up here. Publish one from this collection.',
-    emptyOther: 'Nothing in this collection has been published yet.',
     notFoundTitle: 'Collection not found',
     notFoundMessage: 'It may have been deleted or made private.',
   },
@@ -88,7 +90,9 @@ export const profile = {
     offline: 'Reconnect to save your profile.',
     saveFailed: 'Not saved.',
     favoriteThemes: 'Favourite themes',
-    noSelection: 'None',
+    selectionCount_zero: 'None',
+    selectionCount_one: '{{count}}',
+    selectionCount_other: '{{count}}',
     tooLong: 'Use {{limit}} characters or fewer.',
   },
   displayName: {
@@ -129,8 +133,7 @@ export const profile = {
   pins: {
     title: 'Pinned builds',
     message: '{{selected}} of {{limit}} chosen. They come first on your profile, in this order.',
-    emptyTitle: 'Nothing to pin yet',
+    emptyTitle: 'Nothing to pin yet.',
     emptyMessage: 'Publish a build, then pin it to the top of your profile.',
-    showMore: 'Show older builds',
   },
 } as const;

@@ -1,16 +1,17 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 
-import { LargeHeader } from '~/components/layout/LargeHeader';
-import { Screen } from '~/components/layout/Screen';
-import type { TabScreenProps } from '~/navigation/routes';
+import { useOwnProfile } from '~/hooks/useAccount';
+import { api } from '~/store/api';
+import { ProfileView } from '~/views/profile/ProfileView';
 
-export function OwnProfileScreen(_props: TabScreenProps<'OwnProfile'>): ReactElement {
-  const { t } = useTranslation();
+const MAX_COUNT_AGE_SECONDS = 60;
 
-  return (
-    <Screen>
-      <LargeHeader title={t('tabs.profile')} />
-    </Screen>
-  );
+export function OwnProfileScreen(): ReactElement {
+  const { handle } = useOwnProfile();
+  // A tab stays mounted, and other users change its follower count.
+  const prefetchProfile = api.usePrefetch('getProfile', { ifOlderThan: MAX_COUNT_AGE_SECONDS });
+  useFocusEffect(useCallback(() => prefetchProfile({ handle }), [handle, prefetchProfile]));
+
+  return <ProfileView key={handle} isOwn handle={handle} />;
 }

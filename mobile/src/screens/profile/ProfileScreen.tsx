@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '~/components/layout/Screen';
-import { ScreenHeader } from '~/components/layout/ScreenHeader';
+import { useRouteHandle } from '~/hooks/profile/useRouteHandle';
 import type { RootScreenProps } from '~/navigation/routes';
+import { ProfileView } from '~/views/profile/ProfileView';
 
 export function ProfileScreen({ navigation, route }: RootScreenProps<'Profile'>): ReactElement {
-  return (
-    <Screen>
-      <ScreenHeader title={route.name} onBack={navigation.goBack} />
-    </Screen>
-  );
+  const { handle, isOwn } = useRouteHandle(route.params.handle);
+
+  return <ProfileView key={handle} handle={handle} isOwn={isOwn} onBack={navigation.goBack} />;
 }

@@ -1,16 +1,21 @@
-import { api, type Builder } from '~/store/api';
+import { api, type Builder, type SearchResults } from '~/store/api';
 import type { AppThunk } from '~/store/types';
 import { applyFollow } from '~/utils/profile/applyFollow';
 
 import { followRequested, followSettled, selectPendingFollow } from './pendingFollowsSlice';
 
-/** Writes a confirmed follow into the cached responses, which are shown until they are refetched. */
+/**
+ * Writes a confirmed follow into the cached responses, which are shown until they are refetched.
+ * An entry whose last response was 404 has undefined data.
+ */
 const updateCachedFollow =
   (userId: string, isFollowing: boolean): AppThunk =>
   (dispatch, getState) => {
     const { selectCachedArgsForQuery, updateQueryData } = api.util;
-    const updateBuilders = (builders: Builder[]): void => {
-      for (const builder of builders.filter(({ id }) => id === userId)) {
+    const updatePage = (page: { items: Builder[] } | SearchResults): void => {
+      const builders = 'items' in page ? page.items : page.builders;
+      const builder = builders.find(({ id }) => id === userId);
+      if (builder) {
         builder.isFollowing = isFollowing;
       }
     };
@@ -18,22 +23,16 @@ const updateCachedFollow =
     for (const args of selectCachedArgsForQuery(getState(), 'getProfile')) {
       dispatch(
         updateQueryData('getProfile', args, (profile) =>
-          profile.id === userId ? applyFollow(profile, isFollowing) : profile
+          profile?.id === userId ? applyFollow(profile, isFollowing) : profile
         )
       );
     }
     for (const name of ['listFollowersPages', 'listFollowingPages', 'searchPages'] as const) {
       for (const args of selectCachedArgsForQuery(getState(), name)) {
-        dispatch(
-          updateQueryData(name, args, ({ pages }) =>
-            updateBuilders(pages.flatMap((page) => ('items' in page ? page.items : page.builders)))
-          )
-        );
+        dispatch(updateQueryData(name, args, (data) => data?.pages.forEach(updatePage)));
       }
     }
-    dispatch(
-      updateQueryData('listSuggestedBuilders', undefined, ({ items }) => updateBuilders(items))
-    );
+    dispatch(updateQueryData('listSuggestedBuilders', undefined, updatePage));
   };
 
 /**
