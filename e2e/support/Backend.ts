@@ -1,4 +1,4 @@
-import type { APIRequestContext } from '@playwright/test';
+import { type APIRequestContext, expect } from '@playwright/test';
 
 import type {
   Build,
@@ -90,6 +90,27 @@ export class Backend {
   /** Uploads sample photos and creates a job, as the app does. */
   createQueuedBuild(owner: TestUser, values: NewJob = {}): Promise<Build> {
     return this.sendRequest(null, 'POST /dev/jobs', { ...values, ownerId: owner.id });
+  }
+
+  /** Resolves once the job has failed, and leaves the owner's generator in `fail` mode. */
+  async createFailedBuild(
+    owner: TestUser,
+    failure: GeneratorSettings['failure'],
+    values: NewJob = {}
+  ): Promise<Build> {
+    await this.setGenerator(owner, { mode: 'fail', failure });
+    const build = await this.createQueuedBuild(owner, values);
+    await this.waitForStatus(owner, build.id, 'failed');
+    return build;
+  }
+
+  async waitForStatus(
+    owner: TestUser,
+    buildId: string,
+    expectedStatus: Build['status']
+  ): Promise<void> {
+    const getBuild = (): Promise<Build> => this.sendRequest(owner, `GET /builds/${buildId}`);
+    await expect.poll(getBuild).toMatchObject({ status: expectedStatus });
   }
 
   /** Calls any route as `user`, and throws when the status is 400 or above. */
