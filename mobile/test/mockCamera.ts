@@ -10,7 +10,7 @@ import { getPreviewControls } from '../dev/previewControls';
 function MockViewfinder({ ref, onReady, onError }: ViewfinderProps) {
   useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: `file:///${randomUUID()}` }) }));
   useEffect(
-    () => (getPreviewControls().isCameraBroken ? onError(new Error('No camera')) : onReady()),
+    () => (getPreviewControls().isCameraBroken ? onError() : onReady()),
     [onError, onReady]
   );
   return null;

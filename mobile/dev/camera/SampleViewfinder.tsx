@@ -27,7 +27,7 @@ export function SampleViewfinder({ ref, onReady, onError }: ViewfinderProps): Re
 
   function handleLoad(): void {
     if (controls.isCameraBroken) {
-      onError(new Error('The isCameraBroken control is true'));
+      onError();
       return;
     }
     if (controls.cameraPitchDegrees !== null) {
@@ -51,7 +51,7 @@ export function SampleViewfinder({ ref, onReady, onError }: ViewfinderProps): Re
         source={{ uri }}
         style={StyleSheet.absoluteFill}
         onLoad={handleLoad}
-        onError={({ error }) => onError(new Error(error))}
+        onError={onError}
       />
       {angle === 'front' && (
         <OverlayPill icon="shuffle-variant" label="Another sample" onPress={selectNextSample} />

@@ -27,7 +27,8 @@ export type RootStackParamList = {
   ProfileSetup: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
-  Camera: { draftId: string; angle: Angle };
+  /** Fills the active draft. `angle` follows the slot that is being photographed. */
+  Camera: { angle: Angle };
   BuildDetailsForm: { draftId: string };
   Paywall: { reason: PaywallReason };
 

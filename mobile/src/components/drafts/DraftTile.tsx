@@ -18,10 +18,9 @@ type DraftTileProps = Partial<ComponentProps<typeof BuildTile>> & { draft: Draft
 
 export function DraftTile({ draft, ...tileProps }: DraftTileProps): ReactElement {
   const { t } = useTranslation('capture');
-  const { title, status, statusText, progress } = draft;
+  const { title, status, statusText, progress, isQueued } = draft;
   const photoUrl = useDraftPhotoUri(draft.coverPhoto);
   const badgeLabel = t(`drafts.badge.${status}`);
-  const isQueued = status === 'uploading' || status === 'waiting';
 
   return (
     <BuildTile

@@ -4,8 +4,7 @@ import { z } from 'zod';
 
 import { useCollectionNameSchema } from '~/hooks/capture/useCollectionNameSchema';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
-import { api, type Collection, useCreateCollectionMutation } from '~/store/api';
-import { useAppDispatch } from '~/store/hooks';
+import { type Collection, useCreateCollectionMutation } from '~/store/api';
 
 interface NewCollectionForm {
   control: Control<{ name: string }>;
@@ -17,7 +16,6 @@ interface NewCollectionForm {
 export function useNewCollectionForm(
   onCreated: (collection: Collection) => void
 ): NewCollectionForm {
-  const dispatch = useAppDispatch();
   const getErrorMessage = useErrorMessage();
   const [createCollection, { isLoading, error }] = useCreateCollectionMutation();
   const { control, handleSubmit } = useForm({
@@ -32,12 +30,6 @@ export function useNewCollectionForm(
     }
     const { data: collection } = await createCollection({ body });
     if (collection) {
-      // Lets the caller name the collection before the list has been refetched.
-      dispatch(
-        api.util.updateQueryData('listCollections', undefined, (list) => {
-          list.items = [...list.items.filter(({ id }) => id !== collection.id), collection];
-        })
-      );
       onCreated(collection);
     }
   });

@@ -28,6 +28,8 @@ export interface DraftSummary
     Pick<OwnBuild, 'id' | 'title' | 'setNumber' | 'pieceCount' | 'collectionId' | 'createdAt'> {
   theme: ThemeSlug | null;
   coverPhoto: DraftPhoto | undefined;
+  /** In the upload queue: the status is `uploading` or `waiting`. */
+  isQueued: boolean;
 }
 
 function getProblemLabel(t: TFunction<'capture'>, { code, angle }: DraftProblem): string {
@@ -87,6 +89,7 @@ export function useDraftSummaries(): DraftSummary[] {
       pieceCount: parsePieceCount(draft.values.pieceCount) || null,
       collectionId: draft.values.collectionId,
       coverPhoto: listFilledSlots(draft.photos)[0]?.photo,
+      isQueued: draft.submission !== null,
       ...(draft.submission
         ? summarizeUpload(t, isOnline, uploads[draft.id])
         : summarizeLocalDraft(t, draft, getOpenProblem(draft, account))),

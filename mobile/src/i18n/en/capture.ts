@@ -2,17 +2,12 @@ export const capture = {
   title: 'New build',
   hint: 'Use a clear table and soft light. Keep the whole build in the frame.',
   offline: 'Photos are saved as a draft for later.',
-  retakeTitle: 'Retaking {{title}}.',
-  retakeMessage: 'Its details are kept.',
-  draftTitle: '{{title}}.',
-  draftMessage: 'Saved as a draft.',
+  /** These two follow the draft's title. */
+  retakeMessage: 'needs new photos. Its details are kept.',
+  draftMessage: 'is saved as a draft.',
   start: 'Take photos',
   seePlans: 'See plans',
-  moreAngles: 'Add more angles',
-  moreAnglesDescription: {
-    free: 'Builder takes 3 photos and Master 4, for a sharper model.',
-    builder: 'Master adds a photo from the top, for a sharper model.',
-  },
+  upgrade: { photos: 'More angles, more detail.', quota: 'Need more models?' },
   quota: {
     remaining: '{{remaining}} left',
     monthRemaining: '{{remaining}} of {{limit}} left this month',
@@ -32,16 +27,15 @@ export const capture = {
   slots: {
     name: { front: 'Front photo', back: 'Back photo', left: 'Left photo', top: 'Top photo' },
     caption: {
-      front: 'From a front corner',
-      back: 'The opposite corner',
+      front: 'A front corner',
+      back: 'Opposite corner',
       left: 'Adds side detail',
       top: 'Adds roof detail',
     },
-    emptyLabel: '{{name}}, empty',
-    filledLabel: '{{name}}, added',
-    errorLabel: '{{name}}, {{error}}',
+    empty: 'empty',
+    filled: 'added',
     importing: 'Preparing',
-    replace: 'Replace this photo',
+    replace: 'Replace',
     take: 'Take photo',
     retake: 'Retake',
     pick: 'Choose from gallery',
@@ -96,9 +90,7 @@ export const capture = {
   camera: {
     title: '{{angle}} · {{position}} of {{total}}',
     torch: 'Torch',
-    shutter: 'Take photo',
     saved: '{{angle}} saved',
-    retakeLabel: '{{angle}} saved, Retake',
     captureFailed: "Couldn't take the photo. Try again.",
     tilt: {
       tooLow: 'Go higher and tilt down',
@@ -195,6 +187,7 @@ export const capture = {
     stop: 'Stop upload',
     stopDescription: 'Keeps it as a draft',
     delete: 'Delete draft',
+    deleteLabel: 'Delete {{title}}',
     deleteTitle: 'Delete this draft?',
     deleteMessage: "The photos and details of {{title}} will be removed. This can't be undone.",
     deleted: 'Draft deleted',
@@ -202,7 +195,7 @@ export const capture = {
     open: 'Open',
   },
   problems: {
-    title: 'Not generated.',
+    title: "{{title}} wasn't generated.",
     expiredMessage: "The upload didn't finish within 7 days, or was deleted. Generate it again.",
     label: {
       photo: '{{name}} needs replacing',

@@ -1,13 +1,33 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '~/components/layout/Screen';
-import { ScreenHeader } from '~/components/layout/ScreenHeader';
+import { ThemedStatusBar } from '~/components/layout/ThemedStatusBar';
+import { useCameraScreen } from '~/hooks/capture/useCameraScreen';
+import { useIsScreenVisible } from '~/hooks/viewer/useIsScreenVisible';
 import type { RootScreenProps } from '~/navigation/routes';
+import { AppThemeProvider } from '~/styles/AppThemeProvider';
+import { CameraBlockedView } from '~/views/capture/CameraBlockedView';
+import { CameraLiveView } from '~/views/capture/CameraLiveView';
 
-export function CameraScreen({ navigation, route }: RootScreenProps<'Camera'>): ReactElement {
+/** Fills the active draft's slots. The content is unmounted under another screen, such as a link's. */
+export function CameraScreen(props: RootScreenProps<'Camera'>): ReactElement {
+  const isVisible = useIsScreenVisible();
+
   return (
-    <Screen>
-      <ScreenHeader title={route.name} onBack={navigation.goBack} />
-    </Screen>
+    <AppThemeProvider appearance="dark">
+      <ThemedStatusBar />
+      <Screen edges={[]}>{isVisible && <CameraContent {...props} />}</Screen>
+    </AppThemeProvider>
+  );
+}
+
+function CameraContent(props: RootScreenProps<'Camera'>): ReactElement {
+  const camera = useCameraScreen(props);
+  const { goBack } = props.navigation;
+
+  return camera.status === 'denied' || camera.status === 'failed' ? (
+    <CameraBlockedView reason={camera.status} camera={camera} onClose={goBack} />
+  ) : (
+    <CameraLiveView camera={camera} onClose={goBack} />
   );
 }

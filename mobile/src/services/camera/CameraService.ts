@@ -15,7 +15,7 @@ export interface ViewfinderProps {
   isTorchOn: boolean;
   onReady: () => void;
   /** The camera could not start. */
-  onError: (error: Error) => void;
+  onError: () => void;
 }
 
 export interface CameraService {

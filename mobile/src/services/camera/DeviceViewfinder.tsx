@@ -30,7 +30,7 @@ export function DeviceViewfinder({
       // The app is locked to portrait, but a photo taken sideways must still be upright.
       responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
-      onMountError={({ message }) => onError(new Error(message))}
+      onMountError={onError}
       style={StyleSheet.absoluteFill}
     />
   );

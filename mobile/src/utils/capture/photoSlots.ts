@@ -15,8 +15,9 @@ export function listFilledAngles(photos: Slots<unknown>): Angle[] {
   return listFilledSlots(photos).map(({ angle }) => angle);
 }
 
-export function hasRequiredPhotos(photos: Slots<unknown>): boolean {
-  return REQUIRED_ANGLES.every((angle) => photos[angle]);
+/** The first required slot that is empty. */
+export function findMissingAngle(photos: Slots<unknown>): Angle | undefined {
+  return REQUIRED_ANGLES.find((angle) => !photos[angle]);
 }
 
 /**

@@ -1,0 +1,99 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '~/contexts/ServicesContext';
+import { type BuildDetailsForm, useBuildDetailsForm } from '~/hooks/capture/useBuildDetailsForm';
+import { useAccount } from '~/hooks/useAccount';
+import { useErrorMessage } from '~/hooks/useErrorMessage';
+import { useOpenPaywall } from '~/hooks/useOpenPaywall';
+import { useToast } from '~/hooks/useToast';
+import type { RootScreenProps } from '~/navigation/routes';
+import { api, toApiError } from '~/store/api';
+import type { Draft } from '~/store/drafts/Draft';
+import { activeDraftChanged, draftValuesChanged } from '~/store/drafts/draftsSlice';
+import { submitDraft } from '~/store/drafts/uploadQueue';
+import { useAppDispatch } from '~/store/hooks';
+import type { BuildDetails } from '~/utils/capture/buildDetails';
+
+type PlanLimit = 'quota_exceeded' | 'too_many_photos';
+
+interface DraftForm extends Pick<BuildDetailsForm, 'control'> {
+  isSubmitting: boolean;
+  submitError: string | null;
+  /** The limit that stopped Generate, while its sheet is open. */
+  reachedLimit: PlanLimit | null;
+  closeLimitSheet: () => void;
+  generateModel: () => void;
+  saveForLater: () => void;
+}
+
+/** Every change is saved to the draft at once, so leaving the screen needs no confirmation. */
+export function useDraftForm(
+  draft: Draft,
+  navigation: RootScreenProps<'BuildDetailsForm'>['navigation']
+): DraftForm {
+  const { t } = useTranslation('capture');
+  const dispatch = useAppDispatch();
+  const { crashReporting } = useServices();
+  const { showToast } = useToast();
+  const { plan } = useAccount();
+  const getErrorMessage = useErrorMessage();
+  const openPaywall = useOpenPaywall('quota');
+  const { control, formState, handleSubmit, subscribe } = useBuildDetailsForm(draft.values);
+  const [submitError, setSubmitError] = useState<string | null>(null);
+  const [reachedLimit, setReachedLimit] = useState<PlanLimit | null>(null);
+  const draftId = draft.id;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => dispatch(draftValuesChanged({ draftId, values })),
+      }),
+    [dispatch, draftId, subscribe]
+  );
+
+  function openMyBuilds(): void {
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', { screen: 'MyBuilds' });
+    }
+  }
+
+  function handleRejection(error: unknown): void {
+    const { code } = toApiError(error);
+    if (code === 'quota_exceeded' && plan.id !== 'master') {
+      openPaywall();
+    } else if (code === 'quota_exceeded' || code === 'too_many_photos') {
+      dispatch(api.util.invalidateTags(['Account']));
+      setReachedLimit(code);
+    } else {
+      setSubmitError(getErrorMessage(error));
+    }
+  }
+
+  async function submitDetails(details: BuildDetails): Promise<void> {
+    setSubmitError(null);
+    try {
+      await dispatch(submitDraft(draft, details));
+      notificationAsync(NotificationFeedbackType.Success).catch(crashReporting.reportError);
+      openMyBuilds();
+    } catch (error) {
+      handleRejection(error);
+    }
+  }
+
+  return {
+    control,
+    isSubmitting: formState.isSubmitting,
+    submitError,
+    reachedLimit,
+    closeLimitSheet: () => setReachedLimit(null),
+    generateModel: handleSubmit(submitDetails),
+    saveForLater() {
+      dispatch(activeDraftChanged(null));
+      showToast({ message: t('form.savedForLater') });
+      openMyBuilds();
+    },
+  };
+}
