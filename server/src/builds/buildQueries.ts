@@ -19,7 +19,8 @@ import {
   type Viewer,
 } from './buildVisibility.js';
 
-const OWN_BUILD_PAGE_SIZE = 200;
+/** Each row signs three media URLs, so a larger page delays other requests. */
+const OWN_BUILD_PAGE_SIZE = 30;
 
 export interface ViewableBuild {
   build: BuildRow;

@@ -37,13 +37,13 @@ describe('GET /builds', () => {
     expect(getIds(items)).toEqual([newer.id, older.id]);
   });
 
-  it('pages by 200 without repeats when builds share a creation time', async () => {
-    await createListedBuilds(server, owner, 201);
+  it('pages by 30 without repeats when builds share a creation time', async () => {
+    await createListedBuilds(server, owner, 31);
 
     const pages = await fetchAllPages(server, owner, '/builds');
 
-    expect(pages.map(({ items }) => items.length)).toEqual([200, 1]);
-    expect(new Set(pages.flatMap(({ items }) => getIds(items))).size).toBe(201);
+    expect(pages.map(({ items }) => items.length)).toEqual([30, 1]);
+    expect(new Set(pages.flatMap(({ items }) => getIds(items))).size).toBe(31);
   });
 
   it('gives a queued build its progress and its front photo as cover', async () => {
