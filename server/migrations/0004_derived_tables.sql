@@ -6,14 +6,14 @@ CREATE FUNCTION fold_search_text(source text) RETURNS text
 LANGUAGE plpgsql IMMUTABLE STRICT AS $$
 DECLARE
   -- Combining accents, Hebrew and Arabic vowel marks, variation selectors and invisible characters.
-  ignored_characters CONSTANT text :=
+  ignored_characters CONSTANT text COLLATE "und-x-icu" :=
     '[\u00AD\u0300-\u036F\u0591-\u05BD\u05BF-\u05C7\u0640\u064B-\u065F\u0670\u1AB0-\u1AFF'
     '\u1DC0-\u1DFF\u200B-\u200F\u202A-\u202E\u2060-\u2069\u20D0-\u20FF\uFE00-\uFE0F\uFE20-\uFE2F]';
   -- Thai, Lao, Myanmar, Khmer, Chinese, Japanese and emoji, which are written without spaces.
-  single_character_words CONSTANT text :=
+  single_character_words CONSTANT text COLLATE "und-x-icu" :=
     '[\u0E00-\u0EFF\u1000-\u109F\u1780-\u17FF\u2190-\u2BFF\u3040-\u30FF\u3400-\u9FFF'
     '\U0001F000-\U0001FAFF\U00020000-\U0003FFFF]';
-  word_terminators CONSTANT text := '[[:punct:]$+<=>^`|~]';
+  word_terminators CONSTANT text COLLATE "und-x-icu" := '[[:punct:]$+<=>^`|~]';
   folded text COLLATE "und-x-icu" := translate(source, '‘’‚‛ʼ´“”„‟‐‑‒–—−', '''''''''''''""""------');
 BEGIN
   folded := lower(normalize(folded, NFKD));

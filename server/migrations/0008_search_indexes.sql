@@ -1,6 +1,3 @@
-DROP INDEX IF EXISTS build_search_documents_prefix_index, user_search_documents_prefix_index;
---> statement-breakpoint
-
 -- The second key of the prefix indexes, with which a search reads the latest months first.
 CREATE FUNCTION get_month(document_time timestamptz) RETURNS timestamp LANGUAGE sql IMMUTABLE
 RETURN date_trunc('month', document_time AT TIME ZONE 'UTC');
