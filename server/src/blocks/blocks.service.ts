@@ -8,6 +8,7 @@ import { ApiError } from '../shared/errors/ApiError.js';
 import { lockUserPair } from '../users/lockUserPair.js';
 import { mapUserSummary, USER_SUMMARY_COLUMNS } from '../users/users.mapper.js';
 import type { UserSummary } from '../users/users.schemas.js';
+import { createUserNotFoundError } from '../users/users.service.js';
 
 /** Ends the follows in both directions. Two users can block each other independently. */
 export async function blockUser(
@@ -22,7 +23,7 @@ export async function blockUser(
       users,
       and(eq(users.id, blockedId), isNotNull(users.handle), isNull(users.deletedAt))
     );
-    if (userCount === 0) throw new ApiError('not_found', `No user has id ${blockedId}`);
+    if (userCount === 0) throw createUserNotFoundError();
     await transaction.insert(blocks).values({ blockerId, blockedId }).onConflictDoNothing();
     await unfollowUser(transaction, blockerId, blockedId);
     await unfollowUser(transaction, blockedId, blockerId);

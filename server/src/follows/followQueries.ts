@@ -38,6 +38,8 @@ export async function getFollowSummary(
   viewer: Viewer,
   userId: string
 ): Promise<FollowSummary> {
+  // Compared with `users.id` instead of the value `userId`, PostgreSQL would assume an average
+  // number of followers and read every follower of a popular builder.
   const excludedFollowerCount = database.$count(
     follows,
     and(eq(follows.followeeId, userId), matchExcludedUsers(follows.followerId, viewer))

@@ -7,6 +7,7 @@ import { follows } from '../shared/database/tables/relationships.js';
 import { users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { lockUserPair } from '../users/lockUserPair.js';
+import { createUserNotFoundError } from '../users/users.service.js';
 
 export async function followUser(
   { database }: Context,
@@ -25,7 +26,7 @@ export async function followUser(
         matchVisibleUsers(users.id, { userId: followerId })
       )
     );
-    if (userCount === 0) throw new ApiError('not_found', `No user has id ${followeeId}`);
+    if (userCount === 0) throw createUserNotFoundError();
     await transaction.insert(follows).values({ followerId, followeeId }).onConflictDoNothing();
   });
 }

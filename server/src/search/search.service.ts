@@ -1,14 +1,15 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { desc } from 'drizzle-orm';
 
 import type { BuildSummary } from '../builds/builds.schemas.js';
 import { listBuildSummaries } from '../builds/buildSummaries.js';
-import { matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
+import type { Viewer } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import { getFeed } from '../feed/feed.service.js';
 import { users } from '../shared/database/tables/users.js';
 import { createPage, DEFAULT_PAGE_SIZE, type Page } from '../shared/http/pagination.js';
 import { getBuilderColumns, mapBuilder } from '../users/builders.mapper.js';
 import { type Builder, handleSchema } from '../users/users.schemas.js';
+import { matchVisibleHandle } from '../users/users.service.js';
 import type { SearchQuery, SearchResults } from './search.schemas.js';
 import { matchFoundBuilds, matchFoundUsers, type SearchCriteria } from './searchDocuments.js';
 
@@ -58,10 +59,7 @@ async function searchBuilders(
   const columns = { ...getBuilderColumns(viewer), createdAt: users.createdAt };
   const [exactRows, foundRows] = await Promise.all([
     typedHandle && !criteria.cursor
-      ? context.database
-          .select(columns)
-          .from(users)
-          .where(and(eq(users.handle, typedHandle), matchVisibleUsers(users.id, viewer)))
+      ? context.database.select(columns).from(users).where(matchVisibleHandle(typedHandle, viewer))
       : [],
     context.database
       .select(columns)

@@ -10,7 +10,6 @@ import { matchRowsAfterCursor } from '../shared/http/pagination.js';
 import { THEME_NAMES, type ThemeSlug } from '../themes/themeCatalog.js';
 
 export interface SearchCriteria {
-  /** At least one typed word. */
   words: string[];
   theme?: ThemeSlug;
   cursor?: string;
