@@ -4,4 +4,4 @@ import type { TexturedMesh } from '../texture/texturedMesh.js';
 export type EncodedModel = TexturedMesh<Uint8Array>;
 
 /** Rougher than real bricks, because the photos' own highlights are already in the texture. */
-export const MATERIAL_ROUGHNESS = 0.5;
+export const MATERIAL_ROUGHNESS = 0.7;

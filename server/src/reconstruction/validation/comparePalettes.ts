@@ -1,6 +1,6 @@
+import { computeRamp } from '../math/scalar.js';
 import { sumValues } from '../math/statistics.js';
 import { readVector } from '../math/vector.js';
-import { computeRamp } from '../texture/computeRamp.js';
 import { listMaskPixels } from '../views/mask.js';
 import type { View } from '../views/view.js';
 

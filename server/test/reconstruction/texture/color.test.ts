@@ -32,6 +32,7 @@ describe('measureLightStep', () => {
 
 describe('equalizePhotos', () => {
   const createObservation = (color: Vector3, score = 1) => ({
+    angle: 'front' as const,
     scores: new Float32Array(2000).fill(score),
     colors: new Float32Array(repeatColor(color, 2000).flat()),
   });

@@ -49,6 +49,18 @@ describe('visible surfaces', () => {
     expect(readTexture(model, [0.005, 0.05, 0.05])).toEqual(matchValues(RED, 2));
   });
 
+  it('paints a top from an oblique photo rather than from the top photo', async () => {
+    const mesh = createCube();
+    const photos = [
+      createPhoto(mesh, [0, 0.35, 0.3], () => RED),
+      { ...createPhoto(mesh, [0, 0.45, 0.01], () => BLUE), angle: 'top' as const },
+    ];
+
+    const model = await textureMesh({ mesh, photos }, SETTINGS);
+
+    expect(readTexture(model, [0, 0.1, 0])).toEqual(RED);
+  });
+
   it('does not paint a part onto the wall behind it', async () => {
     const mesh = weldGeometries(createBox(), createBox(0.02, 0.02, 0.01).translate(0, 0.04, 0.08));
 

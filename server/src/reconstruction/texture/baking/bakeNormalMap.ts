@@ -13,7 +13,8 @@ const ZERO_BYTE = 127.5;
 const MESH_NORMAL_WEIGHT = 0.6;
 /** Keeps a normal in front of the surface. */
 const MIN_OUTWARD_COMPONENT = 0.8;
-const GROOVE_SLOPE = 5;
+/** Tilt per unit of groove depth. More makes joints sparkle under a glossy renderer. */
+const GROOVE_SLOPE = 3.5;
 
 /** Encodes a photo's predicted normals in the model frame. */
 function createNormalLayer(

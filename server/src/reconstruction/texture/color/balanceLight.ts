@@ -1,8 +1,7 @@
-import { clampValue } from '../../math/scalar.js';
+import { clampValue, computeRamp } from '../../math/scalar.js';
 import { computeQuantiles } from '../../math/statistics.js';
 import { scaleVector, type Vector3 } from '../../math/vector.js';
 import { computeMedianVector } from '../computeMedianVector.js';
-import { computeRamp } from '../computeRamp.js';
 
 /** The brightest bricks, at this quantile of the strongest channel, should reach the target value. */
 const HIGHLIGHT_QUANTILE = 0.95;

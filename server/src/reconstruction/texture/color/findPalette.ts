@@ -7,20 +7,22 @@ export const NO_PALETTE_ENTRY = 255;
 const MAX_COLOR_COUNT = 8;
 const SAMPLE_COUNT = 500;
 /** In the units of `describeColor`. */
-const CLUSTER_RADIUS = 0.24;
-const MAX_MATCH_DISTANCE = 1.5 * CLUSTER_RADIUS;
+const CLUSTER_RADIUS = 0.2;
+const MAX_MATCH_DISTANCE = 1.8 * CLUSTER_RADIUS;
 /** Rarer colours are highlights, stickers or mixtures at an edge. */
 const MIN_CLUSTER_FRACTION = 0.02;
-const DARK_OFFSET = 50;
+/** Added to the brightness, so that noise and gloss do not split black into several colours. */
+const CHROMA_OFFSET = 40;
+const BRIGHTNESS_OFFSET = 90;
 const BRIGHTNESS_WEIGHT = 0.65;
 
 /** Maps sRGB to a space in which the lit and shaded faces of one brick colour are close. */
 function describeColor(color: Vector3): Vector3 {
-  const brightness = Math.max(color[0], color[1], color[2]) + DARK_OFFSET;
+  const brightness = Math.max(color[0], color[1], color[2]);
   return [
-    (color[0] - color[1]) / brightness,
-    (color[1] - color[2]) / brightness,
-    BRIGHTNESS_WEIGHT * Math.log(brightness),
+    (color[0] - color[1]) / (brightness + CHROMA_OFFSET),
+    (color[1] - color[2]) / (brightness + CHROMA_OFFSET),
+    BRIGHTNESS_WEIGHT * Math.log(brightness + BRIGHTNESS_OFFSET),
   ];
 }
 

@@ -16,7 +16,7 @@ const VERTICAL_LINK_WEIGHT = 0.15;
 /** Weak against the seam costs, so that borders come out short and straight or follow creases. */
 const HIDDEN_VOTE_WEIGHT = 0.18;
 /** For a surfel that a photo shows too obliquely to paint it. */
-const GRAZING_VOTE_WEIGHT = 1.5;
+const GRAZING_VOTE_WEIGHT = 1;
 const VISIBLE_VOTE_WEIGHT = 30;
 
 function weighLinks({ graph, positions, seamCosts }: Surface): Float32Array {

@@ -1,9 +1,9 @@
+import { computeRamp } from '../../math/scalar.js';
 import { readVector, type Vector3 } from '../../math/vector.js';
 import type { ByteRaster } from '../../raster/raster.js';
 import { interpolateAttribute, NO_TRIANGLE } from '../../rendering/rasterizeMesh.js';
 import { getCellSize, getFirstTexel } from '../atlas/atlasGrid.js';
 import type { BakeTarget } from '../baking/bakeLayers.js';
-import { computeRamp } from '../computeRamp.js';
 import { HIDDEN } from '../sources/sourceMap.js';
 import { NO_SURFEL } from '../surfels/createSurfels.js';
 import { smoothValues } from '../surfels/surfelGraph.js';

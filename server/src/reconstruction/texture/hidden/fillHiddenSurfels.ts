@@ -1,3 +1,4 @@
+import { computeRamp } from '../../math/scalar.js';
 import { computeQuantiles, sumValues } from '../../math/statistics.js';
 import { readVector, scaleVector, type Vector3, writeVector } from '../../math/vector.js';
 import { createColorClassifier, findPalette, NO_PALETTE_ENTRY } from '../color/findPalette.js';
@@ -13,6 +14,11 @@ const SHADE_SMOOTHING_PASS_COUNT = 6;
 const PALETTE_WEIGHT = 0.1;
 /** Shades spread within an area, and almost not at all into the next one. */
 const AREA_BORDER_WEIGHT = 0.02;
+/** A highlight is not continued. */
+const MAX_SHADE = 1.3;
+/** The local shade fades out between these normals, so that an underside is plain. */
+const SHADED_NORMAL_Y = -0.5;
+const UNSHADED_NORMAL_Y = -0.9;
 
 export interface HiddenFill {
   /** Per surfel, its area of plain colour, as an index into the build's palette. */
@@ -85,8 +91,14 @@ export function fillHiddenSurfels(
   // Without the local shade, a patch would stand out in a shadow or a highlight.
   const shades = measureLocalShade(surface.graph, palette, entries, isReference, colors);
   const fillColors = new Float32Array(colors.length);
-  entries.forEach((entry, surfel) =>
-    writeVector(fillColors, surfel, scaleVector(palette[entry], shades[surfel]))
-  );
+  entries.forEach((entry, surfel) => {
+    const strength = computeRamp(
+      surface.normals[3 * surfel + 1],
+      UNSHADED_NORMAL_Y,
+      SHADED_NORMAL_Y
+    );
+    const shade = Math.min(shades[surfel] ** strength, MAX_SHADE);
+    writeVector(fillColors, surfel, scaleVector(palette[entry], shade));
+  });
   return { entries, colors: fillColors };
 }

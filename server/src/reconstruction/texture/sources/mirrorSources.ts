@@ -1,3 +1,4 @@
+import { computeRamp } from '../../math/scalar.js';
 import {
   addVectors,
   getLength,
@@ -5,7 +6,6 @@ import {
   subtractVectors,
   writeVector,
 } from '../../math/vector.js';
-import { computeRamp } from '../computeRamp.js';
 import { NO_SURFEL } from '../surfels/createSurfels.js';
 import type { Surface } from '../surfels/sampleSurface.js';
 import { selectLabels } from '../surfels/selectLabels.js';

@@ -1,11 +1,13 @@
 import { projectPoint } from '../../math/projection.js';
 import { readVector } from '../../math/vector.js';
 import { sampleColor } from '../../rendering/sampleColor.js';
+import type { PhotoAngle } from '../../types.js';
 import type { Surfels } from '../surfels/createSurfels.js';
 import { type PhotoVisibility, scorePoint } from './photoVisibility.js';
 
 /** What one photo shows at each surfel. */
 export interface Observation {
+  angle: PhotoAngle;
   /** From 0 (not shown) to 1 (shown square-on). */
   scores: Float32Array;
   /** sRGB in 0..255, where the score is positive. */
@@ -13,7 +15,7 @@ export interface Observation {
 }
 
 export function observeSurfels(surfels: Surfels, visibility: PhotoVisibility): Observation {
-  const { pixels, projection } = visibility.photo;
+  const { angle, pixels, projection } = visibility.photo;
   const scores = new Float32Array(surfels.count);
   const colors = new Float32Array(3 * surfels.count);
   const uv = new Float32Array(2);
@@ -30,5 +32,5 @@ export function observeSurfels(surfels: Surfels, visibility: PhotoVisibility): O
     scores[surfel] = score;
     colors.set(color, 3 * surfel);
   }
-  return { scores, colors };
+  return { angle, scores, colors };
 }

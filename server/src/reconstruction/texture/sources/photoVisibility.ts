@@ -1,10 +1,10 @@
 import type { CalibratedPhoto } from '../../buildGeometry.js';
 import { projectPoint } from '../../math/projection.js';
+import { computeRamp } from '../../math/scalar.js';
 import { dotVectors, normalizeVector, subtractVectors, type Vector3 } from '../../math/vector.js';
 import { transformMesh, type TriangleMesh } from '../../mesh/triangleMesh.js';
 import { type FloatRaster, sampleCropMap } from '../../raster/raster.js';
 import { rasterizeMesh } from '../../rendering/rasterizeMesh.js';
-import { computeRamp } from '../computeRamp.js';
 
 // Distances are fractions of the model's longest side.
 /** A point further than this behind the mesh's visible surface is occluded. */
@@ -15,7 +15,7 @@ const OUTLINE_DISTANCE = 0.06;
 const DEPTH_DEVIATION = 0.11;
 /** The mesh and the mask are inexact: this near an outline, a pixel may show its other side. */
 const OUTLINE_MARGIN_PIXELS = 2;
-const NEAR_OUTLINE_FACTOR = 0.25;
+const NEAR_OUTLINE_FACTOR = 0.35;
 
 /** What one photo shows of the mesh, per pixel of its crop mask. */
 export interface PhotoVisibility {

@@ -6,6 +6,8 @@ import { HIDDEN, type SourceMap } from './sourceMap.js';
 
 /** Below this score a photo does not even hint at a surfel's colour. */
 export const MIN_SCORE = 0.025;
+/** From above, studs are faint circles. An oblique photo shows their sides, as a viewer sees them. */
+const TOP_PHOTO_FACTOR = 0.55;
 /** The cost of a score of 0. */
 const MAX_COST = 14;
 
@@ -18,7 +20,10 @@ export function selectPhotos(
   { graph, count, seamCosts }: Surface,
   observations: Observation[]
 ): SourceMap {
-  const costs = observations.map(({ scores }) => scores.map(convertScoreToCost));
+  const costs = observations.map(({ angle, scores }) => {
+    const factor = angle === 'top' ? TOP_PHOTO_FACTOR : 1;
+    return scores.map((score) => convertScoreToCost(factor * score));
+  });
   const hiddenCosts = new Float32Array(count).fill(convertScoreToCost(MIN_SCORE));
   const labels = selectLabels(graph, [...costs, hiddenCosts], seamCosts).map((label, surfel) =>
     label < observations.length && observations[label].scores[surfel] > 0 ? label : HIDDEN

@@ -1,3 +1,4 @@
+import { computeRamp } from '../../math/scalar.js';
 import {
   dotVectors,
   normalizeVector,
@@ -8,7 +9,6 @@ import {
 import { computeBounds } from '../../mesh/triangleMesh.js';
 import type { Fragments } from '../../rendering/rasterizeMesh.js';
 import type { Atlas } from '../atlas/createAtlas.js';
-import { computeRamp } from '../computeRamp.js';
 import { createSurfels, type Surfels } from './createSurfels.js';
 import { linkSurfels, mapLinks, smoothValues, type SurfelGraph } from './surfelGraph.js';
 
