@@ -11,7 +11,10 @@ const COLUMN_COUNT = 2;
 const HALF_GUTTER = spacing.md / 2;
 const SKELETON_TILE_COUNT = 6;
 
-type BuildGridProps<Item> = Omit<PagedListProps<Item>, 'renderItem' | 'numColumns'> & {
+type BuildGridProps<Item> = Omit<
+  PagedListProps<Item>,
+  'renderItem' | 'numColumns' | 'extraData'
+> & {
   renderTile: (item: Item) => ReactElement;
   /** Shows the skeleton instead of `ListEmptyComponent` while `data` is empty. */
   isLoading?: boolean;
@@ -36,6 +39,8 @@ export function BuildGrid<Item>({
       {...listProps}
       numColumns={COLUMN_COUNT}
       renderItem={renderItem}
+      // FlashList does not render a cell again for a new index, on which its padding depends.
+      extraData={listProps.data}
       ListEmptyComponent={isLoading ? BuildGridSkeleton : ListEmptyComponent}
     />
   );
