@@ -12,7 +12,7 @@ dependencies:
   - pytorch-cpu=2.10.0
   - scipy=1.17.1
   # Checks
-  - clang-format=22.1.8
+  - clang-format=22.1.6
   - mypy=1.20.0
   - pytest=9.1.1
   - ruff=0.16.9
