@@ -27,7 +27,7 @@ export async function reconstructGeometry(
   const realViews = aligned.views.map((view) => convertViewToFrame(view, grid));
   const mirroredViews = selectMirroredViews(aligned, grid);
 
-  const volume = await predictShape(runNetwork, [...realViews, ...mirroredViews]);
+  const volume = await predictShape(runNetwork, realViews, mirroredViews);
   const surface = extractSurface(refineVolume(volume, realViews, mirroredViews));
   if (surface.quads.length === 0) {
     throw new ReconstructionError(

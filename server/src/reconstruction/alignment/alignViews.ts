@@ -1,4 +1,3 @@
-import { findMinimum } from '../math/statistics.js';
 import { checkLimits } from '../validation/checkLimits.js';
 import { measureMismatch } from '../validation/measureMismatch.js';
 import type { BuildView } from '../views/view.js';
@@ -14,6 +13,8 @@ const MAX_ANGLE_COST = 18;
 /** Limits of `measureMismatch`. Leaving a photo out loses less than failing, so it takes less evidence. */
 const MAX_BACK_MISMATCH = 1;
 const MAX_OPTIONAL_MISMATCH = 0.8;
+/** A photo that fits two quadrants about equally well could be turned the wrong way. */
+const MIN_OPTIONAL_COST_MARGIN = 6;
 
 /**
  * Places `views` (front, back, then any others) in one frame. Throws `different_builds` if the back
@@ -21,7 +22,7 @@ const MAX_OPTIONAL_MISMATCH = 0.8;
  */
 export function alignViews(views: BuildView[]): AlignedViews {
   const [front, back, ...others] = views.map(createViewSurface);
-  let aligned = addView([createPosedView(front, 0)], back);
+  let aligned = addView([createPosedView(front, 0)], back).views;
   checkLimits('back', [
     {
       code: 'different_builds',
@@ -32,13 +33,22 @@ export function alignViews(views: BuildView[]): AlignedViews {
   ]);
   for (const surface of others) {
     const extended = addView(aligned, surface);
-    if (measureLastMismatch(extended) <= MAX_OPTIONAL_MISMATCH) aligned = extended;
+    const isAmbiguous = extended.costMargin < MIN_OPTIONAL_COST_MARGIN;
+    if (!isAmbiguous && measureLastMismatch(extended.views) <= MAX_OPTIONAL_MISMATCH) {
+      aligned = extended.views;
+    }
   }
   return refineWithSymmetry(aligned);
 }
 
+interface Extension {
+  views: PosedView[];
+  /** How much higher the cost of the second-best quadrant is. */
+  costMargin: number;
+}
+
 /** Returns `aligned` and the new view, refined together with the new view in its best quadrant. */
-function addView(aligned: PosedView[], surface: ViewSurface): PosedView[] {
+function addView(aligned: PosedView[], surface: ViewSurface): Extension {
   const candidates = QUADRANTS.flatMap((quadrant) => {
     const view = createPosedView(surface, quadrant);
     const angleCost = computeAngleCost(surface.view.photo.angle, view.azimuth - aligned[0].azimuth);
@@ -46,7 +56,8 @@ function addView(aligned: PosedView[], surface: ViewSurface): PosedView[] {
     const { views, cost } = refinePoses([...aligned, view], SEARCH_ITERATION_COUNT);
     return { views, cost: cost + angleCost };
   });
-  return findMinimum(candidates, ({ cost }) => cost).views;
+  const [best, second] = candidates.sort((a, b) => a.cost - b.cost);
+  return { views: best.views, costMargin: second ? second.cost - best.cost : Infinity };
 }
 
 function measureLastMismatch(views: PosedView[]): number {

@@ -27,6 +27,7 @@ export const PARAMETER_COUNT = 10;
 
 /** Prior standard deviations, as multiples of the network's expected error of each field. */
 const PRIOR_ERROR_FACTORS = { center: 1.2, height: 1.9, logSize: 1.9 };
+
 const DEPTH_TERM_DEVIATIONS = [0.07, 0.07, 0.14];
 
 /**
@@ -122,6 +123,7 @@ export function getLogMetricScale({ surface, halfWidth }: PosedView): number {
 /** Returns the prior standard deviation of each parameter. */
 export function getPriorDeviations(view: View): number[] {
   const { camera, cameraErrors } = view;
+
   const getDeviation = (field: keyof typeof PRIOR_ERROR_FACTORS): number =>
     PRIOR_ERROR_FACTORS[field] * cameraErrors[field];
   const halfWidth = Math.exp(-camera.logSize);

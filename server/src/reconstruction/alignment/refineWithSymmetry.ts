@@ -8,6 +8,8 @@ const MIRROR_AXES: MirrorAxis[] = [0, 2];
 /** How much worse than with each other the views of a symmetric build may agree with their mirror images. */
 const MAX_OUTSIDE_FRACTION_INCREASE = 0.009;
 const MAX_COST_INCREASE = 5;
+/** Views that are poorly aligned with each other are no evidence of symmetry. */
+const MAX_OUTSIDE_FRACTION = 0.035;
 
 export interface AlignedViews {
   /** Front first. */
@@ -33,6 +35,7 @@ export function refineWithSymmetry(initialViews: PosedView[]): AlignedViews {
   const free = measureAgreement(freeViews, freeViews);
   const mirrored = measureAgreement(views, mirroredViews);
   const isSymmetric =
+    mirrored.outsideFraction <= MAX_OUTSIDE_FRACTION &&
     mirrored.outsideFraction <= free.outsideFraction + MAX_OUTSIDE_FRACTION_INCREASE &&
     mirrored.cost <= free.cost + MAX_COST_INCREASE;
   return isSymmetric ? { views, mirroredViews } : { views: freeViews, mirroredViews: [] };

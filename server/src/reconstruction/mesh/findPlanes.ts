@@ -16,6 +16,8 @@ const MEMBER_LIMITS = [
 ];
 /** A region within this angle of a lattice axis is turned onto it. */
 const MIN_AXIS_COSINE = Math.cos(convertToRadians(9));
+/** Brick slopes are steeper than this, so a region with less tilt is a warped wall and stays smooth. */
+const MAX_SLOPE_COSINE = Math.cos(convertToRadians(22));
 /** Limits of a flat region along the lattice, and of any other. `maxBend` is for `measureBend`. */
 const AXIS_LIMITS = { minFaceCount: 12, maxBend: convertToRadians(7.5) };
 const SLOPE_LIMITS = { minFaceCount: 200, maxBend: convertToRadians(4.5) };
@@ -114,18 +116,22 @@ function isNearPlane(plane: Plane, center: Vector3, normal: Vector3): boolean {
   );
 }
 
-function isNearAxis(normal: Vector3): boolean {
-  return Math.max(Math.abs(normal[0]), Math.abs(normal[1]), Math.abs(normal[2])) > MIN_AXIS_COSINE;
+/** Returns the cosine to the nearest lattice axis. */
+function getAxisCosine(normal: Vector3): number {
+  return Math.max(Math.abs(normal[0]), Math.abs(normal[1]), Math.abs(normal[2]));
 }
 
 function snapToAxis(normal: Vector3): Vector3 {
-  return isNearAxis(normal)
+  return getAxisCosine(normal) > MIN_AXIS_COSINE
     ? [Math.round(normal[0]), Math.round(normal[1]), Math.round(normal[2])]
     : normal;
 }
 
 function isFlat({ faces, plane }: Region, surface: SurfaceFaces): boolean {
-  const { minFaceCount, maxBend } = isNearAxis(plane.normal) ? AXIS_LIMITS : SLOPE_LIMITS;
+  const cosine = getAxisCosine(plane.normal);
+  const isAlongLattice = cosine > MIN_AXIS_COSINE;
+  if (!isAlongLattice && cosine > MAX_SLOPE_COSINE) return false;
+  const { minFaceCount, maxBend } = isAlongLattice ? AXIS_LIMITS : SLOPE_LIMITS;
   return faces.length >= minFaceCount && measureBend(faces, surface) < maxBend;
 }
 

@@ -9,8 +9,31 @@ const VOLUME_SIDE = 128;
 /** Mask, depth, depth error, normal and colour. */
 const MAP_CHANNEL_COUNT = 9;
 
-/** Runs the shape network on the cube -1..1 of the frame that `views` are in. */
-export async function predictShape(runNetwork: NetworkRunner, views: FrameView[]): Promise<Volume> {
+/** With this many photos, they alone show the parts that are on one side only well enough to keep them. */
+const MIN_BLEND_VIEW_COUNT = 3;
+const REAL_VIEW_WEIGHT = 0.25;
+const MAX_LOGIT_DECREASE = 1.2;
+
+/** Predicts the occupancy of the cube -1..1 in the frame of the views. */
+export async function predictShape(
+  runNetwork: NetworkRunner,
+  views: FrameView[],
+  mirroredViews: FrameView[]
+): Promise<Volume> {
+  const volume = await runShapeNetwork(runNetwork, [...views, ...mirroredViews]);
+  if (mirroredViews.length === 0 || views.length < MIN_BLEND_VIEW_COUNT) return volume;
+
+  // The mirrored silhouettes would carve away a one-sided part, such as a driver or a roof load.
+  const { logits: realLogits } = await runShapeNetwork(runNetwork, views);
+  const { logits } = volume;
+  for (let voxel = 0; voxel < logits.length; voxel++) {
+    const blended = REAL_VIEW_WEIGHT * realLogits[voxel] + (1 - REAL_VIEW_WEIGHT) * logits[voxel];
+    logits[voxel] = Math.max(blended, realLogits[voxel] - MAX_LOGIT_DECREASE);
+  }
+  return volume;
+}
+
+async function runShapeNetwork(runNetwork: NetworkRunner, views: FrameView[]): Promise<Volume> {
   const maps = views.flatMap((view) => [
     view.mask,
     view.depth,

@@ -16,6 +16,6 @@ export function refineVolume(
 ): Volume {
   const logits = volume.logits.slice();
   for (let voxel = 0; voxel < logits.length; voxel++) logits[voxel] -= LOGIT_BIAS;
-  const detailed = fuseDepthDetail({ ...volume, logits }, [...views, ...mirroredViews]);
-  return fillCavities(removeFragments(restoreSilhouettes(detailed, views)));
+  const restored = restoreSilhouettes({ ...volume, logits }, views);
+  return fillCavities(removeFragments(fuseDepthDetail(restored, [...views, ...mirroredViews])));
 }

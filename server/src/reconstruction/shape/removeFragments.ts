@@ -11,9 +11,9 @@ import {
 /** Fractions of the solid's volume. Smaller parts are noise; larger ones are kept even if detached. */
 const MIN_PART_FRACTION = 0.0003;
 const MAX_FRAGMENT_FRACTION = 0.04;
-const MAX_BRIDGE_VOXELS = 8;
+const MAX_BRIDGE_VOXELS = 14;
 /** A bridge crosses only voxels that the network is not sure are empty. */
-const MIN_BRIDGE_LOGIT = -3;
+const MIN_BRIDGE_LOGIT = -4.5;
 const BRIDGE_LOGIT = 0.7;
 /** A part this close to the lowest voxel of the main body stands on the table. */
 const MAX_TABLE_GAP_VOXELS = 2;

@@ -5,9 +5,9 @@ import { createFloatRaster, mapRaster, sampleCropMap, type FloatRaster } from '.
 import { addSmoothedChanges } from './addSmoothedChanges.js';
 import { listVoxels, projectVoxels, type Volume } from './volume.js';
 
-const MAX_LOGIT_INCREASE = 3;
+const MAX_LOGIT_INCREASE = 3.6;
 /** Each mask ray should meet a voxel with at least this logit. */
-const MIN_PEAK_LOGIT = 0.5;
+const MIN_PEAK_LOGIT = 0.7;
 
 /** A voxel is raised only if it projects within this distance of every mask. */
 const MASK_TOLERANCE_PIXELS = 3;
