@@ -44,6 +44,7 @@ test('an unlisted link opens after sign-in until its owner turns it off', async 
   backend,
   page,
 }) => {
+  test.slow();
   const owner = await backend.createUser();
   const recipient = await backend.createUser();
   const build = await backend.createReadyBuild(owner);

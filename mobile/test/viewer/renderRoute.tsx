@@ -10,7 +10,7 @@ import { createFakeServices, type FakeServices } from '../fakeServices';
 import { renderWithProviders } from '../render';
 
 const Stack = createStackNavigator();
-const ROUTE_NAMES = ['Tabs', 'BuildDetail', 'Viewer', 'Ar', 'SharedLink', 'Paywall'] as const;
+const ROUTE_NAMES = ['Tabs', 'BuildDetail', 'Viewer', 'Ar', 'SharedLink', 'Paywall'];
 
 const EmptyScreen = () => null;
 
@@ -25,7 +25,7 @@ export function createBuildServices(planId: 'free' | 'builder', build: Build = c
 }
 
 /** Opens `component` as the route `name`, in a stack whose other screens are empty. */
-export async function renderRoute<Name extends (typeof ROUTE_NAMES)[number]>(
+export async function renderRoute<Name extends keyof RootStackParamList>(
   name: Name,
   component: ComponentType,
   params: RootStackParamList[Name],
@@ -33,7 +33,7 @@ export async function renderRoute<Name extends (typeof ROUTE_NAMES)[number]>(
 ) {
   const result = await renderWithProviders(
     <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
-      {ROUTE_NAMES.map((routeName) => (
+      {[...new Set([...ROUTE_NAMES, name])].map((routeName) => (
         <Stack.Screen
           key={routeName}
           name={routeName}
@@ -49,7 +49,7 @@ export async function renderRoute<Name extends (typeof ROUTE_NAMES)[number]>(
   const getRoutes = () =>
     result.navigation
       .getRootState()
-      .routes.slice(1)
+      ?.routes.slice(1)
       .map((route) => ({ name: route.name, ...route.params }));
   return { ...result, getRoutes };
 }
