@@ -1,7 +1,7 @@
 import { subtractVectors } from './math/vector.js';
 import { computeBounds } from './mesh/triangleMesh.js';
 import { writeModelFiles } from './modelFiles/writeModelFiles.js';
-import { createNetworkRunner } from './networks/networkRunner.js';
+import { withNetworkRunner } from './networks/networkRunner.js';
 import { QUALITY_SETTINGS } from './qualitySettings.js';
 import { reconstructGeometry } from './reconstructGeometry.js';
 import { textureMesh } from './texture/textureMesh.js';
@@ -25,16 +25,14 @@ export async function reconstructModel({
   networkDirectory,
 }: ReconstructionInput): Promise<ReconstructionResult> {
   const settings = QUALITY_SETTINGS[quality];
-  const runNetwork = createNetworkRunner(networkDirectory);
 
   onStage?.('locating');
-  const views = await predictViews(
-    runNetwork,
-    await Promise.all(sortPhotos(photos).map(decodePhoto))
-  );
-
-  onStage?.('shaping');
-  const geometry = await reconstructGeometry(runNetwork, views, settings.maxTriangleCount);
+  const decodedPhotos = await Promise.all(sortPhotos(photos).map(decodePhoto));
+  const geometry = await withNetworkRunner(async (runNetwork) => {
+    const views = await predictViews(runNetwork, decodedPhotos);
+    onStage?.('shaping');
+    return reconstructGeometry(runNetwork, views, settings.maxTriangleCount);
+  }, networkDirectory);
 
   onStage?.('texturing');
   const texturedMesh = await textureMesh(geometry, settings);

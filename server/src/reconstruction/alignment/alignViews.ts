@@ -13,8 +13,8 @@ const MAX_ANGLE_COST = 18;
 /** Limits of `measureMismatch`. Leaving a photo out loses less than failing, so it takes less evidence. */
 const MAX_BACK_MISMATCH = 1;
 const MAX_OPTIONAL_MISMATCH = 0.8;
-/** A photo that fits two quadrants about equally well could be turned the wrong way. */
-const MIN_OPTIONAL_COST_MARGIN = 6;
+/** On a nearly square build the costs of the quadrants differ by up to this much through noise alone. */
+const MIN_COST_MARGIN = 20;
 
 /**
  * Places `views` (front, back, then any others) in one frame. Throws `different_builds` if the back
@@ -33,8 +33,8 @@ export function alignViews(views: BuildView[]): AlignedViews {
   ]);
   for (const surface of others) {
     const extended = addView(aligned, surface);
-    const isAmbiguous = extended.costMargin < MIN_OPTIONAL_COST_MARGIN;
-    if (!isAmbiguous && measureLastMismatch(extended.views) <= MAX_OPTIONAL_MISMATCH) {
+
+    if (!extended.isAmbiguous && measureLastMismatch(extended.views) <= MAX_OPTIONAL_MISMATCH) {
       aligned = extended.views;
     }
   }
@@ -43,8 +43,8 @@ export function alignViews(views: BuildView[]): AlignedViews {
 
 interface Extension {
   views: PosedView[];
-  /** How much higher the cost of the second-best quadrant is. */
-  costMargin: number;
+  /** The best quadrant is not the one that the photo's angle suggests, and it is best only narrowly. */
+  isAmbiguous: boolean;
 }
 
 /** Returns `aligned` and the new view, refined together with the new view in its best quadrant. */
@@ -54,10 +54,14 @@ function addView(aligned: PosedView[], surface: ViewSurface): Extension {
     const angleCost = computeAngleCost(surface.view.photo.angle, view.azimuth - aligned[0].azimuth);
     if (angleCost >= MAX_ANGLE_COST) return [];
     const { views, cost } = refinePoses([...aligned, view], SEARCH_ITERATION_COUNT);
-    return { views, cost: cost + angleCost };
+    return { views, angleCost, cost: cost + angleCost };
   });
   const [best, second] = candidates.sort((a, b) => a.cost - b.cost);
-  return { views: best.views, costMargin: second ? second.cost - best.cost : Infinity };
+  const isUnexpected = candidates.some(({ angleCost }) => angleCost < best.angleCost);
+  return {
+    views: best.views,
+    isAmbiguous: isUnexpected && second.cost - best.cost < MIN_COST_MARGIN,
+  };
 }
 
 function measureLastMismatch(views: PosedView[]): number {

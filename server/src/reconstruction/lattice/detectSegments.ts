@@ -13,10 +13,12 @@ export type Segment = readonly [Vector2, Vector2];
 
 /** Links the edge points of a square image into straight segments. `edges` are strongest first. */
 export function detectSegments(edges: EdgePoint[], side: number): Segment[] {
-  const unlinked = new Map(edges.map((edge) => [edge.pixel, edge]));
+  const unlinked = new Array<EdgePoint | null>(side * side).fill(null);
+  for (const edge of edges) unlinked[edge.pixel] = edge;
   const segments: Segment[] = [];
   for (const seed of edges) {
-    if (!unlinked.delete(seed.pixel)) continue;
+    if (!unlinked[seed.pixel]) continue;
+    unlinked[seed.pixel] = null;
     const chain = growChain(seed, unlinked, side);
     const segment = chain.length >= MIN_POINT_COUNT ? fitSegment(chain) : null;
     if (segment) segments.push(segment);
@@ -24,18 +26,18 @@ export function detectSegments(edges: EdgePoint[], side: number): Segment[] {
   return segments;
 }
 
-/** Collects the points connected to `seed` that share its direction, removing them from `unlinked`. */
-function growChain(seed: EdgePoint, unlinked: Map<number, EdgePoint>, side: number): Vector2[] {
+/** Collects the points connected to `seed` that share its direction, clearing their pixels in `unlinked`. */
+function growChain(seed: EdgePoint, unlinked: (EdgePoint | null)[], side: number): Vector2[] {
   const neighborOffsets = [-side - 1, -side, -side + 1, -1, 1, side - 1, side, side + 1];
   const chain = [seed];
   let [sumX, sumY] = seed.direction;
   for (const { pixel } of chain) {
     for (const offset of neighborOffsets) {
-      const neighbor = unlinked.get(pixel + offset);
+      const neighbor = unlinked[pixel + offset];
       if (!neighbor) continue;
       const [x, y] = neighbor.direction;
       if (x * sumX + y * sumY < MIN_DIRECTION_COSINE * Math.sqrt(sumX ** 2 + sumY ** 2)) continue;
-      unlinked.delete(neighbor.pixel);
+      unlinked[neighbor.pixel] = null;
       chain.push(neighbor);
       sumX += x;
       sumY += y;
