@@ -11,7 +11,7 @@ import { useQueryState } from '~/hooks/useQueryState';
 import { type Collection, useListCollectionsQuery } from '~/store/api';
 
 export const COLLECTION_ICONS = {
-  unsorted: 'tray',
+  unsorted: 'inbox-outline',
   private: 'lock-outline',
   public: 'earth',
 } as const;

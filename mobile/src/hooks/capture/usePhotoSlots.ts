@@ -9,7 +9,7 @@ import type { SourcePhoto } from '~/services/camera/PhotoService';
 import type { Angle } from '~/store/api';
 import type { Draft } from '~/store/drafts/Draft';
 import { selectActiveDraft } from '~/store/drafts/draftSelectors';
-import { addPhoto } from '~/store/drafts/draftThunks';
+import { addPhoto, getOrStartActiveDraft } from '~/store/drafts/draftThunks';
 import { photosRemoved, photosSwapped } from '~/store/drafts/draftsSlice';
 import { useAppDispatch, useAppSelector } from '~/store/hooks';
 import type { PhotoRefusal } from '~/utils/capture/photoRules';
@@ -57,12 +57,14 @@ export function usePhotoSlots(): PhotoSlots {
     const imports = getAnglesToFill(firstAngle).flatMap((angle, index) =>
       sources[index] ? [{ angle, source: sources[index] }] : []
     );
+    // The user can open another draft before the last photo is done.
+    const targetDraft = dispatch(getOrStartActiveDraft());
     const addedAngles: Angle[] = [];
     clearRefusals();
     setImportingAngles(imports.map(({ angle }) => angle));
     // One at a time, because each holds a full-size bitmap.
     for (const { angle, source } of imports) {
-      const refusal = await dispatch(addPhoto(angle, source));
+      const refusal = await dispatch(addPhoto(targetDraft, angle, source));
       if (refusal) {
         setRefusals((previousRefusals) => [...previousRefusals, { ...refusal, angle }]);
       } else {

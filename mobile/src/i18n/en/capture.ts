@@ -1,7 +1,7 @@
 export const capture = {
   title: 'New build',
   hint: 'Use a clear table and soft light. Keep the whole build in the frame.',
-  offline: 'Photos are saved as a draft for later.',
+  offline: 'Photos stay in a draft.',
   /** These two follow the draft's title. */
   retakeMessage: 'needs new photos. Its details are kept.',
   draftMessage: 'is saved as a draft.',
@@ -39,7 +39,7 @@ export const capture = {
     take: 'Take photo',
     retake: 'Retake',
     pick: 'Choose from gallery',
-    pickOrder: 'You can pick several, in this order: {{angles}}',
+    pickOrder: 'Pick in order: {{angles}}',
     pickFailed: "Couldn't open that photo. Try again.",
     swap: 'Swap with',
     swapLabel: 'Swap with {{angle}}',
@@ -47,11 +47,11 @@ export const capture = {
   guide: {
     front: {
       instruction: 'Stand at a front corner, a little above,',
-      reason: 'so that one side and the top show too.',
+      reason: 'so\u00A0that one side and the top show too.',
     },
     back: {
       instruction: 'Walk round to the opposite corner,',
-      reason: 'so that the back and the other side show.',
+      reason: 'so\u00A0that the back and the other side show.',
     },
     left: {
       instruction: 'From your first spot, go a quarter turn left,',
@@ -99,7 +99,7 @@ export const capture = {
     },
     denied: {
       title: 'Camera access is off',
-      message: 'Allow it in Settings, or use photos from your gallery.',
+      message: 'Allow it in Settings, or use photos that are already in your gallery.',
     },
     failed: {
       title: "The camera didn't start",

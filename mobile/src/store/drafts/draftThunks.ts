@@ -36,6 +36,9 @@ const startDraft =
     return draft;
   };
 
+export const getOrStartActiveDraft = (): AppThunk<Draft> => (dispatch, getState) =>
+  selectActiveDraft(getState()) ?? dispatch(startDraft());
+
 /** Makes the draft the one that the Capture tab edits, which takes it out of the upload queue. */
 export const openDraft =
   (draftId: string): AppThunk =>
@@ -88,13 +91,12 @@ const savePhoto =
   };
 
 /**
- * Compresses `source` into the slot `angle` of the active draft. Resolves to null, or to the reason
+ * Compresses `source` into the slot `angle` of `draft`. Resolves to null, or to the reason
  * for leaving the slot as it was.
  */
 export const addPhoto =
-  (angle: Angle, source: SourcePhoto): AppThunk<Promise<PhotoRefusal | null>> =>
-  async (dispatch, getState, { crashReporting, photos }) => {
-    const draft = selectActiveDraft(getState()) ?? dispatch(startDraft());
+  (draft: Draft, angle: Angle, source: SourcePhoto): AppThunk<Promise<PhotoRefusal | null>> =>
+  async (dispatch, _getState, { crashReporting, photos }) => {
     let jpeg: JpegPhoto;
     try {
       jpeg = await photos.convertToJpeg(source, MAX_LONG_SIDE_PX);

@@ -1,12 +1,6 @@
 import type { BuildDetails } from '~/utils/capture/buildDetails';
 
-import {
-  type Draft,
-  type DraftProblem,
-  isDraftSubmitted,
-  type QueuedDeletion,
-  type SubmittedDraft,
-} from './Draft';
+import { type Draft, isDraftSubmitted, type QueuedDeletion, type SubmittedDraft } from './Draft';
 import { fetchBuildStatus, saveBuild, UNTRACKED } from './buildRequests';
 import { selectDraft, selectDrafts, selectQueuedDeletions } from './draftSelectors';
 import {
@@ -23,7 +17,7 @@ import { api, toApiError } from '../api';
 import type { AppThunk } from '../types';
 
 type TaskResult = 'done' | 'retry';
-type ProblemListener = (draft: SubmittedDraft, problem: DraftProblem) => void;
+type ProblemListener = (draft: SubmittedDraft) => void;
 
 /**
  * Queues the draft once the server has accepted its build. It rejects with the API error
@@ -39,7 +33,7 @@ export const submitDraft =
 
 const runUpload =
   (draft: SubmittedDraft, onProblem?: ProblemListener): AppThunk<Promise<TaskResult>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { crashReporting }) => {
     const draftId = draft.id;
     try {
       await dispatch(uploadDraft(draft));
@@ -51,12 +45,16 @@ const runUpload =
       }
       const problem = toDraftProblem(error);
       if (!problem) {
+        // An API error is a plain object, and has already left a breadcrumb.
+        if (error instanceof Error) {
+          crashReporting.reportError(error);
+        }
         dispatch(uploadInterrupted({ draftId }));
         return 'retry';
       }
       dispatch(uploadStopped({ draftId, problem }));
       dispatch(api.util.invalidateTags(['Account']));
-      onProblem?.(draft, problem);
+      onProblem?.(draft);
     }
     return 'done';
   };

@@ -36,6 +36,14 @@ export function CaptureView({ capture }: CaptureViewProps): ReactElement {
         onPress: () => capture.openCamera(missingAngle),
       } as const)
     : { label: t('common:actions.next'), onPress: capture.confirmPhotos };
+  const upgradeOffer = plan.id !== 'master' && (
+    <Notice
+      tone="accent"
+      icon="camera-plus-outline"
+      message={t(`upgrade.${upgradeReason}`)}
+      action={{ label: t('seePlans'), onPress: openPaywall }}
+    />
+  );
 
   return (
     <ScrollLayout
@@ -46,19 +54,13 @@ export function CaptureView({ capture }: CaptureViewProps): ReactElement {
       {!isOnline && <OfflineBanner message={t('offline')} />}
       <QuotaMeter planId={plan.id} quota={quota} />
       {slots.draft && <DraftNotice draft={slots.draft} />}
+      {upgradeReason === 'quota' && upgradeOffer}
       {slots.refusals.map((refusal) => (
         <RefusalNotice key={refusal.angle} refusal={refusal} />
       ))}
       <SlotGridView slots={slots} hasHint={hasOptionalSlots} onOpenSlot={capture.openSlot} />
       {!hasOptionalSlots && <TipsCard onPress={capture.tips.openTips} />}
-      {plan.id !== 'master' && (
-        <Notice
-          tone="accent"
-          icon="camera-plus-outline"
-          message={t(`upgrade.${upgradeReason}`)}
-          action={{ label: t('seePlans'), onPress: openPaywall }}
-        />
-      )}
+      {upgradeReason === 'photos' && upgradeOffer}
     </ScrollLayout>
   );
 }

@@ -1,0 +1,94 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { setPreviewControls } from '../../../dev/previewControls';
+import { createDraft } from '../../../test/draftFactories';
+import { createCollection } from '../../../test/factories';
+import { createFailure } from '../../../test/fakeServer';
+import { createPaidAccount, renderCapture } from '../../../test/renderCapture';
+import { pressControl } from '../../../test/viewer/renderRoute';
+
+jest.useFakeTimers();
+
+async function openForm(options = {}) {
+  const result = await renderCapture({ filledAngles: ['front', 'back'], ...options });
+  await pressControl('Next');
+  return { ...result, server: result.services.server };
+}
+
+const typeText = (label, text) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
+test('saves typed text to the draft, also when it is invalid', async () => {
+  const { getDraft } = await openForm();
+
+  await typeText('Piece count (optional)', 'lots');
+
+  expect(getDraft().values.pieceCount).toBe('lots');
+});
+
+test('queues the validated details and opens My Builds', async () => {
+  const { getDraft, getRoute } = await openForm();
+  await typeText('Piece count (optional)', '1,250');
+
+  await pressControl('Generate');
+
+  expect(getDraft().submission).toMatchObject({ title: 'Race Kart', pieceCount: 1250 });
+  expect(getRoute()).toMatchObject({ name: 'Tabs', params: { screen: 'MyBuilds' } });
+});
+
+test('opens the theme picker when only the theme is missing', async () => {
+  await openForm({ draft: { values: { ...createDraft().values, theme: null } } });
+
+  await pressControl('Generate');
+
+  expect(screen.getByRole('heading', { name: 'Choose a theme' })).toBeOnTheScreen();
+});
+
+test('opens the Paywall and queues nothing when the quota is used up', async () => {
+  const { getDraft, getRoute, server } = await openForm();
+  server.stubRoute('POST /builds', createFailure(402, 'quota_exceeded'));
+
+  await pressControl('Generate');
+
+  expect(getRoute()).toMatchObject({ name: 'Paywall', params: { reason: 'quota' } });
+  expect(getDraft().submission).toBeNull();
+});
+
+test('shows a Master the reset date instead of the Paywall', async () => {
+  const { server } = await openForm({ account: createPaidAccount('master', 0) });
+  server.stubRoute('POST /builds', createFailure(402, 'quota_exceeded'));
+
+  await pressControl('Generate');
+
+  expect(screen.getByRole('heading', { name: 'More models on 1 Feb' })).toBeOnTheScreen();
+});
+
+test('shows why the server refused the build', async () => {
+  const { server } = await openForm();
+  server.stubRoute('POST /builds', createFailure(429, 'upload_limit_reached'));
+
+  await pressControl('Generate');
+
+  expect(screen.getByText(/Too many builds are still uploading/)).toBeOnTheScreen();
+});
+
+test('disables Generate while offline', async () => {
+  await openForm();
+
+  act(() => setPreviewControls({ isOnline: false }));
+
+  expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled();
+  expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+});
+
+test('selects a collection that is created in the picker', async () => {
+  const { getDraft, server } = await openForm();
+  server.stubRoute('POST /collections', createCollection({ id: 'shelf' }));
+
+  await pressControl('Collection, Unsorted');
+  await pressControl('New collection');
+  await typeText('Name', 'Shelf');
+  await pressControl('Create');
+
+  expect(getDraft().values.collectionId).toBe('shelf');
+});
