@@ -38,7 +38,7 @@ export function alignViews(views: BuildView[]): AlignedViews {
       aligned = extended.views;
     }
   }
-  return refineWithSymmetry(aligned);
+  return refineWithSymmetry(aligned.map(resetPose));
 }
 
 interface Extension {
@@ -53,7 +53,7 @@ function addView(aligned: PosedView[], surface: ViewSurface): Extension {
     const view = createPosedView(surface, quadrant);
     const angleCost = computeAngleCost(surface.view.photo.angle, view.azimuth - aligned[0].azimuth);
     if (angleCost >= MAX_ANGLE_COST) return [];
-    const { views, cost } = refinePoses([...aligned, view], SEARCH_ITERATION_COUNT);
+    const { views, cost } = refinePoses([...aligned.map(resetPose), view], SEARCH_ITERATION_COUNT);
     return { views, angleCost, cost: cost + angleCost };
   });
   const [best, second] = candidates.sort((a, b) => a.cost - b.cost);
@@ -62,6 +62,11 @@ function addView(aligned: PosedView[], surface: ViewSurface): Extension {
     views: best.views,
     isAmbiguous: isUnexpected && second.cost - best.cost < MIN_COST_MARGIN,
   };
+}
+
+/** Each refinement starts from the network's estimates: a fit of fewer views can be a local minimum. */
+function resetPose({ surface, quadrant }: PosedView): PosedView {
+  return createPosedView(surface, quadrant);
 }
 
 function measureLastMismatch(views: PosedView[]): number {

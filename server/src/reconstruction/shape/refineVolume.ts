@@ -6,7 +6,7 @@ import { restoreSilhouettes } from './restoreSilhouettes.js';
 import type { Volume } from './volume.js';
 
 /** Training weighted solid voxels more than empty ones, so the network's logits are this much too high. */
-const LOGIT_BIAS = 0.5;
+const LOGIT_BIAS = 0.6;
 
 /** Corrects the shape network's output with the evidence of `views`, which are in the grid's frame. */
 export function refineVolume(

@@ -4,12 +4,12 @@ import { getPhotoOutline, type View } from '../views/view.js';
 import { checkLimits } from './checkLimits.js';
 import { measureSharpness } from './measureSharpness.js';
 
-const MAX_UNCERTAINTY = 0.41;
-const MASK_SOFTNESS_WEIGHT = 2;
+const MAX_UNCERTAINTY = 0.3;
+
 /** Below MAX_UNCERTAINTY: a first mask that took in a neighbouring object does not fail a photo alone. */
-const MAX_AREA_CHANGE = 0.25;
+const MAX_AREA_CHANGE = 0.1;
 /** The longer side of the build's bounding box over the shorter side of the photo. */
-const MIN_EXTENT = 0.2;
+const MIN_EXTENT = 0.25;
 /** Fraction of the outline on the photo's border, for a build that covers the photo's centre. */
 const MAX_CENTERED_CONTACT_FRACTION = 0.4;
 const MAX_OFF_CENTER_CONTACT_FRACTION = 0.12;
@@ -61,9 +61,5 @@ function measureUncertainty(fullFrameView: View, view: View): number {
   const getArea = ({ mask, crop }: View): number => sumValues(mask.data) * crop.tangent ** 2;
   const areaChange = Math.abs(Math.log(getArea(view) / getArea(fullFrameView)));
   const maskSoftness = 1 - computeWeightedMean(view.mask.data, view.mask.data);
-  return (
-    view.cameraErrors.logMetric +
-    MASK_SOFTNESS_WEIGHT * maskSoftness +
-    Math.min(areaChange, MAX_AREA_CHANGE)
-  );
+  return view.cameraErrors.logMetric + maskSoftness + Math.min(areaChange, MAX_AREA_CHANGE);
 }
