@@ -65,11 +65,18 @@ def deduplicate_constants(graph: onnx.GraphProto) -> None:
                 node.CopyFrom(onnx.helper.make_node("Identity", [first_name], [name]))
 
 
+def create_session(path: Path) -> onnxruntime.InferenceSession:
+    """ONNX Runtime ignores OMP_NUM_THREADS, so it is given PyTorch's thread count."""
+    options = onnxruntime.SessionOptions()
+    options.intra_op_num_threads = torch.get_num_threads()
+    return onnxruntime.InferenceSession(path, options)
+
+
 @torch.no_grad()
 def verify_outputs(network: nn.Module, signature: Signature, path: Path) -> None:
     """Raise ValueError unless ONNX Runtime reproduces the outputs of `network`."""
     inputs = {name: value.numpy() for name, value in signature.example_inputs.items()}
-    actual_outputs = onnxruntime.InferenceSession(path).run(None, inputs)
+    actual_outputs = create_session(path).run(None, inputs)
     expected_outputs = [output.numpy() for output in network(*signature.example_inputs.values())]
     outputs = zip(signature.output_names, actual_outputs, expected_outputs, strict=True)
     for name, actual, expected in outputs:

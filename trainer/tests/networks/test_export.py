@@ -1,11 +1,10 @@
 import numpy as np
-import onnxruntime
 import pytest
 import torch
 
 from brickorbit_trainer.benchmark.server_command import SERVER_DIRECTORY
 from brickorbit_trainer.cli import main
-from brickorbit_trainer.networks.export import export_shape_network
+from brickorbit_trainer.networks.export import create_session, export_shape_network
 from brickorbit_trainer.networks.shape_network import ShapeNetwork
 from brickorbit_trainer.networks.weights import load_weights
 
@@ -23,7 +22,7 @@ def export_directory(tmp_path_factory):
 def run_network(path, input_shapes):
     rng = np.random.default_rng(0)
     inputs = {name: rng.random(shape, np.float32) for name, shape in input_shapes.items()}
-    session = onnxruntime.InferenceSession(path)
+    session = create_session(path)
     names = [output.name for output in session.get_outputs()]
     return dict(zip(names, session.run(names, inputs), strict=True))
 
