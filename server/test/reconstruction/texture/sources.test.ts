@@ -14,6 +14,7 @@ import {
 } from '../../../src/reconstruction/texture/sources/photoVisibility.js';
 import { HIDDEN } from '../../../src/reconstruction/texture/sources/sourceMap.js';
 import { NO_SURFEL } from '../../../src/reconstruction/texture/surfels/createSurfels.js';
+import { SurfelIndex } from '../../../src/reconstruction/texture/surfels/SurfelIndex.js';
 import {
   createBox,
   createCube,
@@ -106,6 +107,16 @@ describe('findCounterparts', () => {
 
   it('pairs two parallel walls without global symmetry', () => {
     expect(pairFrontFace(createCube(), 0, false)).not.toHaveLength(0);
+  });
+
+  it('pairs the rim of an unmatched face together with the wall beside it', () => {
+    const surface = createSurface(createLeaningBox());
+    const symmetry = { plane: { axis: 2, offset: 0.025 }, isGlobal: false } as const;
+
+    const { surfels } = findCounterparts(surface, symmetry, [...surface.charts.keys()]);
+
+    const rim = new SurfelIndex(surface, 0.01).findNearest([0.048, 0.03, 0.065], [0, 0, 1]);
+    expect(surfels[rim]).toBeGreaterThan(NO_SURFEL);
   });
 
   it('pairs no part of two differently sloped faces without global symmetry', () => {

@@ -10,6 +10,7 @@ import { computeMedianVector } from '../computeMedianVector.js';
 import { NO_SURFEL } from '../surfels/createSurfels.js';
 import { groupSurfels } from '../surfels/groupSurfels.js';
 import type { Surface } from '../surfels/sampleSurface.js';
+import type { SurfelGraph } from '../surfels/surfelGraph.js';
 import { SurfelIndex } from '../surfels/SurfelIndex.js';
 import type { Symmetry } from './findSymmetries.js';
 import { mirrorDirection, type MirrorPlane, mirrorPoint } from './mirrorPlane.js';
@@ -21,6 +22,8 @@ const SYMMETRY_TOLERANCE = 0.035;
 const CLOSE_MATCH_DISTANCE = 0.02;
 const CLOSE_MATCH_COSINE = 0.93;
 const MIN_CLOSE_MATCH_FRACTION = 0.55;
+/** A narrow ledge has no counterpart of its own, and is mirrored with the wall around it. */
+const SPREAD_PASS_COUNT = 2;
 
 export interface Counterparts {
   /** Per surfel, the surfel at its mirror image, or `NO_SURFEL`. */
@@ -67,6 +70,23 @@ function findNearestMirrorImages(
   return { surfels, displacements };
 }
 
+/** Gives each unpaired candidate the counterpart of a paired neighbour, in place. */
+function spreadCounterparts(
+  { offsets, neighbors }: SurfelGraph,
+  { surfels, displacements }: Counterparts,
+  candidates: number[]
+): void {
+  const previous = surfels.slice();
+  for (const surfel of candidates) {
+    for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
+      const neighbor = neighbors[link];
+      if (surfels[surfel] !== NO_SURFEL || previous[neighbor] === NO_SURFEL) continue;
+      surfels[surfel] = previous[neighbor];
+      writeVector(displacements, surfel, readVector(displacements, neighbor));
+    }
+  }
+}
+
 /** Pairs each of the `candidates` with a surfel on the opposite side, where the shape is symmetric. */
 export function findCounterparts(
   surface: Surface,
@@ -88,5 +108,7 @@ export function findCounterparts(
     const median = computeMedianVector(paired.map((surfel) => readVector(displacements, surfel)));
     for (const surfel of paired) writeVector(displacements, surfel, median);
   }
+  for (let pass = 0; pass < SPREAD_PASS_COUNT; pass++)
+    spreadCounterparts(surface.graph, counterparts, candidates);
   return counterparts;
 }
