@@ -5,13 +5,12 @@
 import kotlin from '@ast-grep/lang-kotlin';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage, type SgNode } from '@ast-grep/napi';
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
-const ROOT_DIRECTORY = path.dirname(__dirname);
-const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'mobile');
+import { MOBILE_DIRECTORY, ROOT_DIRECTORY, runTool } from './runTool';
+
 const MODULES_DIRECTORY = path.join(MOBILE_DIRECTORY, 'modules');
 
 const LANGUAGES_BY_EXTENSION: Record<string, string> = { '.swift': 'swift', '.kt': 'kotlin' };
@@ -22,20 +21,6 @@ const EXPECTED_PREBUILD_ENTRIES = [
   { fileName: 'android/app/src/main/AndroidManifest.xml', text: 'android.permission.CAMERA' },
   { fileName: 'android/app/src/main/AndroidManifest.xml', text: 'host="brickorbit.example"' },
 ];
-
-function runTool(toolName: string, toolArguments: string[], workingDirectory: string): string {
-  return execFileSync(path.join(ROOT_DIRECTORY, 'node_modules/.bin', toolName), toolArguments, {
-    cwd: workingDirectory,
-    encoding: 'utf8',
-    env: {
-      ...process.env,
-      CI: '1',
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      EXPO_PUBLIC_API_URL: 'https://brickorbit.example',
-    },
-  });
-}
 
 /** Tree-sitter marks unexpected text as an ERROR node and a missing token as an empty leaf. */
 function findInvalidNodes(node: SgNode): SgNode[] {
