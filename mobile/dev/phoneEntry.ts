@@ -5,10 +5,13 @@ import { createDeviceServices } from '~/services/deviceServices';
 
 import { getDevApiUrl } from './apiUrl';
 import { createFakeAr } from './ar/fakeAr';
+import { createFakeBilling } from './fakeBilling';
 
 const metroHostname = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`).hostname;
+const apiUrl = getDevApiUrl(metroHostname);
 
 registerApp({
-  ...createDeviceServices({ apiUrl: getDevApiUrl(metroHostname) }),
+  ...createDeviceServices({ apiUrl }),
+  ...createFakeBilling(apiUrl),
   ar: createFakeAr(),
 });

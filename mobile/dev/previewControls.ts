@@ -1,4 +1,5 @@
 import { DEFAULT_AR_CONTROLS, type ArControls } from './ar/arControls';
+import { type BillingControls, DEFAULT_BILLING_CONTROLS } from './billingControls';
 import { type CameraControls, DEFAULT_CAMERA_CONTROLS } from './camera/cameraControls';
 
 /**
@@ -9,7 +10,7 @@ import { type CameraControls, DEFAULT_CAMERA_CONTROLS } from './camera/cameraCon
  *
  * Values must be JSON.
  */
-export interface PreviewControls extends ArControls, CameraControls {
+export interface PreviewControls extends ArControls, BillingControls, CameraControls {
   /** Overrides the server's address. Read once, when the page loads. */
   apiUrl: string | null;
   /** While false, the network stand-in reports offline, and requests and downloads fail. */
@@ -18,6 +19,7 @@ export interface PreviewControls extends ArControls, CameraControls {
 
 export const DEFAULT_PREVIEW_CONTROLS: PreviewControls = {
   ...DEFAULT_AR_CONTROLS,
+  ...DEFAULT_BILLING_CONTROLS,
   ...DEFAULT_CAMERA_CONTROLS,
   apiUrl: null,
   isOnline: true,

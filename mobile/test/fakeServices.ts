@@ -13,6 +13,7 @@ import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { createMockAr } from './mockAr';
 import { createMockCamera, createMockPhotos } from './mockCamera';
+import { createFakeBilling } from '../dev/fakeBilling';
 import { addOfflineControl, fakeNetwork } from '../dev/fakeNetwork';
 
 export interface FakeServiceOptions {
@@ -55,6 +56,7 @@ export function createFakeServices({
   const grant = { code: 'code', codeVerifier: 'verifier', redirectUri: 'brickorbit://auth' };
 
   const services = {
+    ...createFakeBilling('https://api.test'),
     api: createApiClient({
       baseUrl: 'https://api.test',
       secureStorage,

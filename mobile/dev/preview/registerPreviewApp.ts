@@ -15,6 +15,7 @@ import { getDevApiUrl } from '../apiUrl';
 import { createFakeAr } from '../ar/fakeAr';
 import { SampleViewfinder } from '../camera/SampleViewfinder';
 import { createFakeCamera } from '../camera/fakeCamera';
+import { createFakeBilling } from '../fakeBilling';
 import { addOfflineControl, fakeNetwork } from '../fakeNetwork';
 import { getPreviewControls } from '../previewControls';
 
@@ -22,6 +23,7 @@ export function registerPreviewApp(): void {
   const baseUrl = getPreviewControls().apiUrl ?? getDevApiUrl(location.hostname);
 
   registerApp({
+    ...createFakeBilling(baseUrl),
     api: createApiClient({
       baseUrl,
       secureStorage: previewSecureStorage,

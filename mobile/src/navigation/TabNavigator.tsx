@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useEntitlementSync } from '~/hooks/billing/useEntitlementSync';
 import { useUploadQueue } from '~/hooks/drafts/useUploadQueue';
 import { useCompletionBanner } from '~/hooks/library/useCompletionBanner';
 import { useJobPolling } from '~/hooks/library/useJobPolling';
@@ -20,6 +21,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactElement {
   usePendingDeepLink(navigation);
   useOfflinePrefetch();
+  useEntitlementSync();
   useUploadQueue();
   useJobPolling();
   useCompletionBanner(navigation);

@@ -1,6 +1,7 @@
 import type { ApiClient } from './api/ApiClient';
 import type { ArService } from './ar/ArService';
 import type { AuthService } from './auth/AuthService';
+import type { BillingServices } from './billing/BillingService';
 import type { CameraService } from './camera/CameraService';
 import type { PhotoService } from './camera/PhotoService';
 import type { CrashReportingService } from './crashReporting/CrashReportingService';
@@ -11,7 +12,7 @@ import type { SharingService } from './sharing/SharingService';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 
 /** What the app needs from its environment. The entry point creates these and passes them to `App`. */
-export interface Services {
+export interface Services extends BillingServices {
   api: ApiClient;
   ar: ArService;
   auth: AuthService;

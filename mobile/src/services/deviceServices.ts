@@ -1,6 +1,7 @@
 import type { Services } from './Services';
 import { createApiClient } from './api/axiosApiClient';
 import { createDeviceAuth } from './auth/deviceAuth';
+import type { BillingServices } from './billing/BillingService';
 import { createDeviceCamera } from './camera/deviceCamera';
 import { createDevicePhotos } from './camera/devicePhotos';
 import { createBugsnagCrashReporting } from './crashReporting/bugsnagCrashReporting';
@@ -20,7 +21,7 @@ interface DeviceSettings {
 export function createDeviceServices({
   apiUrl,
   bugsnagApiKey,
-}: DeviceSettings): Omit<Services, 'ar' | 'billing'> {
+}: DeviceSettings): Omit<Services, 'ar' | keyof BillingServices> {
   const baseUrl = new URL(apiUrl).origin;
   // Configuring NetInfo drops its listeners, so it comes before Bugsnag adds one.
   const network = createDeviceNetwork(baseUrl);

@@ -13,6 +13,7 @@ type HeroHeaderProps = {
   title?: string;
   isCollapsed: boolean;
   onBack?: () => void;
+  backKind?: 'back' | 'close';
   actions?: ReactNode;
 };
 

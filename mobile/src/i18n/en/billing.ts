@@ -1,1 +1,91 @@
-export const billing = {} as const;
+export const billing = {
+  title: 'Room for every build',
+  headerTitle: 'Plans',
+  reasons: {
+    lifetimeQuota: "You've used your {{limit}} free models.",
+    monthQuota: "You've used your {{limit}} models. More arrive on {{date}}.",
+    ar: 'Subscribe to place builds in your room with AR.',
+    export: 'Subscribe to export models as GLB files.',
+    photos: 'More photos per build add more detail.',
+    upgrade: 'Make more models, in finer detail.',
+    highestPlan: "You're on Master, with everything unlocked.",
+  },
+  table: {
+    rows: {
+      models: 'Models',
+      photos: 'Photos per build',
+      meshQuality: 'Mesh quality',
+      arAndExport: 'AR and GLB export',
+      priority: 'Priority and badge',
+    },
+    modelLimits: { lifetime: '{{limit}} total', month: '{{limit}} / mo' },
+    modelLimitLabels: { lifetime: '{{limit}} in total', month: '{{limit}} a month' },
+    included: 'included',
+    notIncluded: 'not included',
+  },
+  offer: {
+    group: 'Plan',
+    period: '/ month',
+    label: '{{plan}}, {{price}} a month',
+    current: 'Your plan',
+    noPrice: 'Price not loaded',
+  },
+  subscribe: 'Subscribe',
+  upgrade: 'Upgrade to {{plan}}',
+  activate: 'Activate plan',
+  welcome: 'Welcome to {{plan}}',
+  terms: {
+    renewal: 'Renews monthly until you cancel.',
+    pricedRenewal: '{{plan}} renews at {{price}} a month until you cancel.',
+    subscribed: 'Change or cancel any time. You keep your models.',
+  },
+  links: { terms: 'Terms', privacy: 'Privacy' },
+  store: {
+    offline: 'Reconnect to subscribe.',
+    offlineWithoutPlans: 'Reconnect to see the plans.',
+    unreachable: "Couldn't load the prices.",
+    unavailableTitle: 'Subscribing is not available on this device.',
+    unavailable: 'A plan bought on another device works here too.',
+  },
+  outcomes: {
+    pending: {
+      title: 'Waiting for approval.',
+      message: 'Your plan starts as soon as the purchase is approved.',
+    },
+    cancelled: { title: 'Purchase cancelled.', message: "You weren't charged." },
+    failed: {
+      title: "The purchase didn't go through.",
+      message: 'Check your connection and payment method, then try again.',
+    },
+    unconfirmed: {
+      title: 'Your payment is safe.',
+      message: "We couldn't start your plan yet. Activating it won't charge you again.",
+    },
+    rejected: {
+      title: "We couldn't confirm this purchase.",
+      message: 'Contact us if you were charged.',
+    },
+    inUse: {
+      title: 'Another account has this subscription.',
+      message: 'Sign in to that account to use it.',
+    },
+  },
+  getHelp: 'Get help',
+  restore: {
+    action: 'Restore purchases',
+    inProgress: 'Restoring…',
+    outcomes: {
+      active: 'Your subscription is active',
+      notFound: 'No subscription to restore',
+      offline: "You're offline. Reconnect to restore purchases.",
+      unconfirmed: "We found your subscription but couldn't activate it. Try again.",
+      rejected: "We couldn't confirm your subscription. Contact support if you were charged.",
+      inUse: 'This subscription belongs to another Brickorbit account.',
+      failed: "Couldn't restore purchases. Try again.",
+    },
+  },
+  manage: {
+    action: 'Manage subscription',
+    directions: 'Subscriptions are managed in the App Store on an iPhone.',
+  },
+} as const;

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { styled } from 'styled-components/native';
+
+import { AppText, type AppTextProps } from '~/atoms/AppText';
+import { cardSurface } from '~/atoms/Card';
+import { Row } from '~/atoms/Flex';
+import { Icon } from '~/atoms/Icon';
+import { type PlanCellValue, type PlanRowName, usePlanRows } from '~/hooks/billing/usePlanRows';
+import type { PlanDefinition, PlanId } from '~/store/api';
+import { applyOpacity, radii, spacing } from '~/styles/theme';
+
+const TABLE_PADDING = 6;
+const MIN_REGULAR_WINDOW_WIDTH = 375;
+const REGULAR_LAYOUT = { columnWidth: 68, variant: 'caption' } as const;
+const COMPACT_LAYOUT = { columnWidth: 62, variant: 'small' } as const;
+const HIGHLIGHT_TIMING = { duration: 180 };
+
+type PlanTableProps = {
+  plans: PlanDefinition[];
+  highlightedPlanId: PlanId;
+  /** The feature that the user asked for. */
+  emphasizedRowName?: PlanRowName;
+};
+
+export function PlanTable({
+  plans,
+  highlightedPlanId,
+  emphasizedRowName,
+}: PlanTableProps): ReactElement {
+  const { t } = useTranslation();
+  const rows = usePlanRows(plans);
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const { columnWidth, variant } = isCompact ? COMPACT_LAYOUT : REGULAR_LAYOUT;
+  const highlightedIndex = plans.findIndex(({ id }) => id === highlightedPlanId);
+  const highlightOffset = (highlightedIndex + 1 - plans.length) * columnWidth;
+  const highlightStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: withTiming(highlightOffset, HIGHLIGHT_TIMING) }],
+  }));
+
+  function renderCells(values: PlanCellValue[], weight: AppTextProps['weight']): ReactElement[] {
+    return values.map((value, columnIndex) => (
+      <Cell key={columnIndex} style={{ width: columnWidth }}>
+        {typeof value === 'string' ? (
+          <AppText variant={variant} weight={weight} numberOfLines={1} adjustsFontSizeToFit>
+            {value}
+          </AppText>
+        ) : (
+          <Icon
+            name={value ? 'check' : 'minus'}
+            size={value ? 18 : 14}
+            color={value ? 'success' : 'textMuted'}
+          />
+        )}
+      </Cell>
+    ));
+  }
+
+  return (
+    <Container>
+      <Highlight style={[{ width: columnWidth }, highlightStyle]} />
+      <TableRow aria-hidden>
+        {renderCells(
+          plans.map(({ id }) => t(`plans.${id}`)),
+          'semibold'
+        )}
+      </TableRow>
+      {rows.map(({ name, label, values, accessibilityLabel }) => (
+        <TableRow key={name} accessible aria-label={accessibilityLabel}>
+          <RowLabel
+            variant={variant}
+            weight={name === emphasizedRowName ? 'medium' : 'regular'}
+            color={name === emphasizedRowName ? 'text' : 'textMuted'}>
+            {label}
+          </RowLabel>
+          {renderCells(values, 'regular')}
+        </TableRow>
+      ))}
+    </Container>
+  );
+}
+
+const Container = styled.View`
+  ${cardSurface}
+  padding: ${TABLE_PADDING}px ${TABLE_PADDING}px ${TABLE_PADDING}px ${spacing.md}px;
+`;
+
+const Highlight = styled(Animated.View)`
+  position: absolute;
+  top: ${TABLE_PADDING}px;
+  right: ${TABLE_PADDING}px;
+  bottom: ${TABLE_PADDING}px;
+  border: 2px solid ${({ theme }) => theme.colors.accent};
+  border-radius: ${radii.input}px;
+  background-color: ${({ theme }) => applyOpacity(theme.palette.cyan, 0.09)};
+`;
+
+const TableRow = styled(Row)`
+  justify-content: flex-end;
+  min-height: 36px;
+  padding: 3px 0;
+`;
+
+const RowLabel = styled(AppText)`
+  flex: 1;
+`;
+
+const Cell = styled.View`
+  align-items: center;
+  padding: 0 3px;
+`;

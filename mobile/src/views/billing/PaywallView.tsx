@@ -1,0 +1,121 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
+
+import { AppText } from '~/atoms/AppText';
+import { Column } from '~/atoms/Flex';
+import { Skeleton, SkeletonGroup } from '~/atoms/Skeleton';
+import { MIN_HERO_HEIGHT, PaywallHero } from '~/components/billing/PaywallHero';
+import { PlanOffer } from '~/components/billing/PlanOffer';
+import { PlanTable } from '~/components/billing/PlanTable';
+import { HeroHeader } from '~/components/layout/HeroHeader';
+import { Screen } from '~/components/layout/Screen';
+import { ScrollLayout } from '~/components/layout/ScrollLayout';
+import type { Paywall } from '~/hooks/billing/usePaywall';
+import type { PlanRowName } from '~/hooks/billing/usePlanRows';
+import { useAccount } from '~/hooks/useAccount';
+import { useHeroScroll } from '~/hooks/useHeroScroll';
+import type { PaywallReason } from '~/navigation/routes';
+import type { Account } from '~/store/api';
+import { radii, spacing } from '~/styles/theme';
+import { formatDayMonth } from '~/utils/formatTime';
+import { PaywallFooter } from '~/views/billing/PaywallFooter';
+
+const PAID_PLAN_IDS = ['builder', 'master'] as const;
+const TABLE_SKELETON_HEIGHT = 230;
+const CONTENT_STYLE = { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.xs };
+
+const ROW_NAMES_BY_REASON: Partial<Record<PaywallReason, PlanRowName>> = {
+  quota: 'models',
+  photos: 'photos',
+  ar: 'arAndExport',
+  export: 'arAndExport',
+};
+
+type PaywallViewProps = { paywall: Paywall; reason: PaywallReason; onClose: () => void };
+
+export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): ReactElement {
+  const { t } = useTranslation('billing');
+  const account = useAccount();
+  const { isCollapsed, onScroll } = useHeroScroll(MIN_HERO_HEIGHT);
+  const { currentPlanId, selectedPlanId, storeStatus } = paywall;
+  const plans = paywall.plansQuery.data?.items;
+  const hasOffers = storeStatus !== 'unavailable';
+
+  return (
+    <Screen edges={[]}>
+      <HeroHeader
+        title={t('headerTitle')}
+        isCollapsed={isCollapsed}
+        backKind="close"
+        onBack={onClose}
+      />
+      <ScrollLayout
+        bounces={false}
+        contentContainerStyle={CONTENT_STYLE}
+        scrollEventThrottle={16}
+        onScroll={onScroll}
+        footer={<PaywallFooter paywall={paywall} onClose={onClose} />}>
+        <PaywallHero reason={reason} />
+        <Column>
+          <AppText role="heading" variant="heading" align="center">
+            {t('title')}
+          </AppText>
+          <AppText variant="caption" color="textMuted" align="center">
+            {describeReason(t, reason, account)}
+          </AppText>
+        </Column>
+        {plans ? (
+          <PlanTable
+            plans={plans}
+            highlightedPlanId={hasOffers ? selectedPlanId : currentPlanId}
+            emphasizedRowName={ROW_NAMES_BY_REASON[reason]}
+          />
+        ) : (
+          <SkeletonGroup>
+            <Skeleton height={TABLE_SKELETON_HEIGHT} radius={radii.card} />
+          </SkeletonGroup>
+        )}
+        {hasOffers && (
+          <Offers role="radiogroup" aria-label={t('offer.group')}>
+            {PAID_PLAN_IDS.map((planId) => (
+              <PlanOffer
+                key={planId}
+                planId={planId}
+                price={paywall.getPrice(planId)}
+                isPriceLoading={storeStatus === 'loading'}
+                isCurrent={planId === currentPlanId}
+                isSelected={planId === selectedPlanId}
+                isDisabled={paywall.isPurchasing || paywall.outcome === 'unconfirmed'}
+                onPress={() => paywall.selectPlan(planId)}
+              />
+            ))}
+          </Offers>
+        )}
+      </ScrollLayout>
+    </Screen>
+  );
+}
+
+function describeReason(
+  t: TFunction<'billing'>,
+  reason: PaywallReason,
+  { plan, quota }: Account
+): string {
+  const { limit, remaining, resetsAt } = quota;
+  if (reason === 'quota' && remaining === 0) {
+    return resetsAt
+      ? t('reasons.monthQuota', { limit, date: formatDayMonth(resetsAt) })
+      : t('reasons.lifetimeQuota', { limit });
+  }
+  if (plan.id === 'master') {
+    return t('reasons.highestPlan');
+  }
+  return t(`reasons.${reason === 'quota' ? 'upgrade' : reason}`);
+}
+
+const Offers = styled.View`
+  flex-direction: row;
+  gap: 10px;
+`;
