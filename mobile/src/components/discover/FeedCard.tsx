@@ -54,19 +54,24 @@ export const FeedCard = memo(function FeedCard({ build }: FeedCardProps): ReactE
             <AppText variant="subheading" align="left" numberOfLines={2}>
               {title}
             </AppText>
-            <Row>
-              <Handle variant="caption" color="textMuted" numberOfLines={1}>
-                {`@${handle}`}
-              </Handle>
-              <Age variant="caption" color="textMuted" align="left">
-                {publishedAt !== null && ` · ${formatRelativeTime(publishedAt)}`}
-              </Age>
+            <Details>
+              <Byline>
+                <Handle
+                  variant="caption"
+                  color="textMuted"
+                  numberOfLines={1}>{`@${handle}`}</Handle>
+                {publishedAt !== null && (
+                  <Age
+                    variant="caption"
+                    color="textMuted">{` · ${formatRelativeTime(publishedAt)}`}</Age>
+                )}
+              </Byline>
               {pieceCount !== null && (
-                <PieceCount variant="caption" color="textMuted">
+                <AppText variant="caption" color="textMuted">
                   {t('common:counts.pieces', { count: pieceCount })}
-                </PieceCount>
+                </AppText>
               )}
-            </Row>
+            </Details>
           </Fill>
         </Caption>
       </PressableCard>
@@ -127,15 +132,20 @@ const Caption = styled(Row)`
   padding: ${spacing.sm}px 14px ${spacing.md}px 10px;
 `;
 
+const Details = styled(Row)`
+  flex-wrap: wrap;
+  justify-content: space-between;
+  column-gap: ${spacing.sm}px;
+`;
+
+const Byline = styled(Row)`
+  max-width: 100%;
+`;
+
 const Handle = styled(AppText)`
   flex-shrink: 1;
 `;
 
 const Age = styled(AppText)`
-  flex: 1 0 auto;
-`;
-
-const PieceCount = styled(AppText)`
   flex-shrink: 0;
-  margin-left: ${spacing.sm}px;
 `;

@@ -5,8 +5,8 @@ import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Icon } from '~/atoms/Icon';
-import { RemoteImage } from '~/atoms/RemoteImage';
 import { BuildBackdrop } from '~/components/builds/BuildBackdrop';
+import { SetThemeCover } from '~/components/discover/SetThemeCover';
 import type { ThemeSummary } from '~/store/api';
 import { getSetThemeStyle, type SetTheme } from '~/styles/setThemes';
 import { spacing } from '~/styles/theme';
@@ -24,14 +24,18 @@ export function SetThemeHero({ setTheme, summary }: SetThemeHeroProps): ReactEle
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { color, icon } = getSetThemeStyle(setTheme.slug);
-  const coverUrl = summary?.cover?.thumbnailUrl;
 
   return (
     <Backdrop
       color={color}
       hasFloorShadow={false}
       style={{ minHeight: insets.top + SET_THEME_HERO_HEIGHT }}>
-      {coverUrl && <Cover url={coverUrl} contentFit="contain" style={{ top: insets.top }} />}
+      <Cover
+        slug={setTheme.slug}
+        url={summary?.cover?.thumbnailUrl}
+        iconSize={112}
+        style={{ top: insets.top }}
+      />
       <Icon name={icon} size={30} tint={color} />
       <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
         {setTheme.name}
@@ -54,7 +58,7 @@ const Backdrop = styled(BuildBackdrop)`
   padding: ${spacing.screen}px;
 `;
 
-const Cover = styled(RemoteImage)`
+const Cover = styled(SetThemeCover)`
   position: absolute;
   right: ${spacing.sm}px;
   width: 48%;

@@ -8,8 +8,8 @@ import { AppText } from '~/atoms/AppText';
 import { Column } from '~/atoms/Flex';
 import { Icon } from '~/atoms/Icon';
 import { PressableScale } from '~/atoms/PressableScale';
-import { RemoteImage } from '~/atoms/RemoteImage';
 import { BuildBackdrop } from '~/components/builds/BuildBackdrop';
+import { SetThemeCover } from '~/components/discover/SetThemeCover';
 import { useCommunityNavigation } from '~/hooks/discover/useCommunityNavigation';
 import type { ThemeSummary } from '~/store/api';
 import { getSetThemeStyle } from '~/styles/setThemes';
@@ -39,13 +39,7 @@ export function SetThemeTile({ setTheme }: SetThemeTileProps): ReactElement {
           end={{ x: 1, y: 0.8 }}
           style={StyleSheet.absoluteFill}
         />
-        <Artwork>
-          {cover?.smallThumbnailUrl ? (
-            <Cover url={cover.smallThumbnailUrl} contentFit="contain" />
-          ) : (
-            <Icon name={icon} size={56} tint={applyOpacity(color, 0.3)} />
-          )}
-        </Artwork>
+        <Cover slug={slug} url={cover?.smallThumbnailUrl} iconSize={56} />
         <Icon name={icon} tint={color} />
         <Column>
           <AppText variant="label" numberOfLines={1}>
@@ -66,20 +60,13 @@ const Backdrop = styled(BuildBackdrop)`
   border-radius: ${radii.card}px;
 `;
 
-const Artwork = styled.View`
+const Cover = styled(SetThemeCover)`
   position: absolute;
   top: ${spacing.xs}px;
   right: 6px;
-  align-items: center;
-  justify-content: center;
   width: 50%;
-  max-height: 80px;
+  max-height: 74px;
   aspect-ratio: 1.15;
-`;
-
-const Cover = styled(RemoteImage)`
-  width: 100%;
-  height: 100%;
 `;
 
 // `textMuted` falls below 4.5:1 on the brighter tints.

@@ -14,7 +14,7 @@ import type { UserSummary } from '~/store/api';
 import { radii, spacing } from '~/styles/theme';
 
 const AVATAR_SIZE = 54;
-const CELL_WIDTH = 76;
+const CELL_WIDTH = 82;
 const SKELETON_CELL_COUNT = 5;
 
 type TopBuildersProps = {
@@ -32,7 +32,7 @@ export function TopBuilders({ builders }: TopBuildersProps): ReactElement {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: spacing.xs }}>
+        contentContainerStyle={{ paddingHorizontal: 2, paddingBottom: spacing.xs }}>
         {builders?.map(({ id, handle, ...user }) => (
           <PressableScale
             key={id}
@@ -61,5 +61,5 @@ export function TopBuilders({ builders }: TopBuildersProps): ReactElement {
 const Cell = styled(Column)`
   align-items: center;
   width: ${CELL_WIDTH}px;
-  padding: 0 2px;
+  padding: 0 ${spacing.xs}px;
 `;

@@ -39,9 +39,14 @@ export function BuilderRow({ user, detail, onPress, accessory }: BuilderRowProps
           </Name>
           {user.badge === 'master' && <Icon name={PLAN_ICONS.master.icon} size={16} color="gold" />}
         </Row>
-        <AppText variant="caption" color="textMuted" numberOfLines={1}>
-          {detail === undefined ? `@${handle}` : `@${handle} · ${detail}`}
-        </AppText>
+        <Details>
+          <Handle variant="caption" color="textMuted" numberOfLines={1}>{`@${handle}`}</Handle>
+          {detail !== undefined && (
+            <AppText variant="caption" color="textMuted">
+              {detail}
+            </AppText>
+          )}
+        </Details>
       </Fill>
     </>
   );
@@ -100,6 +105,15 @@ const Identity = styled.View`
 
 const PressableIdentity = styled(PressableScale)`
   ${identityLayout}
+`;
+
+const Details = styled(Row)`
+  flex-wrap: wrap;
+  column-gap: 10px;
+`;
+
+const Handle = styled(AppText)`
+  max-width: 100%;
 `;
 
 const Name = styled(AppText)`

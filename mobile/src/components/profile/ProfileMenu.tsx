@@ -44,8 +44,8 @@ export function ProfileMenu({ profile, onBlocked }: ProfileMenuProps): ReactElem
       {openSheet === 'block' && (
         <MutationSheet
           isDestructive
-          title={t('block.title', { handle })}
-          message={t('block.message')}
+          title={t('block.title')}
+          message={t('block.message', { handle })}
           confirmLabel={t('block.action')}
           confirmIcon="account-cancel-outline"
           successMessage={t('block.done', { handle })}

@@ -1,7 +1,8 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Avatar } from '~/atoms/Avatar';
@@ -15,7 +16,7 @@ import { SetThemeTag } from '~/components/setThemes/SetThemeTag';
 import { useCommunityNavigation } from '~/hooks/discover/useCommunityNavigation';
 import { useSetThemes } from '~/hooks/useSetThemes';
 import type { Profile } from '~/store/api';
-import { radii, sizes, spacing } from '~/styles/theme';
+import { applyOpacity, radii, sizes, spacing } from '~/styles/theme';
 import { formatNumber } from '~/utils/formatNumber';
 
 /** In points, below the status bar. */
@@ -31,6 +32,7 @@ type ProfileSummaryProps = {
 /** The top of a profile, from the banner to the counts. It extends under the status bar. */
 export function ProfileSummary({ profile, action }: ProfileSummaryProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { background } = useTheme().colors;
   const { getSetTheme } = useSetThemes();
   const { openSetTheme } = useCommunityNavigation();
 
@@ -39,12 +41,17 @@ export function ProfileSummary({ profile, action }: ProfileSummaryProps): ReactE
       <ProfileBanner
         color={profile.profileColor}
         pattern={profile.bannerPattern}
-        style={{ height: insets.top + PROFILE_BANNER_HEIGHT }}
-      />
+        style={{ height: insets.top + PROFILE_BANNER_HEIGHT }}>
+        {/* Keeps the status bar legible on the brightest profile colours. */}
+        <LinearGradient
+          colors={[applyOpacity(background, 0.5), applyOpacity(background, 0)]}
+          style={{ height: 2 * insets.top }}
+        />
+      </ProfileBanner>
       <Body>
         <AvatarRow>
           <OverlappingRing>
-            <Avatar user={profile} size={AVATAR_SIZE} />
+            <Avatar isPale user={profile} size={AVATAR_SIZE} />
           </OverlappingRing>
           {action}
         </AvatarRow>
@@ -127,7 +134,7 @@ const Body = styled(Column)`
 const AvatarRow = styled(Row)`
   align-items: flex-start;
   justify-content: space-between;
-  padding-bottom: 2px;
+  padding-bottom: 6px;
 `;
 
 const OverlappingRing = styled(AvatarRing)`

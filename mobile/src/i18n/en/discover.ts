@@ -33,7 +33,7 @@ export const discover = {
   },
   noMatches: {
     title: 'No matches',
-    builds: 'No build matches “{{text}}”. Try the start of a title, theme, set number or name.',
+    builds: 'No build matches “{{text}}”. Try the start of a word.',
     buildsInSetTheme: 'No build in {{name}} matches “{{text}}”.',
     builders: 'No builder matches “{{text}}”. Try the start of a name or handle.',
     searchAllThemes: 'Search all themes',

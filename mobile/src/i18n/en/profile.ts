@@ -9,7 +9,6 @@ export const profile = {
     following: 'following',
   },
   segments: { label: 'What to show', builds: 'Builds', collections: 'Collections' },
-  badges: { pinned: 'Pinned', hidden: 'Hidden' },
   empty: {
     builds: {
       title: 'No builds yet',
@@ -64,15 +63,14 @@ export const profile = {
   block: {
     action: 'Block',
     description: 'Hides you from each other',
-    title: 'Block @{{handle}}?',
+    title: 'Block this builder?',
     message:
-      "You won't see each other's profiles or builds in the app, and you'll stop following each other. We won't tell them. You can unblock them in Settings.",
+      "You and @{{handle}} won't see each other's profiles or builds in the app, and you'll stop following each other. We won't tell them. You can unblock them in Settings.",
     done: 'You blocked @{{handle}}',
   },
   collection: {
-    title: 'Collection',
-    private: 'Only you can see it',
-    public: 'Public',
+    private: 'Private collection',
+    public: 'Public collection',
     edit: 'Edit collection',
     share: 'Share collection',
     notFoundTitle: 'Collection not found',
@@ -80,7 +78,7 @@ export const profile = {
   },
   setup: {
     title: 'Set up your profile',
-    message: 'This is how other builders will see you. You can change it at any time.',
+    message: 'This is how other builders will see you.',
     submit: 'Save and explore',
     signOut: 'Sign out',
   },
@@ -132,6 +130,7 @@ export const profile = {
   patterns: { label: 'Banner pattern', dots: 'Dots', wall: 'Wall', grid: 'Grid', plain: 'Plain' },
   pins: {
     title: 'Pinned builds',
+    badge: 'Pinned',
     message: '{{selected}} of {{limit}} chosen. They come first on your profile, in this order.',
     emptyTitle: 'Nothing to pin yet.',
     emptyMessage: 'Publish a build, then pin it to the top of your profile.',

@@ -30,7 +30,7 @@ export function SetThemeScreen({ navigation, route }: RootScreenProps<'SetTheme'
       <BuildGrid
         {...getHeaderListProps(list, detail)}
         keyExtractor={({ id }) => id}
-        renderTile={(build) => <PublishedBuildTile build={build} />}
+        renderTile={(build) => <PublishedBuildTile isThemeImplied build={build} />}
         onScroll={onScroll}
         ListHeaderComponent={
           <>

@@ -5,8 +5,7 @@ import { IconButton } from '~/atoms/IconButton';
 import { Screen } from '~/components/layout/Screen';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { ShareLinkButton } from '~/components/profile/ShareLinkButton';
-import { NotFoundState } from '~/components/states/NotFoundState';
-import { QueryErrorState } from '~/components/states/QueryErrorState';
+import { QueryStateScreen } from '~/components/states/QueryStateScreen';
 import { useCollectionPage } from '~/hooks/profile/useCollectionPage';
 import type { RootScreenProps } from '~/navigation/routes';
 import { CollectionLoadingView, CollectionView } from '~/views/profile/CollectionView';
@@ -18,38 +17,33 @@ export function CollectionScreen({
   const { t } = useTranslation('profile');
   const { collectionId } = route.params;
   const page = useCollectionPage(collectionId);
-  const { data: collection, error, isNotFound } = page.collectionQuery;
+  const collection = page.collectionQuery.data;
 
-  function renderContent(): ReactElement {
-    if (isNotFound) {
-      return (
-        <NotFoundState
-          title={t('collection.notFoundTitle')}
-          message={t('collection.notFoundMessage')}
-          onBack={navigation.goBack}
-        />
-      );
-    }
-    if (collection) {
-      return <CollectionView collection={collection} page={page} />;
-    }
-    return error ? <QueryErrorState query={page.collectionQuery} /> : <CollectionLoadingView />;
+  if (!collection) {
+    return (
+      <QueryStateScreen
+        query={page.collectionQuery}
+        notFoundText={{
+          title: t('collection.notFoundTitle'),
+          message: t('collection.notFoundMessage'),
+        }}
+        skeleton={<CollectionLoadingView />}
+      />
+    );
   }
-
   return (
     <Screen>
       <ScreenHeader
-        title={t('collection.title')}
         onBack={navigation.goBack}
         actions={
           <>
-            {collection?.shareUrl && (
+            {collection.shareUrl && (
               <ShareLinkButton
                 label={t('collection.share')}
                 link={{ url: collection.shareUrl, title: collection.name }}
               />
             )}
-            {collection?.isOwn && (
+            {collection.isOwn && (
               <IconButton
                 icon="pencil-outline"
                 label={t('collection.edit')}
@@ -59,7 +53,7 @@ export function CollectionScreen({
           </>
         }
       />
-      {renderContent()}
+      <CollectionView collection={collection} page={page} />
     </Screen>
   );
 }

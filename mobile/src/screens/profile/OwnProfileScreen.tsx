@@ -11,7 +11,11 @@ export function OwnProfileScreen(): ReactElement {
   const { handle } = useOwnProfile();
   // A tab stays mounted, and other users change its follower count.
   const prefetchProfile = api.usePrefetch('getProfile', { ifOlderThan: MAX_COUNT_AGE_SECONDS });
-  useFocusEffect(useCallback(() => prefetchProfile({ handle }), [handle, prefetchProfile]));
+  useFocusEffect(
+    useCallback(() => {
+      void prefetchProfile({ handle });
+    }, [handle, prefetchProfile])
+  );
 
   return <ProfileView key={handle} isOwn handle={handle} />;
 }

@@ -35,8 +35,8 @@ export function ProfileSetupScreen(): ReactElement {
         }>
         <AppText color="textMuted">{t('setup.message')}</AppText>
         <ProfilePreview form={form} />
-        <ColorField control={form.control} />
         <IdentityFields form={form} />
+        <ColorField control={form.control} />
         <Button
           isCompact
           variant="text"

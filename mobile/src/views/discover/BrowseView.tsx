@@ -26,7 +26,11 @@ export function BrowseView({ onSelectRecentSearch }: BrowseViewProps): ReactElem
   const listRef = useTabListRef<ThemeSummary>();
   const query = useQueryState(useListThemesQuery());
   const prefetchThemes = api.usePrefetch('listThemes', { ifOlderThan: MAX_COUNT_AGE_SECONDS });
-  useFocusEffect(useCallback(() => prefetchThemes(), [prefetchThemes]));
+  useFocusEffect(
+    useCallback(() => {
+      void prefetchThemes();
+    }, [prefetchThemes])
+  );
 
   return (
     <>

@@ -30,7 +30,7 @@ export function AvatarButton({ user, avatar }: AvatarButtonProps): ReactElement 
         disabled={isPicking}
         onPress={url === null ? pickAvatar : () => setIsMenuOpen(true)}>
         <AvatarRing>
-          <Avatar user={{ ...user, avatarUrl: url }} size={AVATAR_SIZE} />
+          <Avatar isPale user={{ ...user, avatarUrl: url }} size={AVATAR_SIZE} />
         </AvatarRing>
         <CameraMark>
           {isPicking ? (

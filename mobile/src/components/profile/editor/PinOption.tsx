@@ -8,11 +8,11 @@ import { PressableScale } from '~/atoms/PressableScale';
 import { SelectionMark } from '~/atoms/forms/SelectionMark';
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import { useSetThemes } from '~/hooks/useSetThemes';
-import type { BuildSummary } from '~/store/api';
+import type { LibraryBuild } from '~/store/library/libraryBuild';
 import { radii, spacing } from '~/styles/theme';
 
 type PinOptionProps = {
-  build: BuildSummary;
+  build: LibraryBuild;
   /** The build's index among the pins, or -1. */
   pinIndex: number;
   isAtLimit: boolean;
@@ -20,7 +20,7 @@ type PinOptionProps = {
 };
 
 export function PinOption({ build, pinIndex, isAtLimit, onPress }: PinOptionProps): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation('build');
   const { getSetTheme } = useSetThemes();
   const isPinned = pinIndex >= 0;
 
@@ -37,7 +37,7 @@ export function PinOption({ build, pinIndex, isAtLimit, onPress }: PinOptionProp
           {build.title}
         </AppText>
         <AppText variant="caption" color="textMuted">
-          {build.hidden ? t('badges.hidden') : getSetTheme(build.theme).name}
+          {build.hidden ? t('status.hidden') : getSetTheme(build.theme).name}
         </AppText>
       </Fill>
       {isPinned ? (

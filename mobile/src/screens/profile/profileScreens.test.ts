@@ -1,0 +1,146 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { setPreviewControls } from '../../../dev/previewControls';
+import {
+  createBuilder,
+  createCommunityServices,
+  createDeferredResponse,
+  createProfile,
+} from '../../../test/communityFactories';
+import { createBuildSummary, createPage } from '../../../test/factories';
+import { createFailure } from '../../../test/fakeServer';
+import { renderApp } from '../../../test/renderApp';
+import { pressControl } from '../../../test/viewer/renderRoute';
+
+async function openScreen(name, params, responsesByRoute = {}) {
+  const services = createCommunityServices();
+  for (const [route, response] of Object.entries(responsesByRoute)) {
+    services.server.stubRoute(route, response);
+  }
+  const app = await renderApp(services);
+  await act(async () => app.navigation.navigate(name, params));
+  return app;
+}
+
+const openProfile = (responsesByRoute) =>
+  openScreen('Profile', { handle: 'tomek' }, responsesByRoute);
+
+describe('Profile', () => {
+  it('shows a follow and its count before the server answers', async () => {
+    await openProfile({ 'POST /follows': createDeferredResponse().handleRequest });
+
+    await pressControl('Follow @tomek');
+
+    expect(screen.getByLabelText('Following @tomek')).toBeOnTheScreen();
+    expect(screen.getByLabelText('5 followers')).toBeOnTheScreen();
+  });
+
+  it('rolls a failed follow back and says why', async () => {
+    await openProfile({ 'POST /follows': createFailure(429, 'rate_limited') });
+
+    await pressControl('Follow @tomek');
+
+    expect(await screen.findByText(/@tomek\. Too many tries/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Follow @tomek')).toBeOnTheScreen();
+    expect(screen.getByLabelText('4 followers')).toBeOnTheScreen();
+  });
+
+  it('disables Follow when offline', async () => {
+    await openProfile();
+    const followButton = await screen.findByLabelText('Follow @tomek');
+
+    await act(async () => setPreviewControls({ isOnline: false }));
+
+    expect(followButton).toBeDisabled();
+    expect(screen.getByText("You're offline. Showing what was saved.")).toBeOnTheScreen();
+  });
+
+  it('lists a pinned build first and only once', async () => {
+    const newBuild = createBuildSummary({ id: 'new', title: 'Crane' });
+    const pinnedBuild = createBuildSummary({ id: 'old', title: 'Mill' });
+
+    await openProfile({
+      'GET /users/tomek': createProfile({ pinnedBuilds: [pinnedBuild] }),
+      'GET /users/tomek/builds': createPage([newBuild, pinnedBuild]),
+    });
+
+    const tiles = await screen.findAllByLabelText(/ pieces$/);
+    expect(tiles).toHaveLength(2);
+    expect(tiles[0]).toHaveAccessibleName('Mill, Pinned, 271 pieces');
+  });
+
+  it('omits a pinned build of another theme when a chip is selected', async () => {
+    await openProfile({
+      'GET /users/tomek': createProfile({
+        themes: ['city', 'creator'],
+        pinnedBuilds: [createBuildSummary({ title: 'Mill', theme: 'creator' })],
+      }),
+      'GET /users/tomek/builds': ({ params }) =>
+        createPage(
+          params.theme ? [createBuildSummary({ id: 'bus', title: 'Bus', theme: 'city' })] : []
+        ),
+    });
+
+    await pressControl('City');
+
+    expect(await screen.findByText('Bus')).toBeOnTheScreen();
+    expect(screen.queryByText('Mill')).toBeNull();
+  });
+
+  it("shares the profile's web address", async () => {
+    const { services } = await openProfile();
+    await pressControl('Share profile');
+
+    await pressControl('Share link');
+
+    expect(services.sharing.shareLink).toHaveBeenCalledWith({
+      url: 'https://brickorbit.test/u/tomek',
+      title: 'Tomek',
+    });
+  });
+
+  it('keeps Settings reachable when the own profile fails to load', async () => {
+    await openScreen('Tabs', { screen: 'OwnProfile' });
+
+    expect(await screen.findByText("That didn't load")).toBeOnTheScreen();
+    expect(screen.getByLabelText('Settings')).toBeEnabled();
+  });
+});
+
+describe('Following list', () => {
+  it('follows again on Undo after the unfollowed row has gone', async () => {
+    const { services } = await openScreen(
+      'FollowList',
+      { handle: 'mira_builds', list: 'following' },
+      {
+        'GET /users/mira_builds/following': createPage([createBuilder({ isFollowing: true })]),
+        'DELETE /follows/user-2': null,
+        'POST /follows': null,
+      }
+    );
+    await screen.findByText('Tomek');
+    services.server.stubRoute('GET /users/mira_builds/following', createPage([]));
+    await pressControl('Following @tomek');
+    await screen.findByText('Not following anyone');
+
+    await pressControl('Undo');
+
+    await waitFor(() =>
+      expect(services.server.getRequests('POST /follows')).toMatchObject([
+        { body: { userId: 'user-2' } },
+      ])
+    );
+  });
+});
+
+describe('Collection', () => {
+  it('says that a deleted or private collection was not found', async () => {
+    await openScreen(
+      'Collection',
+      { collectionId: 'gone' },
+      { 'GET /collections/gone': createFailure(404, 'not_found') }
+    );
+
+    expect(await screen.findByText('Collection not found')).toBeOnTheScreen();
+  });
+});
