@@ -25,6 +25,7 @@ import { ProfileScreen } from '~/screens/profile/ProfileScreen';
 import { ProfileSetupScreen } from '~/screens/profile/ProfileSetupScreen';
 import { AboutScreen } from '~/screens/settings/AboutScreen';
 import { BlockedBuildersScreen } from '~/screens/settings/BlockedBuildersScreen';
+import { LicensesScreen } from '~/screens/settings/LicensesScreen';
 import { SettingsScreen } from '~/screens/settings/SettingsScreen';
 
 const Stack = createStackNavigator<RootStackParamList>();
@@ -70,6 +71,7 @@ export function RootNavigator(): ReactElement {
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="BlockedBuilders" component={BlockedBuildersScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="Licenses" component={LicensesScreen} />
           <Stack.Screen name="ModerationQueue" component={ModerationQueueScreen} />
           <Stack.Group screenOptions={MODAL_OPTIONS}>
             <Stack.Screen name="Camera" component={CameraScreen} />

@@ -52,6 +52,7 @@ export type RootStackParamList = {
   Settings: undefined;
   BlockedBuilders: undefined;
   About: undefined;
+  Licenses: undefined;
   ModerationQueue: undefined;
 };
 

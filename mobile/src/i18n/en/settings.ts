@@ -1,1 +1,71 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  version: 'Brickorbit {{version}}',
+  plan: {
+    title: '{{plan}} plan',
+    lifetimeUsage: '{{remaining}} of {{limit}} free models left',
+    monthUsage: '{{remaining}} of {{limit}} left this month · resets {{date}}',
+    usageLabel: 'Models left',
+    seePlans: 'See plans',
+    comparePlans: 'Compare plans',
+  },
+  appearance: {
+    label: 'Appearance',
+    options: { system: 'System', light: 'Light', dark: 'Dark' },
+  },
+  blocked: {
+    title: 'Blocked builders',
+    note: "You and these builders can't see each other in the app.",
+    emptyTitle: "You haven't blocked anyone",
+    emptyMessage: 'To block a builder, open their profile and choose Block from its menu.',
+    unblock: 'Unblock',
+    unblockLabel: 'Unblock @{{handle}}',
+    confirmTitle: 'Unblock @{{handle}}?',
+    confirmMessage:
+      "You'll be able to see each other's profiles and builds again. Earlier follows don't come back.",
+    done: 'You unblocked @{{handle}}',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your builds and plan stay in your account. Sign in as {{email}} to get back to them.',
+    draftsTitle_one: '{{count, number}} draft will be deleted.',
+    draftsTitle_other: '{{count, number}} drafts will be deleted.',
+    draftsMessage: 'Drafts and unfinished uploads are kept only on this phone.',
+    confirmWithDrafts_one: 'Delete draft and sign out',
+    confirmWithDrafts_other: 'Delete drafts and sign out',
+  },
+  deleteAccount: {
+    action: 'Delete account',
+    title: 'Delete your account?',
+    message:
+      "You're signed out everywhere, and your profile, builds and links disappear at once. Your photos, models and records are erased within 30 days.",
+    subscriptionTitle: "This doesn't cancel a subscription.",
+    subscriptionMessage: 'If you have one, cancel it separately in the App Store.',
+    paidSubscriptionTitle: "This doesn't cancel your subscription.",
+    paidSubscriptionMessage: "Cancel it separately, or you'll still be charged.",
+    manage: 'Manage',
+    acknowledgement: "I know this can't be undone",
+    done: 'Your account has been deleted',
+  },
+  about: {
+    row: 'About, terms and privacy',
+    title: 'About',
+    version: 'Version {{version}}',
+    support: 'Help and support',
+    terms: 'Terms of use',
+    privacy: 'Privacy policy',
+    creditsTitle: 'Illustrations',
+    credit: 'by {{author}}',
+    creditsNote:
+      'Rendered from models in the LDraw Official Model Repository (CCAL 2.0), with parts from LDraw.org (CC BY 4.0).',
+    independence:
+      'Brickorbit is independent of every brick maker. Theme names belong to their owners.',
+  },
+  licenses: {
+    title: 'Open-source licences',
+    note: 'Brickorbit is built with this software. Thank you to everyone who made it.',
+    published: 'Published under the {{license}} licence.',
+    read: 'Read the licence',
+  },
+} as const;

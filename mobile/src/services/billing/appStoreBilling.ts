@@ -11,7 +11,7 @@ const SUBSCRIPTIONS_URL = 'https://apps.apple.com/account/subscriptions';
 
 export function createAppStoreBilling(appStore: AppStoreModule, api: ApiClient): BillingServices {
   async function fetchPlans(): Promise<PlanDefinition[]> {
-    const { items } = await api.sendRequest<ListPlansApiResponse>({ url: '/plans' });
+    const { items } = (await api.sendRequest({ url: '/plans' })) as ListPlansApiResponse;
     return items;
   }
 
@@ -37,7 +37,7 @@ export function createAppStoreBilling(appStore: AppStoreModule, api: ApiClient):
     async purchase(planId) {
       // These requests also prevent a payment while the server or the session is unusable.
       const [account, plans] = await Promise.all([
-        api.sendRequest<Account>({ url: '/me' }),
+        api.sendRequest({ url: '/me' }) as Promise<Account>,
         fetchPlans(),
       ]);
       const productId = plans.find((plan) => plan.id === planId)?.productId;
