@@ -1,7 +1,6 @@
 import type { FrameView } from '../alignment/frame.js';
 import type { NetworkRunner } from '../networks/networkRunner.js';
 import { convertToPlanar } from '../networks/planarLayout.js';
-
 import { MAP_SIZE } from '../networks/viewNetwork.js';
 import type { Volume } from './volume.js';
 

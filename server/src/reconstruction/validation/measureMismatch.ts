@@ -4,7 +4,7 @@ import { computeMean } from '../math/statistics.js';
 import { comparePalettes } from './comparePalettes.js';
 
 /** The sides of one build can have different colours, so colour alone stays below every limit. */
-const MAX_PALETTE_MISMATCH = 0.7;
+const MAX_PALETTE_MISMATCH = 0.65;
 /** The value of each measure that alone gives a mismatch of 1. */
 const OUTSIDE_FRACTION_SCALE = 0.4;
 const SURFACE_COST_SCALE = 60;

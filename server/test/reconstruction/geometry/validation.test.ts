@@ -1,0 +1,79 @@
+import { describe, expect, it } from 'vitest';
+
+import type { Vector3 } from '../../../src/reconstruction/math/vector.js';
+import { checkBuild } from '../../../src/reconstruction/validation/checkBuild.js';
+import { checkPhoto } from '../../../src/reconstruction/validation/checkPhoto.js';
+import { comparePalettes } from '../../../src/reconstruction/validation/comparePalettes.js';
+import type { Photo } from '../../../src/reconstruction/views/decodePhoto.js';
+import { findTouchedBorders } from '../../../src/reconstruction/views/frameBorders.js';
+import { createView } from './viewFactories.js';
+
+function createPhoto(getLevel: (x: number, y: number) => number): Photo {
+  const data = new Uint8Array(320 * 320 * 3).map((_, index) =>
+    getLevel(Math.floor(index / 3) % 320, Math.floor(index / 960))
+  );
+  return { angle: 'back', pixels: { width: 320, height: 320, channelCount: 3, data } };
+}
+
+function isInCenter(x: number, y: number) {
+  return Math.abs(x - 160) < 40 && Math.abs(y - 160) < 40;
+}
+
+describe('checkPhoto', () => {
+  it('accepts a well-lit build on a black cloth', () => {
+    expect(() => checkPhoto(createPhoto((x, y) => (isInCenter(x, y) ? 200 : 5)))).not.toThrow();
+  });
+
+  it('throws photo_too_dark when even the highlights are dark', () => {
+    expect(() => checkPhoto(createPhoto((x, y) => (isInCenter(x, y) ? 30 : 5)))).toThrow(
+      expect.objectContaining({
+        code: 'photo_too_dark',
+        angle: 'back',
+        message: 'The highlight level is 0.118; expected at least 0.18',
+      })
+    );
+  });
+
+  it('throws photo_too_blurry when edges are smeared in one direction', () => {
+    const photo = createPhoto((x, y) => 100 + 60 * Math.sin(x / 10) + (y > 160 ? 80 : 0));
+
+    expect(() => checkPhoto(photo)).toThrow(expect.objectContaining({ code: 'photo_too_blurry' }));
+  });
+});
+
+describe('checkBuild', () => {
+  it('accepts a centred build that touches the frame', () => {
+    const view = createView({ focalLengthMm: 85 });
+
+    expect(findTouchedBorders(view)).not.toEqual([]);
+    expect(() => checkBuild(view, view)).not.toThrow();
+  });
+
+  it.each<[string, string, Parameters<typeof createView>[0]]>([
+    ['build_too_small', 'far away', { focalLengthMm: 12 }],
+    ['build_out_of_frame', 'mostly beyond one border', { aimOffset: [0.8, 0, -0.37] }],
+    ['build_out_of_frame', 'beyond every border', { focalLengthMm: 250 }],
+  ])('throws %s when the build is %s', (code, _, options) => {
+    const view = createView(options);
+
+    expect(() => checkBuild(view, view)).toThrow(expect.objectContaining({ code, angle: 'front' }));
+  });
+
+  it('throws no_build_found when the network cannot tell the size of the object', () => {
+    const view = createView();
+    view.cameraErrors.logMetric = 0.5;
+
+    expect(() => checkBuild(view, view)).toThrow(
+      expect.objectContaining({ code: 'no_build_found' })
+    );
+  });
+});
+
+describe('comparePalettes', () => {
+  it.each<[number, string, Vector3]>([
+    [1, 'the same red in shade', [0.45, 0.05, 0.05]],
+    [0, 'green', [0.1, 0.8, 0.1]],
+  ])('returns %d for red and %s', (expected, _, color) => {
+    expect(comparePalettes(createView(), createView({ color }))).toBeCloseTo(expected);
+  });
+});
