@@ -113,6 +113,14 @@ describe('hidden surfaces', () => {
     expect(readTexture(model, [0.05, 0.05, -0.025])).toEqual(RED);
   });
 
+  it('does not mirror a wall that an oblique photo shows in another colour', async () => {
+    const model = await textureScene([[0.14, 0.05, 0.37], LEFT], (_, normal) =>
+      normal[0] < -0.9 ? BLUE : RED
+    );
+
+    expect(readTexture(model, [0.05, 0.05, 0])).toEqual(RED);
+  });
+
   it('continues the colour bands of the neighbouring walls when neither side is shown', async () => {
     const model = await textureScene([FRONT, BACK], ([, y]) => (y > 0.05 ? RED : BLUE));
 

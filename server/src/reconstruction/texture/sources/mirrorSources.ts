@@ -6,9 +6,11 @@ import {
   subtractVectors,
   writeVector,
 } from '../../math/vector.js';
+import { measureLightStep } from '../color/measureLightStep.js';
 import { NO_SURFEL } from '../surfels/createSurfels.js';
 import type { Surface } from '../surfels/sampleSurface.js';
 import { selectLabels } from '../surfels/selectLabels.js';
+import { smoothValues } from '../surfels/surfelGraph.js';
 import { type Counterparts, findCounterparts } from './findCounterparts.js';
 import type { Symmetry } from './findSymmetries.js';
 import { type MirrorPlane, mirrorPoint } from './mirrorPlane.js';
@@ -26,14 +28,21 @@ const MIRROR_SCORE_FACTOR = 0.8;
 const MAX_REPLACEABLE_SCORE = 0.45;
 /** Below `MIN_SCORE`, so that whatever is good enough on one side is mirrored to the other. */
 const HIDDEN_SCORE = MIRROR_SCORE_FACTOR * MIN_SCORE;
+/** A photo of this score or more is evidence of a surfel's true colour. */
+const MIN_EVIDENCE_SCORE = 0.17;
+/** Scores are smoothed, so that a narrow ledge is no evidence. */
+const EVIDENCE_SMOOTHING_PASS_COUNT = 4;
+/** Applies where that evidence differs: a symmetric shape need not have symmetric colours. */
+const CONTRADICTION_FACTOR = 0.15;
 
 function scoreMirrorImages(
-  { positions, modelSize }: Surface,
+  { graph, positions, modelSize }: Surface,
   map: SourceMap,
   plane: MirrorPlane,
   counterparts: Counterparts
 ): Float32Array {
-  return map.scores.map((_, surfel) => {
+  const smoothScores = smoothValues(graph, map.scores, EVIDENCE_SMOOTHING_PASS_COUNT);
+  return map.scores.map((ownScore, surfel) => {
     const counterpart = counterparts.surfels[surfel];
     if (counterpart === NO_SURFEL) return 0;
     const label = map.labels[counterpart];
@@ -52,7 +61,15 @@ function scoreMirrorImages(
       EXACT_MATCH_DISTANCE
     );
     const score = map.scores[counterpart];
-    return match * Math.min(MIRROR_SCORE_FACTOR * score, MAX_MIRROR_SCORE * Math.sqrt(score));
+    const isContradicted =
+      Math.min(ownScore, smoothScores[surfel]) >= MIN_EVIDENCE_SCORE &&
+      !measureLightStep(readVector(map.colors, surfel), readVector(map.colors, counterpart));
+    const colorFactor = isContradicted ? CONTRADICTION_FACTOR : 1;
+    return (
+      match *
+      colorFactor *
+      Math.min(MIRROR_SCORE_FACTOR * score, MAX_MIRROR_SCORE * Math.sqrt(score))
+    );
   });
 }
 
