@@ -23,7 +23,7 @@ export function SampleViewfinder({ ref, onReady, onError }: ViewfinderProps): Re
   const samplesUrl = `${useServices().api.baseUrl}/dev/samples`;
   const uri = `${samplesUrl}/${controls.cameraSample}/${angle}.jpg`;
 
-  useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri, mimeType: 'image/jpeg' }) }));
+  useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri }) }));
 
   function handleLoad(): void {
     if (controls.isCameraBroken) {

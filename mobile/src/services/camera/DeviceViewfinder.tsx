@@ -17,8 +17,7 @@ export function DeviceViewfinder({
       if (!cameraRef.current) {
         throw new Error('takePhoto was called on an unmounted CameraView');
       }
-      const { uri } = await cameraRef.current.takePictureAsync({ quality: 1 });
-      return { uri, mimeType: 'image/jpeg' };
+      return cameraRef.current.takePictureAsync({ quality: 1 });
     },
   }));
 

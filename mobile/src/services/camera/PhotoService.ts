@@ -1,7 +1,6 @@
 /** A temporary file from the camera or the gallery, in any format. */
 export interface SourcePhoto {
   uri: string;
-  mimeType?: string;
 }
 
 /** Upright, opaque sRGB without EXIF data. */
@@ -19,7 +18,7 @@ export interface PhotoService {
   pickSquarePhoto(): Promise<SourcePhoto | null>;
   /**
    * Reduces the long side to `maxSidePx`, and never enlarges. It deletes `source`, and rejects when
-   * the phone cannot decode it.
+   * it is truncated or the phone cannot decode it.
    */
   convertToJpeg(source: SourcePhoto, maxSidePx: number): Promise<JpegPhoto>;
 }

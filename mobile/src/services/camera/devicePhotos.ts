@@ -1,15 +1,16 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import type { PhotoService, SourcePhoto } from './PhotoService';
+import type { JpegPhoto, PhotoService } from './PhotoService';
 import { encodeJpeg } from './encodeJpeg';
+import { hasEndMarker, isJpeg } from './jpegMarkers';
 import type { FileService } from '../files/FileService';
 
 /**
  * Decodes with the operating system, which knows HEIC and applies the EXIF orientation. Resolves to
- * the URI of a temporary file, at most `maxSidePx` a side, that keeps any transparency.
+ * the URI of a temporary file in `format`, at most `maxSidePx` a side.
  */
-async function resizePhoto({ uri, mimeType }: SourcePhoto, maxSidePx: number): Promise<string> {
+async function resizePhoto(uri: string, maxSidePx: number, format: SaveFormat): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   let image: ImageRef | undefined;
   try {
@@ -22,13 +23,27 @@ async function resizePhoto({ uri, mimeType }: SourcePhoto, maxSidePx: number): P
       image = await context.renderAsync();
       fullSizeImage.release();
     }
-    // PNG is far slower to encode, and a JPEG source has no transparency to keep.
-    const format = mimeType === 'image/jpeg' ? SaveFormat.JPEG : SaveFormat.PNG;
     return (await image.saveAsync({ format, compress: 1 })).uri;
   } finally {
     // A 48-megapixel bitmap takes about 190 MB, too much to leave to the garbage collector.
     image?.release();
     context.release();
+  }
+}
+
+async function convertFile(files: FileService, uri: string, maxSidePx: number): Promise<JpegPhoto> {
+  const sourceBytes = await files.readBytes(uri);
+  // A decoder may accept a truncated JPEG and leave the missing part blank.
+  if (isJpeg(sourceBytes) && !hasEndMarker(sourceBytes)) {
+    throw new Error(`The JPEG of ${sourceBytes.length} bytes has no end marker`);
+  }
+  // PNG keeps transparency but is far slower to encode, and a JPEG has none to keep.
+  const format = isJpeg(sourceBytes) ? SaveFormat.JPEG : SaveFormat.PNG;
+  const resizedUri = await resizePhoto(uri, maxSidePx, format);
+  try {
+    return encodeJpeg(await files.readBytes(resizedUri));
+  } finally {
+    await files.deleteTemporaryFile(resizedUri);
   }
 }
 
@@ -56,15 +71,7 @@ export function createDevicePhotos(files: FileService): PhotoService {
       return assets?.[0] ?? null;
     },
 
-    async convertToJpeg(source, maxSidePx) {
-      const resizedUri = await resizePhoto(source, maxSidePx).finally(() =>
-        files.deleteTemporaryFile(source.uri)
-      );
-      try {
-        return encodeJpeg(await files.readBytes(resizedUri));
-      } finally {
-        await files.deleteTemporaryFile(resizedUri);
-      }
-    },
+    convertToJpeg: ({ uri }, maxSidePx) =>
+      convertFile(files, uri, maxSidePx).finally(() => files.deleteTemporaryFile(uri)),
   };
 }
