@@ -14,7 +14,7 @@ const BUILD_TOOL_PATTERNS = [
   /^@babel\/(?!runtime$)/,
   /^@expo\/(?!vector-icons$)/,
   /babel-|metro|jest|codegen|gradle|autolinking|hermes-compiler|devtools|[/-]cli\b/,
-  /^(commander|glob|tinyglobby|yargs)$/,
+  /^(bugsnag-build-reporter|commander|glob|tinyglobby|yargs)$/,
 ];
 
 /** Gradle dependencies of modules/ar-view. */
