@@ -1,9 +1,9 @@
 export interface NetworkService {
   /**
-   * Calls `listener` with the current state as soon as it is known, then on every change.
+   * Calls `listener` with the current state, then on every change. The state starts as online.
    * Returns the function that unsubscribes.
    */
   subscribe(listener: (isOnline: boolean) => void): () => void;
-  /** Checks now instead of at the next interval. Listeners receive any change. */
+  /** Call it when a request gets no response. Listeners receive any change. */
   checkConnection(): void;
 }
