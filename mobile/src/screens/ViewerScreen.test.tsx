@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { GLView } from 'expo-gl';
 import { AppState } from 'react-native';
 
 import { ViewerScreen } from '~/screens/ViewerScreen';
@@ -9,7 +10,7 @@ import { parseModel } from '~/viewer/parseModel';
 import { setPreviewControls } from '../../dev/previewControls';
 import { createBuild } from '../../test/factories';
 import { createFailure } from '../../test/fakeServer';
-import { createGlContext } from '../../test/viewer/createGlContext';
+import { createGlContext, layOutCanvas } from '../../test/viewer/createGlContext';
 import { createModel } from '../../test/viewer/createModel';
 import { createBuildServices, pressControl, renderRoute } from '../../test/viewer/renderRoute';
 
@@ -26,6 +27,11 @@ beforeEach(() => {
 
 function renderViewer(services = createBuildServices('free')) {
   return renderRoute('Viewer', ViewerScreen, { buildId: 'build-1' }, services);
+}
+
+function setAppState(appState) {
+  AppState.currentState = appState;
+  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
 }
 
 async function submitHeight(text) {
@@ -98,12 +104,34 @@ describe('GL lifecycle', () => {
     await renderViewer();
     const stage = await createGlContext();
 
-    AppState.currentState = 'background';
-    act(() =>
-      AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background'))
-    );
+    setAppState('background');
 
     expect(stage.setPaused).toHaveBeenLastCalledWith(true);
+  });
+
+  test('mounts no GLView for a model that loads in the background until the app returns', async () => {
+    setAppState('background');
+    await renderViewer();
+    await layOutCanvas();
+    expect(screen.UNSAFE_queryAllByType(GLView)).toHaveLength(0);
+
+    setAppState('active');
+
+    expect(screen.UNSAFE_queryAllByType(GLView)).toHaveLength(1);
+  });
+
+  test('disposes the stage of each of 20 visits', async () => {
+    const { navigation } = await renderViewer();
+    const disposeCounts = [];
+
+    for (let visitIndex = 0; visitIndex < 20; visitIndex++) {
+      const stage = await createGlContext();
+      await pressControl('Close');
+      disposeCounts.push(stage.dispose.mock.calls.length);
+      await act(async () => navigation.navigate('Viewer', { buildId: 'build-1' }));
+    }
+
+    expect(disposeCounts).toEqual(Array(20).fill(1));
   });
 
   test('draws the same model in the new context when the system recreates it', async () => {
@@ -161,6 +189,22 @@ describe('size', () => {
     await screen.findByText('Size updated');
     const [request] = services.server.getRequests('PUT /builds/build-1/size');
     expect(request.body).toEqual({ axis: 'height', centimeters: 12.5 });
+  });
+
+  test('keeps the dimensions on screen while the corrected model loads', async () => {
+    const { services } = await renderViewer();
+    await screen.findByRole('button', { name: 'Dimensions' });
+    const resizedBuild = createBuild({
+      modelUrl: 'https://api.test/media/build-1-resized.glb',
+      dimensions: { widthCm: 8, depthCm: 4, heightCm: 20, isEstimated: false },
+    });
+    services.server.stubRoute('PUT /builds/build-1/size', resizedBuild);
+    services.server.stubRoute('GET /builds/build-1', resizedBuild);
+    services.files.cache.downloadFile.mockImplementation(() => new Promise(() => {}));
+
+    await submitHeight('20');
+
+    expect(await screen.findByLabelText('Height, 20 cm, 25 studs')).toBeOnTheScreen();
   });
 
   test.each([

@@ -1,3 +1,5 @@
+import { WebGLRenderer } from 'three';
+
 import { ModelStage } from './ModelStage';
 import { OrbitController } from './OrbitController';
 import { createModel } from '../../test/viewer/createModel';
@@ -74,6 +76,15 @@ test('draws nothing while paused', () => {
   expect(gl.endFrameEXP).not.toHaveBeenCalled();
 });
 
+test('creates no renderer while paused', () => {
+  const { stage } = createStage();
+
+  stage.setPaused(true);
+  jest.advanceTimersByTime(1000);
+
+  expect(WebGLRenderer).not.toHaveBeenCalled();
+});
+
 test('redraws when resumed', () => {
   const { stage, gl } = createStage();
   jest.advanceTimersByTime(1000);
@@ -87,6 +98,7 @@ test('redraws when resumed', () => {
 
 test('frees the geometry, textures and renderer on dispose', () => {
   const { stage, model } = createStage();
+  jest.advanceTimersByTime(1000);
   const onDispose = jest.fn();
   for (const resource of [
     model.mesh.geometry,

@@ -40,15 +40,17 @@ interface ModelStageOptions {
 export class ModelStage {
   /** Maps metres to model radii and moves the model's centre to the origin. */
   private readonly root = new Group();
+  private readonly scene = new Scene().add(this.root);
   private readonly guides = new DimensionGuides();
   private readonly frameLoop = new FrameLoop((elapsedSeconds) => this.drawFrame(elapsedSeconds));
   private readonly camera: PerspectiveCamera;
-  private readonly renderer: SceneRenderer;
   private readonly unsubscribe: () => void;
+  /** Created by the first frame, because a paused stage must issue no GL command. */
+  private renderer: SceneRenderer | null = null;
   private hasDrawn = false;
 
   constructor(private readonly options: ModelStageOptions) {
-    const { gl, model, viewport, orbit } = options;
+    const { model, viewport, orbit } = options;
     this.root.add(model.mesh, model.shadow, this.guides);
     this.root.scale.setScalar(1 / model.radius);
     this.root.position.y = -model.size.y / 2 / model.radius;
@@ -56,9 +58,7 @@ export class ModelStage {
     orbit.fitScale = getFitScale(viewport, model.footprintRadius / model.radius);
     orbit.viewCenter = getViewCenter(viewport);
     this.camera = createOrbitCamera(viewport, orbit.fitScale);
-    const scene = new Scene().add(this.root);
-    addSoftLighting(scene, this.camera);
-    this.renderer = new SceneRenderer(gl, scene, this.camera);
+    addSoftLighting(this.scene, this.camera);
 
     this.unsubscribe = orbit.subscribe(() => this.requestFrame());
     this.requestFrame();
@@ -68,7 +68,7 @@ export class ModelStage {
     this.frameLoop.requestFrame();
   }
 
-  /** iOS terminates an app that issues GL commands in the background. */
+  /** While an iOS app is inactive, a GL query blocks the JavaScript thread. */
   setPaused(isPaused: boolean): void {
     this.frameLoop.setPaused(isPaused);
   }
@@ -82,17 +82,18 @@ export class ModelStage {
   dispose(): void {
     this.unsubscribe();
     this.frameLoop.setPaused(true);
-    this.renderer.dispose();
+    this.renderer?.dispose();
   }
 
   private drawFrame(elapsedSeconds: number): boolean {
-    const { orbit, onFirstFrame, onError } = this.options;
+    const { gl, orbit, onFirstFrame, onError } = this.options;
     const isMoving = orbit.advanceTime(elapsedSeconds);
     applyPose(this.camera, orbit.pose);
     if (this.guides.visible) {
       this.updateGuides();
     }
     try {
+      this.renderer ??= new SceneRenderer(gl, this.scene, this.camera);
       this.renderer.renderFrame();
     } catch (error) {
       onError(error);

@@ -8,6 +8,7 @@ import {
   type GestureType,
 } from 'react-native-gesture-handler';
 
+import { useIsAppActive } from '~/hooks/useIsAppActive';
 import { useModelStage, type ModelStageProps } from '~/hooks/viewer/useModelStage';
 import type { OrbitController } from '~/viewer/OrbitController';
 
@@ -35,6 +36,12 @@ export function ModelCanvas({
 }: ModelCanvasProps): ReactElement {
   const { t } = useTranslation('viewer');
   const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const isAppActive = useIsAppActive();
+  // Mounting a GLView issues GL commands, which iOS forbids in the background.
+  const [hasAppBeenActive, setHasAppBeenActive] = useState(isAppActive);
+  if (isAppActive && !hasAppBeenActive) {
+    setHasAppBeenActive(true);
+  }
 
   return (
     <GestureDetector gesture={gesture} touchAction={touchAction}>
@@ -53,7 +60,7 @@ export function ModelCanvas({
         }
         onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
         style={StyleSheet.absoluteFill}>
-        {layout && layout.width > 0 && (
+        {hasAppBeenActive && layout && layout.width > 0 && (
           // expo-gl fixes the drawing buffer's size at creation, so a new size needs a new view.
           <StageView
             key={`${layout.width}x${layout.height}`}

@@ -37,9 +37,13 @@ export function useModelFile<Content>(
 
   const retry = (): void => setAttemptCount((count) => count + 1);
 
-  function rejectContent(error: unknown): void {
+  function discardFile(error: unknown): void {
     crashReporting.reportError(error);
     modelCache.deleteBuildModels(buildId).catch(crashReporting.reportError);
+  }
+
+  function rejectContent(error: unknown): void {
+    discardFile(error);
     setResult({ loadKey, state: { status: 'failed' } });
   }
 
@@ -53,12 +57,23 @@ export function useModelFile<Content>(
       return;
     }
     const onProgress = (progress: number): void => setState({ status: 'loading', progress });
-    await downloadModel(url, { signal, onProgress })
-      .then(
-        async (uri) => setState({ status: 'ready', content: await openFile(uri) }),
-        () => setState({ status: 'failed' })
-      )
-      .catch((error) => !signal.aborted && rejectContent(error));
+    let uri: string;
+    try {
+      uri = await downloadModel(url, { signal, onProgress });
+    } catch {
+      setState({ status: 'failed' });
+      return;
+    }
+    // A cached file resolves despite an abort, and parsing it would block the JavaScript thread.
+    if (signal.aborted) {
+      return;
+    }
+    try {
+      setState({ status: 'ready', content: await openFile(uri) });
+    } catch (error) {
+      discardFile(error);
+      setState({ status: 'failed' });
+    }
   });
 
   useEffect(() => {

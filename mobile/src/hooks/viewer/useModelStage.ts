@@ -44,20 +44,16 @@ export function useModelStage(props: ModelStageProps): GlViewHandlers {
     if (!gl) {
       return undefined;
     }
-    try {
-      stageRef.current = new ModelStage({
-        gl,
-        model,
-        orbit,
-        viewport: { width, height, topInset, bottomInset },
-        onFirstFrame: () => handleFirstFrame(),
-        onGuidesMove: (midpoints) => handleGuidesMove(midpoints),
-        onError: (error) => handleError(error),
-      });
-      applySettings();
-    } catch (error) {
-      handleError(error);
-    }
+    stageRef.current = new ModelStage({
+      gl,
+      model,
+      orbit,
+      viewport: { width, height, topInset, bottomInset },
+      onFirstFrame: () => handleFirstFrame(),
+      onGuidesMove: (midpoints) => handleGuidesMove(midpoints),
+      onError: (error) => handleError(error),
+    });
+    applySettings();
     return () => {
       stageRef.current?.dispose();
       stageRef.current = null;

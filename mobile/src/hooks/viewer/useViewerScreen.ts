@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { useBuild } from '~/hooks/useBuild';
 import { useModel } from '~/hooks/viewer/useModel';
 import type { BuildParams } from '~/navigation/routes';
@@ -17,6 +19,12 @@ type ViewerScreenState =
 export function useViewerScreen(params: BuildParams): ViewerScreenState {
   const { data: build, error, isNotFound, refresh } = useBuild(params);
   const model = useModel(params.buildId, build?.modelUrl ?? null);
+  // A size correction replaces the file. The previous model stays on screen while that one loads.
+  const [shownModel, setShownModel] = useState<Model | null>(null);
+  const loadedModel = model.status === 'ready' ? model.content : null;
+  if (model.status !== 'loading' && shownModel !== loadedModel) {
+    setShownModel(loadedModel);
+  }
 
   if (isNotFound) {
     return { status: 'notFound' };
@@ -30,8 +38,8 @@ export function useViewerScreen(params: BuildParams): ViewerScreenState {
       },
     };
   }
-  if (model.status === 'loading' || !build) {
+  if (!shownModel || !build) {
     return { status: 'loading', build, progress: model.status === 'loading' ? model.progress : 1 };
   }
-  return { status: 'ready', build, model: model.content, onError: model.rejectContent };
+  return { status: 'ready', build, model: shownModel, onError: model.rejectContent };
 }

@@ -27,6 +27,7 @@ export function ModelLoadingView({
 }: ModelLoadingViewProps): ReactElement {
   const { t } = useTranslation('viewer');
   const insets = useSafeAreaInsets();
+  const percent = Math.round(progress * 100);
 
   return (
     <Container style={{ paddingBottom: insets.bottom }}>
@@ -37,9 +38,11 @@ export function ModelLoadingView({
           <Fill>
             <AppText variant="subheading">{t('loading.title')}</AppText>
           </Fill>
-          <AppText aria-hidden variant="display" color="accent">
-            {t('loading.percent', { percent: Math.round(progress * 100) })}
-          </AppText>
+          {percent > 0 && (
+            <AppText aria-hidden variant="display" color="accent">
+              {t('loading.percent', { percent })}
+            </AppText>
+          )}
         </Row>
         <ProgressBar progress={progress} label={t('loading.title')} />
       </ProgressCard>
