@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { Keyboard } from 'react-native';
 
 import { AppRefreshControl } from '~/atoms/lists/AppRefreshControl';
 import { useBottomInset } from '~/components/layout/useBottomInset';
@@ -30,7 +31,7 @@ export function PagedList<Item>({
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       // FlashList's default anchors the first visible item, which hides items inserted above it.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset + spacing.sm }}
