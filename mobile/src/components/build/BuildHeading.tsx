@@ -24,13 +24,14 @@ export function BuildHeading({ build }: BuildHeadingProps): ReactElement {
   const { handle } = build.owner;
   const date = formatDate(build.isOwn ? build.createdAt : (build.publishedAt ?? build.createdAt));
   const byline = t('details.byline', { handle, date });
+  const status = build.hidden ? 'hidden' : build.isOwn && build.isPublished && 'published';
 
   return (
     <Container>
       <WrappingRow>
-        <ShrinkingText role="heading" variant="heading">
+        <Title role="heading" variant="heading">
           {build.title}
-        </ShrinkingText>
+        </Title>
         <SetThemeTag
           setTheme={getSetTheme(build.theme)}
           onPress={() => openSetTheme(build.theme)}
@@ -43,8 +44,11 @@ export function BuildHeading({ build }: BuildHeadingProps): ReactElement {
             {byline}
           </ShrinkingText>
         </OwnerLink>
-        {build.hidden && <StatusBadge status="hidden" />}
-        {build.isOwn && build.isPublished && !build.hidden && <StatusBadge status="published" />}
+        {status && (
+          <BadgeRow>
+            <StatusBadge status={status} />
+          </BadgeRow>
+        )}
       </BylineRow>
     </Container>
   );
@@ -57,6 +61,7 @@ const Container = styled.View`
 
 const WrappingRow = styled(Row)`
   flex-wrap: wrap;
+  align-items: flex-start;
   justify-content: space-between;
   column-gap: ${spacing.sm}px;
 `;
@@ -64,6 +69,10 @@ const WrappingRow = styled(Row)`
 const BylineRow = styled(WrappingRow)`
   margin-top: -${spacing.sm}px;
   pointer-events: box-none;
+`;
+
+const BadgeRow = styled(Row)`
+  min-height: ${sizes.target}px;
 `;
 
 const OwnerLink = styled(PressableScale)`
@@ -76,4 +85,8 @@ const OwnerLink = styled(PressableScale)`
 
 const ShrinkingText = styled(AppText)`
   flex-shrink: 1;
+`;
+
+const Title = styled(ShrinkingText)`
+  margin-top: ${spacing.sm}px;
 `;

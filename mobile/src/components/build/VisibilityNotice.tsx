@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 
 import { Button } from '~/atoms/Button';
 import { ExplanationCard } from '~/components/build/ExplanationCard';
 import { Notice } from '~/components/states/Notice';
 import { useOpenServerPage } from '~/hooks/useOpenServerPage';
 import type { Build } from '~/store/api';
+import { spacing } from '~/styles/theme';
 
 type VisibilityNoticeProps = { build: Build; linkToken?: string };
 
@@ -21,7 +23,7 @@ export function VisibilityNotice({ build, linkToken }: VisibilityNoticeProps): R
         tone="warning"
         title={t('hiddenTitle')}
         message={t('hiddenMessage')}>
-        <Button
+        <SupportButton
           isCompact
           variant="neutral"
           label={t('hiddenAction')}
@@ -42,3 +44,7 @@ export function VisibilityNotice({ build, linkToken }: VisibilityNoticeProps): R
     <Notice icon="link-variant" tone="accent" title={t('linkTitle')} message={t('linkMessage')} />
   );
 }
+
+const SupportButton = styled(Button)`
+  margin-top: ${spacing.xs}px;
+`;

@@ -1,15 +1,20 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { styled } from 'styled-components/native';
 
 import { Chip, ChipRow } from '~/atoms/Chip';
+import { Column, Row } from '~/atoms/Flex';
+import { Skeleton } from '~/atoms/Skeleton';
 import { COLLECTION_ICONS } from '~/components/capture/CollectionPickerSheet';
 import type { Collection, Visibility } from '~/store/api';
 import type { LibraryFilters } from '~/store/library/libraryFiltersSlice';
+import { radii, spacing } from '~/styles/theme';
 import type { LibraryItem } from '~/utils/library/libraryItems';
 
 /** Points kept visible before the selected chip, so that the row still looks scrollable. */
 const SCROLL_INSET = 96;
+const SKELETON_CHIP_WIDTHS = [60, 120, 90];
 
 type ChipId = LibraryFilters['collectionId'];
 type ChipOption = { id: ChipId; name: string; visibility?: Visibility };
@@ -77,3 +82,21 @@ export function CollectionChips({
     </ChipRow>
   );
 }
+
+/** Also reserves the line of totals under the chips. */
+export function CollectionChipsSkeleton(): ReactElement {
+  return (
+    <SkeletonContainer $gap="lg">
+      <Row $gap="sm">
+        {SKELETON_CHIP_WIDTHS.map((width) => (
+          <Skeleton key={width} width={width} height={36} radius={radii.pill} />
+        ))}
+      </Row>
+      <Skeleton width={150} height={16} />
+    </SkeletonContainer>
+  );
+}
+
+const SkeletonContainer = styled(Column)`
+  padding: ${spacing.xs}px ${spacing.screen}px ${spacing.lg}px;
+`;

@@ -2,6 +2,7 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useBuild } from '~/hooks/useBuild';
+import { useIsOnline } from '~/hooks/useIsOnline';
 import type { QueryState } from '~/hooks/useQueryState';
 import type { BuildParams } from '~/navigation/routes';
 import type { Build } from '~/store/api';
@@ -23,7 +24,9 @@ export type BuildViewProps = { build: Build; detail: BuildDetail };
 
 export function useBuildDetail(params: BuildParams): BuildDetail {
   const navigation = useNavigation();
-  const query = useBuild(params, useIsFocused() ? BUILD_POLLING_INTERVAL_MS : 0);
+  const isFocused = useIsFocused();
+  const isOnline = useIsOnline();
+  const query = useBuild(params, isFocused && isOnline ? BUILD_POLLING_INTERVAL_MS : 0);
   const [openSheetName, setOpenSheetName] = useState<BuildSheetName | null>(null);
   // A deleted build answers 404 while its screen is still sliding out.
   const [queryAtDeletion, setQueryAtDeletion] = useState<QueryState<Build>>();

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useDraftSummaries } from '~/hooks/drafts/useDraftSummaries';
-import { useQueryState } from '~/hooks/useQueryState';
+import { useQueryState, type QueryState } from '~/hooks/useQueryState';
 import { useListCollectionsQuery, type Collection } from '~/store/api';
 import { selectDiscardedBuildIds } from '~/store/drafts/draftSelectors';
 import { useAppSelector } from '~/store/hooks';
@@ -11,14 +11,11 @@ import { mergeLibraryItems, type LibraryItem } from '~/utils/library/libraryItem
 
 const NO_COLLECTIONS: Collection[] = [];
 
-export interface Library {
+export interface Library extends Pick<QueryState<unknown>, 'error' | 'isRefreshing' | 'refresh'> {
   items: LibraryItem[];
   collections: Collection[];
   /** False until every page has been loaded once on this phone. */
   hasSynced: boolean;
-  hasError: boolean;
-  isRefreshing: boolean;
-  refresh: () => void;
 }
 
 /** The user's builds, drafts and collections, unfiltered. */
@@ -39,7 +36,7 @@ export function useLibrary(): Library {
     items,
     collections: collectionList.data?.items ?? NO_COLLECTIONS,
     hasSynced,
-    hasError: Boolean(sync.error ?? collectionList.error),
+    error: sync.error ?? collectionList.error,
     isRefreshing: sync.isRefreshing,
     refresh() {
       sync.refresh();

@@ -54,7 +54,7 @@ export const library = {
     saved: 'Collection saved',
     openPage: 'View public page',
     addTo: 'Add to {{name}}',
-    namePlaceholder: 'Living room shelf',
+    namePlaceholder: 'For example, Living room shelf',
     visibilityLabel: 'Who can see it',
     audiences: { private: 'Only you see it', public: 'On your profile' },
     visibilityDescriptions: {

@@ -18,7 +18,7 @@ export function PhotoGalleryScreen({
   const query = useBuild(params);
   const photos = query.data?.photos;
 
-  // The closing gesture reports its release on every frame of its animation.
+  // The closing gesture calls this on every frame.
   function closeGallery(): void {
     if (navigation.isFocused()) {
       navigation.goBack();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { Screen } from '~/components/layout/Screen';
-import { CollectionChips } from '~/components/library/CollectionChips';
+import { CollectionChips, CollectionChipsSkeleton } from '~/components/library/CollectionChips';
 import { StaleDataBanner } from '~/components/states/StaleDataBanner';
 import { useMyBuilds } from '~/hooks/library/useMyBuilds';
 import { useIsOnline } from '~/hooks/useIsOnline';
@@ -14,19 +14,19 @@ import { SelectionFooter } from '~/views/library/SelectionFooter';
 export function MyBuildsScreen({ navigation }: TabScreenProps<'MyBuilds'>): ReactElement {
   const isOnline = useIsOnline();
   const myBuilds = useMyBuilds();
-  const { items, collections } = myBuilds;
+  const { items, collections, hasSynced, error } = myBuilds;
 
   return (
     <Screen>
       <LibraryHeader myBuilds={myBuilds} />
-      {(myBuilds.hasSynced || items.length > 0) && (
+      {(hasSynced || items.length > 0) && (
         <StaleDataBanner
           isOffline={!isOnline}
-          hasError={myBuilds.hasError}
+          hasError={error !== undefined}
           onRetry={myBuilds.refresh}
         />
       )}
-      {(items.length > 0 || (myBuilds.hasSynced && collections.length > 0)) && (
+      {(items.length > 0 || (hasSynced && collections.length > 0)) && (
         <CollectionChips
           collections={collections}
           items={items}
@@ -35,6 +35,7 @@ export function MyBuildsScreen({ navigation }: TabScreenProps<'MyBuilds'>): Reac
           onEdit={(collectionId) => navigation.navigate('CollectionEditor', { collectionId })}
         />
       )}
+      {items.length === 0 && !hasSynced && !error && <CollectionChipsSkeleton />}
       <LibraryGrid myBuilds={myBuilds} />
       {myBuilds.selectedIds && <SelectionFooter myBuilds={myBuilds} />}
       <LibrarySheets myBuilds={myBuilds} />

@@ -45,8 +45,8 @@ export function BuildAboutSection({ build, detail }: BuildViewProps): ReactEleme
         <ListGroup>
           <ListRow
             icon="folder-outline"
-            label={t('details.collection')}
-            value={collection?.name ?? t('capture:collections.unsorted')}
+            description={t('details.collection')}
+            label={collection?.name ?? t('capture:collections.unsorted')}
             isDisabled={isOwn && !isOnline}
             onPress={() =>
               collection && !isOwn ? openCollection(collection.id) : detail.openSheet('move')

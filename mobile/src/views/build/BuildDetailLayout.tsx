@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { styled } from 'styled-components/native';
+import { styled, ThemeProvider } from 'styled-components/native';
 
 import { Column } from '~/atoms/Flex';
 import { IconButton } from '~/atoms/IconButton';
@@ -13,8 +13,7 @@ import { ThemedStatusBar } from '~/components/layout/ThemedStatusBar';
 import { QueryBanner } from '~/components/states/QueryBanner';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';
 import { useHeroScroll } from '~/hooks/useHeroScroll';
-import { AppThemeProvider } from '~/styles/AppThemeProvider';
-import { sizes, spacing } from '~/styles/theme';
+import { darkTheme, sizes, spacing } from '~/styles/theme';
 
 const CONTENT_STYLE = { paddingHorizontal: 0, paddingTop: 0 };
 
@@ -45,9 +44,9 @@ export function BuildDetailLayout({
   return (
     <Screen edges={[]}>
       {isHeroDark && !isCollapsed && (
-        <AppThemeProvider appearance="dark">
+        <ThemeProvider theme={darkTheme}>
           <ThemedStatusBar />
-        </AppThemeProvider>
+        </ThemeProvider>
       )}
       <HeroHeader
         title={build.title}

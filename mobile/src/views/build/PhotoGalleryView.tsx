@@ -20,8 +20,8 @@ import type { BuildPhoto } from '~/store/api';
 import { spacing } from '~/styles/theme';
 
 const MAX_ZOOM = 4;
-/** Releasing a vertical drag beyond this many points closes the gallery. */
-const CLOSE_DISTANCE = 120;
+/** A vertical drag of this many points closes the gallery. Reduced motion reports no release. */
+const CLOSE_DISTANCE = 160;
 /** A thumbnail and its gap, in points. */
 const THUMBNAIL_PITCH = 62;
 
@@ -45,9 +45,9 @@ export function PhotoGalleryView({
     [stageSize]
   );
 
-  const handleVerticalPull = ({ released, translateY }: VerticalPullOptions): void => {
+  const handleVerticalPull = ({ translateY }: VerticalPullOptions): void => {
     'worklet';
-    if (released && Math.abs(translateY) > CLOSE_DISTANCE) {
+    if (Math.abs(translateY) > CLOSE_DISTANCE) {
       scheduleOnRN(onClose);
     }
   };

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '~/atoms/Icon';
 import { EmptyState } from '~/components/states/EmptyState';
-import { ErrorState } from '~/components/states/ErrorState';
+import { QueryErrorState } from '~/components/states/QueryErrorState';
 import type { MyBuildsProps } from '~/hooks/library/useMyBuilds';
-import { useIsOnline } from '~/hooks/useIsOnline';
 
 type EmptyKind = 'library' | 'search' | 'collection' | 'unsorted';
 
@@ -19,7 +18,6 @@ const ICONS: Partial<Record<EmptyKind, IconName>> = {
 export function LibraryEmptyView({ myBuilds }: MyBuildsProps): ReactElement {
   const { t } = useTranslation('library', { keyPrefix: 'empty' });
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { items, filters, selectedCollection, changeFilters, startSelection } = myBuilds;
 
   function clearFilters(): void {
@@ -36,7 +34,7 @@ export function LibraryEmptyView({ myBuilds }: MyBuildsProps): ReactElement {
   );
 
   if (!myBuilds.hasSynced) {
-    return <ErrorState isOffline={!isOnline} onRetry={myBuilds.refresh} />;
+    return <QueryErrorState query={myBuilds} />;
   }
   if (items.length === 0) {
     return renderState('library', () => navigation.navigate('Tabs', { screen: 'Capture' }));

@@ -41,7 +41,7 @@ export function LibraryGrid({ myBuilds }: MyBuildsProps): ReactElement {
       keyExtractor={getItemId}
       getItemType={getItemKind}
       renderTile={renderTile}
-      isLoading={!myBuilds.hasSynced && !myBuilds.hasError}
+      isLoading={!myBuilds.hasSynced && !myBuilds.error}
       isRefreshing={myBuilds.isRefreshing}
       onRefresh={myBuilds.refresh}
       ListHeaderComponent={<LibrarySummary myBuilds={myBuilds} />}

@@ -19,7 +19,6 @@ export function DeleteBuildsSheet({
   const [deleteBuilds] = useDeleteBuildsMutation();
   const { deleteDraft } = useDraftActions();
   const { buildIds, draftIds } = splitItemIds(items);
-  const liveJobCount = items.filter((item) => item.kind === 'build' && hasLiveJob(item)).length;
   const count = items.length;
 
   async function deleteItems(): Promise<void> {
@@ -44,12 +43,8 @@ export function DeleteBuildsSheet({
       {items.some(({ status }) => status === 'ready') && (
         <Notice icon="information-outline" message={t('delete.noRefundNote')} />
       )}
-      {liveJobCount > 0 && (
-        <Notice
-          icon="backup-restore"
-          tone="success"
-          message={t('delete.refundNote', { count: liveJobCount })}
-        />
+      {items.some((item) => item.kind === 'build' && hasLiveJob(item)) && (
+        <Notice icon="backup-restore" tone="success" message={t('delete.refundNote')} />
       )}
     </MutationSheet>
   );
