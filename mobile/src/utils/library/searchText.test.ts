@@ -1,0 +1,27 @@
+import { matchesQueryWords, splitSearchWords } from './searchText';
+
+const matchesQuery = (text, query) =>
+  matchesQueryWords(splitSearchWords(text), splitSearchWords(query));
+
+test.each([
+  ['falcon', 'Millennium Falcon'],
+  ['  FALC  mill ', 'Millennium Falcon'],
+  ['cafe', 'Café Corner'],
+  ['café', 'Cafe Corner'],
+  ["poe's", 'Poe’s X-Wing'],
+  ['poes wing', 'Poe’s X-Wing'],
+  ['kobenhavn strasse', 'København Straße'],
+  ['タワー', '東京タワー'],
+  ['7519', '75192-1'],
+  ['', 'Millennium Falcon'],
+])('the query "%s" matches "%s"', (query, text) => {
+  expect(matchesQuery(text, query)).toBe(true);
+});
+
+test.each([
+  ['alcon', 'Millennium Falcon'],
+  ['falcon wing', 'Millennium Falcon'],
+  ['f.*n', 'Millennium Falcon'],
+])('the query "%s" does not match "%s"', (query, text) => {
+  expect(matchesQuery(text, query)).toBe(false);
+});
