@@ -24,6 +24,7 @@ export function PagedList<Item>({
   onLoadMore,
   isLoadingMore,
   hasLoadMoreError,
+  progressViewOffset,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
@@ -36,7 +37,13 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ flexGrow: 1, paddingBottom: bottomInset + spacing.sm }}
       refreshControl={
-        onRefresh && <AppRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
+        onRefresh && (
+          <AppRefreshControl
+            refreshing={isRefreshing}
+            onRefresh={onRefresh}
+            progressViewOffset={progressViewOffset}
+          />
+        )
       }
       onEndReached={isLoadingMore || hasLoadMoreError ? undefined : onLoadMore}
       onEndReachedThreshold={1}

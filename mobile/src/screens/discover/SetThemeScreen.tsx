@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BuildGrid, BuildGridSkeleton } from '~/components/builds/BuildGrid';
 import { NoBuildsState } from '~/components/discover/NoBuildsState';
@@ -18,6 +19,7 @@ import type { RootScreenProps } from '~/navigation/routes';
 
 export function SetThemeScreen({ navigation, route }: RootScreenProps<'SetTheme'>): ReactElement {
   const { t } = useTranslation('discover');
+  const insets = useSafeAreaInsets();
   const { setTheme, summary, detail, list } = useSetThemePage(route.params.slug);
   // The name is in the hero's lower half, and must not slide under the back button.
   const { isCollapsed, onScroll } = useHeroScroll(SET_THEME_HERO_HEIGHT / 2);
@@ -32,6 +34,7 @@ export function SetThemeScreen({ navigation, route }: RootScreenProps<'SetTheme'
         keyExtractor={({ id }) => id}
         renderTile={(build) => <PublishedBuildTile isThemeImplied build={build} />}
         onScroll={onScroll}
+        progressViewOffset={insets.top}
         ListHeaderComponent={
           <>
             <SetThemeHero setTheme={setTheme} summary={summary} />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { Button } from '~/atoms/Button';
@@ -34,6 +35,7 @@ export function ProfileContentView({
   page,
   onScroll,
 }: ProfileContentViewProps): ReactElement {
+  const insets = useSafeAreaInsets();
   const listRef = useTabListRef<ProfileItem>();
   const { segment, builds, collections } = page;
   const list =
@@ -56,6 +58,7 @@ export function ProfileContentView({
       isRefreshing={page.profileQuery.isRefreshing}
       onRefresh={page.refreshPage}
       onScroll={onScroll}
+      progressViewOffset={insets.top}
       data={list.items}
       keyExtractor={({ id }) => id}
       renderTile={renderTile}
