@@ -39,6 +39,14 @@ export async function createDatabaseIfMissing(
   );
 }
 
+export async function listDatabaseNames(prefix: string): Promise<string[]> {
+  const { rows } = await queryMaintenanceDatabase(
+    'select datname from pg_database where starts_with(datname, $1)',
+    [prefix]
+  );
+  return rows.map(({ datname }) => datname);
+}
+
 export async function dropDatabase(databaseName: string): Promise<void> {
   await queryMaintenanceDatabase(
     `drop database if exists ${pg.escapeIdentifier(databaseName)} with (force)`

@@ -1,8 +1,7 @@
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { buildApp } from '../../src/app.js';
 import { consumeRateLimit } from '../../src/auth/rateLimits.js';
-import { rateLimits } from '../../src/shared/database/tables/rateLimits.js';
 import {
   createBrowser,
   createUserWithPassword,
@@ -15,10 +14,6 @@ import { createUser } from '../support/factories.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer({ RATE_LIMIT_MULTIPLIER: '1' });
-
-beforeEach(async () => {
-  await server.context.database.delete(rateLimits);
-});
 
 async function countRequests(name, subject, requestCount) {
   await Promise.all(

@@ -2,7 +2,6 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { eq } from 'drizzle-orm';
 
-import { hashPassword } from '../../src/auth/passwords.js';
 import { logins } from '../../src/shared/database/tables/auth.js';
 import { createUser } from './factories.js';
 
@@ -10,14 +9,15 @@ export const EMAIL = 'mira@example.com';
 export const PASSWORD = 'correct horse battery';
 const REDIRECT_URI = 'brickorbit://auth';
 
-const passwordHash = await hashPassword(PASSWORD);
+/** The stored form of `PASSWORD`, at a cost of 16 so that a sign-in takes no measurable time. */
+const PASSWORD_HASH = 'scrypt:16:salt:P9XhKRbsgibvKwGe1r-DouNIY-Fle6I9OzOfNpkwpCw';
 
 /** Creates a user who can sign in with `email` and `PASSWORD`. */
 export async function createUserWithPassword(server, email = EMAIL) {
   const user = await createUser(server);
   await server.context.database
     .update(logins)
-    .set({ email, passwordHash })
+    .set({ email, passwordHash: PASSWORD_HASH })
     .where(eq(logins.userId, user.id));
   return user;
 }

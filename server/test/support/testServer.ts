@@ -5,7 +5,7 @@ import { join, relative } from 'node:path';
 
 import { afterAll, afterEach, beforeAll, beforeEach, inject, vi } from 'vitest';
 
-import { createDatabaseIfMissing, dropDatabase, getDatabaseUrl } from '../../dev/databases.js';
+import { createDatabaseIfMissing, getDatabaseUrl } from '../../dev/databases.js';
 import { createFakeMailer } from '../../dev/fakeMailer.js';
 import { createFakeReceiptVerifier } from '../../dev/fakeReceiptVerifier.js';
 import { DEV_OPERATOR_SETTINGS } from '../../dev/operatorSettings.js';
@@ -13,17 +13,35 @@ import { buildApp } from '../../src/app.js';
 import { signAccessToken } from '../../src/auth/accessTokens.js';
 import { closeContext, createContext } from '../../src/context.js';
 import { parseConfig } from '../../src/shared/config/config.js';
-import { unreferencedMedia } from '../../src/shared/database/tables/media.js';
-import { users } from '../../src/shared/database/tables/users.js';
+
+/** Cascades and triggers empty the other tables. TRUNCATE is far slower for so few rows. */
+const DELETE_ALL_ROWS = `delete from users; delete from unreferenced_media; delete from oidc_records;
+  delete from rate_limits; delete from pgboss.job`;
+
+export function createTestContext(settings) {
+  const config = parseConfig({
+    ...DEV_OPERATOR_SETTINGS,
+    PUBLIC_URL: 'http://localhost:3000',
+    SECRET_KEY: randomUUID(),
+    LOG_LEVEL: 'error',
+    MEDIA_DIRECTORY: join(tmpdir(), `brickorbit_test_${randomUUID()}`),
+    RATE_LIMIT_MULTIPLIER: '1000',
+    ...settings,
+  });
+  return createContext(config, {
+    mailer: createFakeMailer(),
+    receiptVerifier: createFakeReceiptVerifier(),
+  });
+}
 
 /**
- * Builds the whole app on a database and a media directory of its own for the calling test file,
- * and empties both before each test. Assign `server.currentTime` to fix the clock.
+ * Builds the whole app for the calling test file, on the database and the media directory of its
+ * Vitest worker, and empties both before each test.
+ * Assign `server.currentTime` to fix the clock.
  */
-export function setUpTestServer(settings = {}, externalServices = {}) {
-  const databaseName = `brickorbit_test_${randomUUID()}`;
+export function setUpTestServer(settings = {}) {
+  const databaseName = `${inject('templateName')}_${process.env.VITEST_POOL_ID}`;
   const mediaDirectory = join(tmpdir(), databaseName);
-  const mailer = createFakeMailer();
   const server = {
     app: undefined,
     context: undefined,
@@ -52,22 +70,12 @@ export function setUpTestServer(settings = {}, externalServices = {}) {
 
   beforeAll(async () => {
     await createDatabaseIfMissing(databaseName, inject('templateName'));
-    const config = parseConfig({
-      ...DEV_OPERATOR_SETTINGS,
+    const locations = {
       DATABASE_URL: getDatabaseUrl(databaseName),
-      PUBLIC_URL: 'http://localhost:3000',
-      SECRET_KEY: randomUUID(),
-      LOG_LEVEL: 'error',
       MEDIA_DIRECTORY: mediaDirectory,
-      RATE_LIMIT_MULTIPLIER: '1000',
-      ...settings,
-    });
+    };
     server.context = {
-      ...createContext(config, {
-        mailer,
-        receiptVerifier: createFakeReceiptVerifier(),
-        ...externalServices,
-      }),
+      ...createTestContext({ ...locations, ...settings }),
       getCurrentTime: () => server.currentTime ?? new Date(),
     };
     await server.context.queue.start();
@@ -76,9 +84,8 @@ export function setUpTestServer(settings = {}, externalServices = {}) {
 
   beforeEach(async () => {
     server.currentTime = undefined;
-    mailer.sentMessages.length = 0;
-    await server.context.database.delete(users);
-    await server.context.database.delete(unreferencedMedia);
+    server.context.mailer.sentMessages.length = 0;
+    await server.context.database.execute(DELETE_ALL_ROWS);
     await rm(mediaDirectory, { recursive: true, force: true });
     await mkdir(mediaDirectory);
   });
@@ -88,7 +95,6 @@ export function setUpTestServer(settings = {}, externalServices = {}) {
   afterAll(async () => {
     await server.app.close();
     await closeContext(server.context);
-    await dropDatabase(databaseName);
     await rm(mediaDirectory, { recursive: true, force: true });
   });
 
