@@ -17,6 +17,10 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: 'error',
+      'no-restricted-properties': [
+        'error',
+        { property: 'transaction', allowObjects: ['connection'], message: 'Use runTransaction.' },
+      ],
       '@typescript-eslint/consistent-type-imports': 'error',
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': 'error',

@@ -9,6 +9,7 @@ import { getPeriodStart } from '../src/quotas/quotas.service.js';
 import { logins } from '../src/shared/database/tables/auth.js';
 import { quotaUsages } from '../src/shared/database/tables/quotas.js';
 import { type UserRow, users } from '../src/shared/database/tables/users.js';
+import { runTransaction } from '../src/shared/database/transaction.js';
 import { ApiError } from '../src/shared/errors/ApiError.js';
 import { addMilliseconds, MS_PER_DAY } from '../src/shared/time.js';
 
@@ -37,7 +38,7 @@ export async function insertDevUser(
   // Hashed once, because the hash function is slow by design.
   passwordHash ??= hashPassword(DEV_PASSWORD);
   const login = { email, passwordHash: await passwordHash };
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [user] = await transaction
       .insert(users)
       .values({ authSubject: randomUUID(), ...values, ...getPlanColumns(values.plan ?? 'free') })

@@ -6,6 +6,7 @@ import { type NormalizedPhoto, storePhoto } from '../src/photos/photos.service.j
 import { PHOTO_ANGLES, type ReconstructionResult } from '../src/reconstruction/types.js';
 import { type BuildRow, builds } from '../src/shared/database/tables/builds.js';
 import { photos } from '../src/shared/database/tables/photos.js';
+import { runTransaction } from '../src/shared/database/transaction.js';
 
 export interface BuildFiles {
   model: ReconstructionResult;
@@ -38,7 +39,7 @@ export async function insertReadyBuild(
     showPhotos: true,
     allowExport: true,
   };
-  return context.database.transaction(async (transaction) => {
+  return runTransaction(context.database, async (transaction) => {
     const [build] = await transaction
       .insert(builds)
       .values({

@@ -9,11 +9,16 @@ import { ROUTE_PLUGINS } from './routes.js';
 import { handleError } from './shared/errors/handleError.js';
 import { registerOpenApi } from './shared/http/registerOpenApi.js';
 import { registerSecurityHeaders } from './shared/http/registerSecurityHeaders.js';
+import { MS_PER_MINUTE } from './shared/time.js';
+
+/** The time to receive a request. Fastify's default lets a stalled upload keep its socket forever. */
+const REQUEST_TIMEOUT_MS = 5 * MS_PER_MINUTE;
 
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const loggerInstance: FastifyBaseLogger = context.logger;
   const app = Fastify({
     loggerInstance,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: handleError,
     trustProxy: context.config.TRUSTED_PROXIES,
   });

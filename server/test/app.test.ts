@@ -11,6 +11,10 @@ describe('app', () => {
     expect(response.statusCode).toBe(204);
   });
 
+  it('gives a client five minutes to send a request', () => {
+    expect(server.app.server.requestTimeout).toBe(300_000);
+  });
+
   it('returns not_found for an unknown route', async () => {
     const response = await server.sendRequest(null, 'GET', '/unknown');
 

@@ -5,6 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { logins } from '../shared/database/tables/auth.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
+import { runTransaction } from '../shared/database/transaction.js';
 import { hashPassword, verifyPassword } from './passwords.js';
 import { consumeRateLimit, resetRateLimit } from './rateLimits.js';
 
@@ -20,7 +21,7 @@ export async function createLogin(
   { email, password }: Credentials
 ): Promise<UserRow | null> {
   const passwordHash = await hashPassword(password);
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const [user] = await transaction
       .insert(users)
       .values({ authSubject: randomUUID() })

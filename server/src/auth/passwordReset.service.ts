@@ -2,6 +2,7 @@ import { and, eq, gt, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
 import { logins, passwordResets } from '../shared/database/tables/auth.js';
+import { runTransaction } from '../shared/database/transaction.js';
 import type { MailMessage } from '../shared/mail/Mailer.js';
 import { addMilliseconds, MS_PER_MINUTE } from '../shared/time.js';
 import { generateToken, hashToken } from './opaqueTokens.js';
@@ -71,7 +72,7 @@ export async function resetPassword(
   password: string
 ): Promise<boolean> {
   const passwordHash = await hashPassword(password);
-  const login = await context.database.transaction(async (transaction) => {
+  const login = await runTransaction(context.database, async (transaction) => {
     const tokenOwner = transaction
       .select({ userId: passwordResets.userId })
       .from(passwordResets)

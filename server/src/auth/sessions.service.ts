@@ -8,6 +8,7 @@ import { deriveKey } from '../shared/config/deriveKey.js';
 import type { Queryable } from '../shared/database/database.js';
 import { sessions } from '../shared/database/tables/auth.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
+import { runTransaction } from '../shared/database/transaction.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { addMilliseconds, MS_PER_DAY } from '../shared/time.js';
 import { signAccessToken } from './accessTokens.js';
@@ -32,7 +33,7 @@ export async function issueSession(
 ): Promise<SessionTokens> {
   const id = randomUUID();
   const refreshToken = `${id}.${generateToken()}`;
-  await context.database.transaction(async (transaction) => {
+  await runTransaction(context.database, async (transaction) => {
     // The row lock orders this insert before or after a concurrent `revokeAllSessions`.
     const [user] = await transaction
       .select({ id: users.id })

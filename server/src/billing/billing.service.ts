@@ -7,6 +7,7 @@ import {
   storeTransactions,
 } from '../shared/database/tables/storeTransactions.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
+import { runTransaction } from '../shared/database/transaction.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { computeEntitlement } from './entitlement.js';
 import { PLANS } from './plans.js';
@@ -40,7 +41,7 @@ async function applyStoreTransaction(
   const plan = Object.values(PLANS).find((candidate) => candidate.productId === productId);
   if (!plan) throw new ApiError('receipt_invalid', `productId ${productId} matches no plan`);
 
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // One lock for all purchases: they are rare, and one subscription can span several users.
     await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('brickorbit_billing'))`);
     const accountCount = await transaction.$count(

@@ -4,6 +4,7 @@ import type { Context } from '../context.js';
 import { unfollowUser } from '../follows/follows.service.js';
 import { blocks } from '../shared/database/tables/relationships.js';
 import { users } from '../shared/database/tables/users.js';
+import { runTransaction } from '../shared/database/transaction.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { lockUserPair } from '../users/lockUserPair.js';
 import { mapUserSummary, USER_SUMMARY_COLUMNS } from '../users/users.mapper.js';
@@ -17,7 +18,7 @@ export async function blockUser(
   blockedId: string
 ): Promise<void> {
   if (blockerId === blockedId) throw new ApiError('invalid_request', 'userId must be another user');
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await lockUserPair(transaction, [blockerId, blockedId]);
     const userCount = await transaction.$count(
       users,

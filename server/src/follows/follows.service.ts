@@ -5,6 +5,7 @@ import type { Context } from '../context.js';
 import type { Queryable } from '../shared/database/database.js';
 import { follows } from '../shared/database/tables/relationships.js';
 import { users } from '../shared/database/tables/users.js';
+import { runTransaction } from '../shared/database/transaction.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { lockUserPair } from '../users/lockUserPair.js';
 import { createUserNotFoundError } from '../users/users.service.js';
@@ -16,7 +17,7 @@ export async function followUser(
 ): Promise<void> {
   if (followerId === followeeId)
     throw new ApiError('invalid_request', 'userId must be another user');
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await lockUserPair(transaction, [followerId, followeeId]);
     const userCount = await transaction.$count(
       users,

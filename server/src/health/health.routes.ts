@@ -6,17 +6,18 @@ import { ApiError } from '../shared/errors/ApiError.js';
 const ROUTE_OPTIONS = {
   config: { access: 'public' },
   schema: { hide: true },
-  logLevel: 'warn',
+  // Probes would fill the request log.
+  logLevel: 'silent',
 } as const;
 
 export const healthRoutes: RoutePlugin = async (app, { context }) => {
   app.get('/health/live', ROUTE_OPTIONS, async (_request, reply) => reply.status(204).send());
 
-  app.get('/health/ready', ROUTE_OPTIONS, async (request, reply) => {
+  app.get('/health/ready', ROUTE_OPTIONS, async (_request, reply) => {
     try {
       await context.database.execute(sql`select 1`);
     } catch (error) {
-      request.log.warn({ err: error }, 'Readiness query failed');
+      context.logger.warn({ err: error }, 'Readiness query failed');
       throw new ApiError('service_unavailable', 'PostgreSQL is unreachable');
     }
     return reply.status(204).send();

@@ -7,6 +7,7 @@ import type { Queryable } from '../shared/database/database.js';
 import { type BuildRow, builds } from '../shared/database/tables/builds.js';
 import { reports } from '../shared/database/tables/reports.js';
 import { users } from '../shared/database/tables/users.js';
+import { runTransaction } from '../shared/database/transaction.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import type { NewReport } from './moderation.schemas.js';
 
@@ -16,7 +17,7 @@ export async function createReport(
   reporterId: string,
   { buildId, reason, linkToken }: NewReport
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const build = await lockViewableBuild(transaction, { userId: reporterId, linkToken }, buildId);
     if (build.ownerId === reporterId) {
       throw new ApiError('invalid_request', "buildId must be another user's build");
@@ -40,7 +41,7 @@ export async function moderateBuild(
   buildId: string,
   applyAction: (transaction: Queryable, buildId: string) => Promise<void>
 ): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await lockViewableBuild(transaction, moderator, buildId);
     await applyAction(transaction, buildId);
   });

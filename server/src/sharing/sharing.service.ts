@@ -7,6 +7,7 @@ import {
   getViewableBuild,
 } from '../builds/buildQueries.js';
 import type { Viewer } from '../builds/buildVisibility.js';
+import { assertBuildReady } from '../builds/models.service.js';
 import type { Context } from '../context.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { ApiError } from '../shared/errors/ApiError.js';
@@ -48,8 +49,7 @@ export async function createShareLink(
   buildId: string
 ): Promise<ShareLink> {
   const { build } = await getViewableBuild(context, viewer, buildId);
-  if (build.status !== 'ready')
-    throw new ApiError('build_not_ready', `A build with status ${build.status} has no link`);
+  assertBuildReady(build);
   if (build.hidden) throw new ApiError('build_hidden', 'A hidden build has no link');
   const isOwner = build.ownerId === viewer.userId;
   if (build.isPublished) return mapShareLink(context, { buildId }, isOwner);

@@ -9,14 +9,24 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 30_000;
+
+const SESSION_SETTINGS = [
+  // Subqueries that never run count towards the cost at which PostgreSQL compiles a query, and
+  // compiling takes far longer than any query here.
+  'set jit = off',
+  // A host that disappears during a transaction keeps its locks, and every worker would wait on them.
+  "set idle_in_transaction_session_timeout = '30s'",
+];
 
 export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    // Subqueries that never run count towards the cost at which PostgreSQL compiles a query, and
-    // compiling takes far longer than any query here.
-    onConnect: (client) => client.query('set jit = off'),
+    // Without probes, a query to a host that has disappeared waits for its result forever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    onConnect: (client) => client.query(SESSION_SETTINGS.join(';')),
   });
   // Without these listeners, a connection that PostgreSQL closes terminates the process.
   const logConnectionError = (error: Error): void =>

@@ -7,6 +7,7 @@ import type { Database, Queryable } from './database.js';
 /** A transaction that exposes its connection, so that pg-boss can take part in it. */
 export type Transaction = Queryable & { $client: pg.PoolClient };
 
+/** Replaces Drizzle's `database.transaction`, which leaks its pooled connection when BEGIN fails. */
 export async function runTransaction<Result>(
   database: Database,
   run: (transaction: Transaction) => Promise<Result>
