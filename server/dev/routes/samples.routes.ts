@@ -23,9 +23,6 @@ export const devSamplesRoutes: DevRoutePlugin = async (app, { context }) => {
     '/samples/:name/:angle.jpg',
     { schema: { params: z.object({ name: sampleNameSchema, angle: angleSchema }) } },
     async ({ params }, reply) =>
-      reply
-        .type('image/jpeg')
-        .header('cross-origin-resource-policy', 'cross-origin')
-        .send(await readSamplePhoto(params.name, params.angle))
+      reply.type('image/jpeg').send(await readSamplePhoto(params.name, params.angle))
   );
 };

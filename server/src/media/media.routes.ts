@@ -11,6 +11,11 @@ import { verifyGrant } from './mediaUrls.js';
 
 const UNSATISFIABLE_RANGE = -1;
 
+/** `no-cache` makes a browser revalidate, so that its cached copy passes the access check too. */
+function getCacheHeaders(key: string): Record<'etag' | 'cache-control', string> {
+  return { etag: `"${key}"`, 'cache-control': 'private, no-cache' };
+}
+
 /** Serves one byte range; a malformed or multipart `Range` header gets the whole file. */
 async function sendFile(
   request: FastifyRequest,
@@ -30,6 +35,7 @@ async function sendFile(
   if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
   return reply
     .type(MEDIA_FORMATS[kind].contentType)
+    .headers(getCacheHeaders(key))
     .header('accept-ranges', 'bytes')
     .header('content-length', range ? range.end - range.start + 1 : size)
     .send(stream);
@@ -53,14 +59,10 @@ export const mediaRoutes: RoutePlugin = async (app, { context }) => {
       if (!file || !viewer || !(await canViewMedia(context.database, viewer, file))) {
         throw new ApiError('not_found', 'No file with this key is visible to the holder of grant');
       }
-      const etag = `"${key}"`;
-      // `no-cache` makes a browser revalidate, so that its cached copy passes the access check too.
-      reply.headers({
-        etag,
-        'cache-control': 'private, no-cache',
-        'cross-origin-resource-policy': 'cross-origin',
-      });
-      if (request.headers['if-none-match']?.includes(etag)) return reply.status(304).send();
+      const cacheHeaders = getCacheHeaders(key);
+      if (request.headers['if-none-match']?.includes(cacheHeaders.etag)) {
+        return reply.status(304).headers(cacheHeaders).send();
+      }
       return sendFile(request, reply, context.mediaStore, file);
     }
   );

@@ -5,7 +5,8 @@ import { eq, isNull, lt, or, sql } from 'drizzle-orm';
 import type { Context } from '../context.js';
 import { unreferencedMedia } from '../shared/database/tables/media.js';
 import { addMilliseconds, MS_PER_MINUTE } from '../shared/time.js';
-import { createMediaKey, type MediaKind } from './mediaKeys.js';
+import { createMediaKey, type MediaKind, parseMediaKey } from './mediaKeys.js';
+import { isMediaReferenced } from './mediaReferences.js';
 
 /** Exceeds the longest time between writing a file and committing the row that references it. */
 const RESERVATION_MS = 30 * MS_PER_MINUTE;
@@ -38,6 +39,7 @@ export async function readMedia({ mediaStore }: Context, key: string): Promise<B
  */
 export async function deleteUnreferencedMedia({
   database,
+  logger,
   mediaStore,
   getCurrentTime,
 }: Context): Promise<void> {
@@ -49,7 +51,16 @@ export async function deleteUnreferencedMedia({
     .orderBy(sql`random()`)
     .limit(MAX_DELETIONS_PER_RUN);
   for (const { key } of files) {
-    await mediaStore.deleteFile(key);
+    const file = parseMediaKey(key);
+    // A restore or replication writes rows without triggers, which leaves their keys listed.
+    if (file && (await isMediaReferenced(database, file))) {
+      logger.warn(
+        { key },
+        'File is kept: a row holds its key although unreferenced_media lists it'
+      );
+    } else {
+      await mediaStore.deleteFile(key);
+    }
     await database.delete(unreferencedMedia).where(eq(unreferencedMedia.key, key));
   }
 }

@@ -3,10 +3,13 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { deleteUnreferencedMedia, storeMedia } from '../../src/media/media.service.js';
 import { builds } from '../../src/shared/database/tables/builds.js';
+import { unreferencedMedia } from '../../src/shared/database/tables/media.js';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/shared/time.js';
+import { saveAvatar } from '../../src/users/avatars.service.js';
 import {
   createPublishedBuild,
   fetchBuild,
+  PHOTOS_BY_ANGLE,
   sendDeleteRequest,
   sendPublishRequest,
   sendUnpublishRequest,
@@ -154,6 +157,16 @@ describe('deleteUnreferencedMedia', () => {
     await deleteUnreferencedMedia(server.context);
 
     expect((await server.listMediaKeys()).includes(key)).toBe(isKept);
+  });
+
+  it('keeps the files that rows hold after a restore without triggers left them listed', async () => {
+    await saveAvatar(server.context, owner.id, PHOTOS_BY_ANGLE.front);
+    const keys = await server.listMediaKeys();
+    await server.context.database.insert(unreferencedMedia).values(keys.map((key) => ({ key })));
+
+    await deleteUnreferencedMedia(server.context);
+
+    expect(await server.listMediaKeys()).toHaveLength(9);
   });
 
   it('deletes a file in the next run when the store rejected its deletion', async () => {
