@@ -1,19 +1,14 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '../../src/context.js';
-import { matchLiveJobs } from '../../src/jobs/jobProgress.js';
 import { builds } from '../../src/shared/database/tables/builds.js';
 import { collections } from '../../src/shared/database/tables/collections.js';
-import { jobs } from '../../src/shared/database/tables/jobs.js';
 import { type BuildValues, insertReadyBuild } from '../insertReadyBuild.js';
 import { SAMPLE_NAMES, type SampleName, SAMPLES } from '../sampleCatalog.js';
 import { getSampleModel, getSamplePhotos } from '../sampleModels.js';
+import { runBehindUserJobs } from './runBehindUserJobs.js';
 import { SAMPLE_BUILDERS, SEED_USERS } from './seedData.js';
 import { createSeedId } from './seedUsers.js';
-
-const IDLE_POLL_INTERVAL_MS = 1000;
 
 /** Omits a build whose collection was deleted. */
 async function listMissingBuilds(
@@ -36,12 +31,6 @@ async function listMissingBuilds(
   return missingBuilds;
 }
 
-async function waitUntilWorkerIdle({ database }: Context, signal: AbortSignal): Promise<void> {
-  while ((await database.$count(jobs, matchLiveJobs())) > 0) {
-    await setTimeout(IDLE_POLL_INTERVAL_MS, undefined, { signal });
-  }
-}
-
 async function seedSample(
   context: Context,
   sample: SampleName,
@@ -49,9 +38,12 @@ async function seedSample(
 ): Promise<void> {
   const missingBuilds = await listMissingBuilds(context, sample);
   if (missingBuilds.length === 0) return;
-  await waitUntilWorkerIdle(context, signal);
   const files = {
-    model: await getSampleModel(sample, signal),
+    model: await runBehindUserJobs(
+      context,
+      (runSignal) => getSampleModel(sample, runSignal),
+      signal
+    ),
     photos: await getSamplePhotos(sample),
   };
   for (const values of missingBuilds)
@@ -61,7 +53,7 @@ async function seedSample(
   );
 }
 
-/** Generates the missing sample builds one at a time, starting none while a user's job is live. */
+/** Generates the missing sample builds one at a time, and publishes each as it finishes. */
 export async function seedBuilds(context: Context, signal: AbortSignal): Promise<void> {
   for (const sample of SAMPLE_NAMES) {
     if (signal.aborted) return;
