@@ -1,10 +1,12 @@
 import { setModeratorRole } from '../moderation/moderation.service.js';
+import { loadEnvironmentFile } from '../shared/config/loadEnvironmentFile.js';
 import { connectDatabase } from '../shared/database/database.js';
 import { createLogger } from '../shared/logger.js';
 import { normalizeHandle } from '../users/handles.js';
 
 const USAGE = 'Usage: DATABASE_URL=postgres://... npm run moderator -- grant|revoke HANDLE';
 
+loadEnvironmentFile();
 const [action, typedHandle, ...extraArguments] = process.argv.slice(2);
 const databaseUrl = process.env.DATABASE_URL;
 if (
