@@ -28,11 +28,16 @@ export async function reconstructModel({
 
   onStage?.('locating');
   const decodedPhotos = await Promise.all(sortPhotos(photos).map(decodePhoto));
-  const geometry = await withNetworkRunner(async (runNetwork) => {
-    const views = await predictViews(runNetwork, decodedPhotos);
-    onStage?.('shaping');
-    return reconstructGeometry(runNetwork, views, settings.maxTriangleCount);
-  }, networkDirectory);
+  const views = await withNetworkRunner(
+    (runNetwork) => predictViews(runNetwork, decodedPhotos),
+    networkDirectory
+  );
+
+  onStage?.('shaping');
+  const geometry = await withNetworkRunner(
+    (runNetwork) => reconstructGeometry(runNetwork, views, settings.maxTriangleCount),
+    networkDirectory
+  );
 
   onStage?.('texturing');
   const texturedMesh = await textureMesh(geometry, settings);

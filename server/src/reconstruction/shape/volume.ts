@@ -80,8 +80,17 @@ export function projectVoxels(
   projection: Projection
 ): Float32Array {
   const projected = new Float32Array(3 * voxels.length);
+  const centers = Float64Array.from(
+    { length: side },
+    (_, x) => convertVoxelToGrid([x, 0, 0], side)[0]
+  );
+  // Reused, because a vector for each of several 100,000 voxels takes most of the time.
+  const point: [number, number, number] = [NaN, NaN, NaN];
   for (let index = 0; index < voxels.length; index++) {
-    const point = convertVoxelToGrid(getVoxelCoordinates(voxels[index], side), side);
+    const row = (voxels[index] / side) | 0;
+    point[0] = centers[(row / side) | 0];
+    point[1] = centers[row % side];
+    point[2] = centers[voxels[index] - row * side];
     writeVector(projected, index, projectPoint(projection, point));
   }
   return projected;

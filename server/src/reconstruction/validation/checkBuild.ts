@@ -27,16 +27,16 @@ export function checkBuild(fullFrameView: View, view: View): void {
   const isCentered = ranges.every(({ min, max }) => min < 0 && max > 0);
   checkLimits(view.photo.angle, [
     {
-      code: 'no_build_found',
-      name: 'detection uncertainty',
-      value: measureUncertainty(fullFrameView, view),
-      max: MAX_UNCERTAINTY,
-    },
-    {
       code: 'build_out_of_frame',
       name: "fraction of the build's outline on the border",
       value: sumValues(findTouchedBorders(view).map(({ contactFraction }) => contactFraction)),
       max: isCentered ? MAX_CENTERED_CONTACT_FRACTION : MAX_OFF_CENTER_CONTACT_FRACTION,
+    },
+    {
+      code: 'no_build_found',
+      name: 'detection uncertainty',
+      value: measureUncertainty(fullFrameView, view),
+      max: MAX_UNCERTAINTY,
     },
     {
       code: 'build_too_small',
