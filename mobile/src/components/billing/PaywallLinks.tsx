@@ -43,7 +43,7 @@ function TextLink({ label, ...pressableProps }: TextLinkProps): ReactElement {
 const Container = styled.View`
   flex-flow: row wrap;
   justify-content: center;
-  margin: -${spacing.lg}px 0 -${spacing.md}px;
+  margin: -${spacing.sm}px 0 -${spacing.md}px;
 `;
 
 const Target = styled(PressableScale)`

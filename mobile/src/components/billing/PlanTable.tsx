@@ -14,8 +14,8 @@ import { applyOpacity, radii, spacing } from '~/styles/theme';
 
 const TABLE_PADDING = 6;
 const MIN_REGULAR_WINDOW_WIDTH = 375;
-const REGULAR_LAYOUT = { columnWidth: 68, variant: 'caption' } as const;
-const COMPACT_LAYOUT = { columnWidth: 62, variant: 'small' } as const;
+const REGULAR_LAYOUT = { columnWidth: 70, variant: 'caption' } as const;
+const COMPACT_LAYOUT = { columnWidth: 64, variant: 'small' } as const;
 const HIGHLIGHT_TIMING = { duration: 180 };
 
 type PlanTableProps = {
@@ -105,6 +105,7 @@ const TableRow = styled(Row)`
 
 const RowLabel = styled(AppText)`
   flex: 1;
+  margin-right: ${spacing.xs}px;
 `;
 
 const Cell = styled.View`

@@ -1,3 +1,4 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -39,7 +40,8 @@ export function useEntitlementSync(): void {
     [dispatch, entitlementEvents]
   );
 
-  useUpgradeEffect((planId) =>
-    showToast({ message: t('welcome', { plan: t(`common:plans.${planId}`) }) })
-  );
+  useUpgradeEffect((planId) => {
+    void notificationAsync(NotificationFeedbackType.Success);
+    showToast({ message: t('welcome', { plan: t(`common:plans.${planId}`) }) });
+  });
 }

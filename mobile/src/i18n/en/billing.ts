@@ -4,7 +4,7 @@ export const billing = {
   reasons: {
     lifetimeQuota: "You've used your {{limit}} free models.",
     monthQuota: "You've used your {{limit}} models. More arrive on {{date}}.",
-    ar: 'Subscribe to place builds in your room with AR.',
+    ar: 'Subscribe to see your builds in AR.',
     export: 'Subscribe to export models as GLB files.',
     photos: 'More photos per build add more detail.',
     upgrade: 'Make more models, in finer detail.',
@@ -36,8 +36,8 @@ export const billing = {
   welcome: 'Welcome to {{plan}}',
   terms: {
     renewal: 'Renews monthly until you cancel.',
-    pricedRenewal: '{{plan}} renews at {{price}} a month until you cancel.',
-    subscribed: 'Change or cancel any time. You keep your models.',
+    pricedRenewal: 'Renews at {{price}} a month until you cancel.',
+    subscribed: 'Cancel any time and keep your models.',
   },
   links: { terms: 'Terms', privacy: 'Privacy' },
   store: {
@@ -55,7 +55,7 @@ export const billing = {
     cancelled: { title: 'Purchase cancelled.', message: "You weren't charged." },
     failed: {
       title: "The purchase didn't go through.",
-      message: 'Check your connection and payment method, then try again.',
+      message: 'Check your connection and payment method.',
     },
     unconfirmed: {
       title: 'Your payment is safe.',

@@ -22,7 +22,7 @@ export const moderation = {
     done_other: 'Reports dismissed',
   },
   empty: {
-    open: { title: 'All clear', message: 'No reports are waiting. New ones appear here.' },
+    open: { title: 'All clear', message: 'No reports are waiting.' },
     hidden: {
       title: 'No hidden builds',
       message: 'Builds that a moderator hides are listed here, and can be unhidden.',

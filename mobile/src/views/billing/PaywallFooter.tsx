@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
@@ -8,6 +9,7 @@ import { PaywallLinks } from '~/components/billing/PaywallLinks';
 import { PaywallNotice } from '~/components/billing/PaywallNotice';
 import { useManageSubscription } from '~/hooks/billing/useManageSubscription';
 import type { Paywall } from '~/hooks/billing/usePaywall';
+import { spacing } from '~/styles/theme';
 import { isHigherPlan } from '~/utils/billing/isHigherPlan';
 
 type PaywallFooterProps = { paywall: Paywall; onClose: () => void };
@@ -32,7 +34,7 @@ export function PaywallFooter({ paywall, onClose }: PaywallFooterProps): ReactEl
     if (!isUpgrade) {
       return t('terms.subscribed');
     }
-    return price === null ? t('terms.renewal') : t('terms.pricedRenewal', { plan, price });
+    return price === null ? t('terms.renewal') : t('terms.pricedRenewal', { price });
   }
 
   function renderButton(): ReactElement {
@@ -57,14 +59,16 @@ export function PaywallFooter({ paywall, onClose }: PaywallFooterProps): ReactEl
         <PaywallNotice paywall={paywall} />
         {renderButton()}
       </Column>
-      <Column>
-        {storeStatus !== 'unavailable' && (
-          <AppText variant="small" weight="regular" color="textMuted" align="center">
-            {getTerms()}
-          </AppText>
-        )}
-      </Column>
+      {storeStatus !== 'unavailable' && (
+        <Terms variant="small" weight="regular" color="textMuted" align="center">
+          {getTerms()}
+        </Terms>
+      )}
       <PaywallLinks />
     </>
   );
 }
+
+const Terms = styled(AppText)`
+  margin: ${spacing.xs}px 0 -${spacing.sm}px;
+`;

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
 import { Column } from '~/atoms/Flex';
 import { Skeleton, SkeletonGroup } from '~/atoms/Skeleton';
 import { MIN_HERO_HEIGHT, PaywallHero } from '~/components/billing/PaywallHero';
-import { PlanOffer } from '~/components/billing/PlanOffer';
+import { PlanOffers } from '~/components/billing/PlanOffers';
 import { PlanTable } from '~/components/billing/PlanTable';
 import { HeroHeader } from '~/components/layout/HeroHeader';
 import { Screen } from '~/components/layout/Screen';
@@ -22,7 +22,8 @@ import { radii, spacing } from '~/styles/theme';
 import { formatDayMonth } from '~/utils/formatTime';
 import { PaywallFooter } from '~/views/billing/PaywallFooter';
 
-const PAID_PLAN_IDS = ['builder', 'master'] as const;
+/** In a shorter window the table would hide the offers, so they come first. */
+const MIN_TALL_WINDOW_HEIGHT = 660;
 const TABLE_SKELETON_HEIGHT = 230;
 const CONTENT_STYLE = { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.xs };
 
@@ -42,6 +43,8 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
   const { currentPlanId, selectedPlanId, storeStatus } = paywall;
   const plans = paywall.plansQuery.data?.items;
   const hasOffers = storeStatus !== 'unavailable';
+  const offers = hasOffers && <PlanOffers paywall={paywall} />;
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 
   return (
     <Screen edges={[]}>
@@ -66,6 +69,7 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
             {describeReason(t, reason, account)}
           </AppText>
         </Column>
+        {isShortWindow && offers}
         {plans ? (
           <PlanTable
             plans={plans}
@@ -77,22 +81,7 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
             <Skeleton height={TABLE_SKELETON_HEIGHT} radius={radii.card} />
           </SkeletonGroup>
         )}
-        {hasOffers && (
-          <Offers role="radiogroup" aria-label={t('offer.group')}>
-            {PAID_PLAN_IDS.map((planId) => (
-              <PlanOffer
-                key={planId}
-                planId={planId}
-                price={paywall.getPrice(planId)}
-                isPriceLoading={storeStatus === 'loading'}
-                isCurrent={planId === currentPlanId}
-                isSelected={planId === selectedPlanId}
-                isDisabled={paywall.isPurchasing || paywall.outcome === 'unconfirmed'}
-                onPress={() => paywall.selectPlan(planId)}
-              />
-            ))}
-          </Offers>
-        )}
+        {!isShortWindow && offers}
       </ScrollLayout>
     </Screen>
   );
@@ -114,8 +103,3 @@ function describeReason(
   }
   return t(`reasons.${reason === 'quota' ? 'upgrade' : reason}`);
 }
-
-const Offers = styled.View`
-  flex-direction: row;
-  gap: 10px;
-`;
