@@ -3,7 +3,7 @@ export const capture = {
   hint: 'Use a clear table and soft light. Keep the whole build in the frame.',
   offline: 'Photos stay in a draft.',
   /** These two follow the draft's title. */
-  retakeMessage: 'needs new photos. Its details are kept.',
+  retakeMessage: 'will use these new photos, and keeps its details.',
   draftMessage: 'is saved as a draft.',
   start: 'Take photos',
   seePlans: 'See plans',

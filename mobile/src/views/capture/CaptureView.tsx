@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '~/atoms/Button';
 import { QuotaMeter } from '~/components/capture/QuotaMeter';
@@ -26,6 +28,9 @@ export function CaptureView({ capture }: CaptureViewProps): ReactElement {
   const isOnline = useIsOnline();
   const upgradeReason = quota.remaining > 0 ? 'photos' : 'quota';
   const openPaywall = useOpenPaywall(upgradeReason);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
+
   const { slots } = capture;
   const missingAngle = findMissingAngle(slots.photos);
   const hasOptionalSlots = slots.angles.length > REQUIRED_ANGLES.length;
@@ -47,6 +52,7 @@ export function CaptureView({ capture }: CaptureViewProps): ReactElement {
 
   return (
     <ScrollLayout
+      ref={scrollRef}
       contentContainerStyle={{ paddingTop: 0 }}
       footer={<Button {...mainAction} isDisabled={slots.isImporting} />}
       isRefreshing={isRefreshing}
