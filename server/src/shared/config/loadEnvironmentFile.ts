@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 
-const ENVIRONMENT_FILE_URL = new URL('../../../.env', import.meta.url);
+const DEFAULT_FILE_URL = new URL('../../../.env', import.meta.url);
 
-/** Adds the settings of server/.env, if it exists. A variable that is already set keeps its value. */
-export function loadEnvironmentFile(): void {
-  if (existsSync(ENVIRONMENT_FILE_URL)) process.loadEnvFile(ENVIRONMENT_FILE_URL);
+/** Adds the file's settings to the environment, if it exists. A variable that is set keeps its value. */
+export function loadEnvironmentFile(fileUrl = DEFAULT_FILE_URL): void {
+  if (existsSync(fileUrl)) process.loadEnvFile(fileUrl);
 }
