@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +8,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.ts',
     // Loading the app takes longer than most test files run, so each worker loads it once.
     isolate: false,
+    // Each worker opens up to 10 of PostgreSQL's default 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 4),
     env: { PGOPTIONS: '-c synchronous_commit=off' },
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -1,4 +1,4 @@
-import { setModeratorRole } from '../moderation/moderation.service.js';
+import { setModeratorRole } from '../moderation/moderatorRole.service.js';
 import { loadEnvironmentFile } from '../shared/config/loadEnvironmentFile.js';
 import { connectDatabase } from '../shared/database/database.js';
 import { createLogger } from '../shared/logger.js';

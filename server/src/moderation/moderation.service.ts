@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { createBuildNotFoundError } from '../builds/buildQueries.js';
 import { matchViewableBuilds, type Viewer } from '../builds/buildVisibility.js';
@@ -6,7 +6,6 @@ import type { Context } from '../context.js';
 import type { Queryable } from '../shared/database/database.js';
 import { type BuildRow, builds } from '../shared/database/tables/builds.js';
 import { reports } from '../shared/database/tables/reports.js';
-import { users } from '../shared/database/tables/users.js';
 import { runTransaction } from '../shared/database/transaction.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import type { NewReport } from './moderation.schemas.js';
@@ -59,19 +58,6 @@ export async function unhideBuild(transaction: Queryable, buildId: string): Prom
 
 export function dismissReports(transaction: Queryable, buildId: string): Promise<void> {
   return closeReports(transaction, buildId, 'dismissed');
-}
-
-/** Returns false when no account has `handle`. The role applies from the user's next request. */
-export async function setModeratorRole(
-  database: Queryable,
-  handle: string,
-  isModerator: boolean
-): Promise<boolean> {
-  const { rowCount } = await database
-    .update(users)
-    .set({ isModerator })
-    .where(and(eq(users.handle, handle), isNull(users.deletedAt)));
-  return rowCount === 1;
 }
 
 /** The lock keeps a new report from staying open on a build that is being hidden. */
