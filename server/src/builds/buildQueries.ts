@@ -51,7 +51,7 @@ export async function getViewableBuild(
   viewer: Viewer,
   buildId: string
 ): Promise<ViewableBuild> {
-  const [rows] = await database
+  const [row] = await database
     .select({
       build: builds,
       owner: users,
@@ -62,18 +62,18 @@ export async function getViewableBuild(
     .innerJoin(users, eq(users.id, builds.ownerId))
     .leftJoin(collections, eq(collections.id, builds.collectionId))
     .where(and(eq(builds.id, buildId), matchViewableBuilds(viewer)));
-  if (!rows) throw createBuildNotFoundError(buildId);
-  return rows;
+  if (!row) throw createBuildNotFoundError(buildId);
+  return row;
 }
 
 export async function getBuild(context: Context, viewer: Viewer, buildId: string): Promise<Build> {
-  const rows = await getViewableBuild(context, viewer, buildId);
-  const photoSlots = rows.canViewPhotos ? await listPhotoSlots(context.database, buildId) : [];
-  const jobStatuses = await getJobStatuses(context, [rows.build]);
+  const row = await getViewableBuild(context, viewer, buildId);
+  const photoSlots = row.canViewPhotos ? await listPhotoSlots(context.database, buildId) : [];
+  const jobStatuses = await getJobStatuses(context, [row.build]);
   return mapBuild(context, viewer, {
-    ...rows,
+    ...row,
     photoSlots,
-    jobStatus: jobStatuses.get(rows.build.id),
+    jobStatus: jobStatuses.get(row.build.id),
   });
 }
 

@@ -102,15 +102,15 @@ async function getViewableCollection(
   viewer: Viewer,
   collectionId: string
 ): Promise<{ collection: CollectionRow; owner: UserSummaryRow }> {
-  const [rows] = await database
+  const [row] = await database
     .select({ collection: collections, owner: USER_SUMMARY_COLUMNS })
     .from(collections)
     .innerJoin(users, eq(users.id, collections.ownerId))
     .where(and(eq(collections.id, collectionId), matchVisibleUsers(collections.ownerId, viewer)));
   const isViewable =
-    rows && (rows.collection.visibility === 'public' || rows.owner.id === viewer.userId);
+    row && (row.collection.visibility === 'public' || row.owner.id === viewer.userId);
   if (!isViewable) throw createCollectionNotFoundError(collectionId);
-  return rows;
+  return row;
 }
 
 export async function getCollection(

@@ -37,13 +37,13 @@ export async function getBuildPage(
   scalePercent: number | undefined
 ): Promise<BuildPage> {
   const viewer = { ...SIGNED_OUT_VIEWER, linkToken: link.linkToken };
-  const rows = await getViewableBuild(context, viewer, link.buildId);
-  const build = mapBuild(context, viewer, { ...rows, photoSlots: [], jobStatus: undefined });
+  const row = await getViewableBuild(context, viewer, link.buildId);
+  const build = mapBuild(context, viewer, { ...row, photoSlots: [], jobStatus: undefined });
   const ownerBuilds = await listUserBuilds(context, SIGNED_OUT_VIEWER, build.owner.handle, {});
   const linkPath = getBuildLinkPath(link);
   const appPath = scalePercent ? `${linkPath}?ar=${scalePercent}` : linkPath;
-  const { hasAr } = getActivePlan(rows.owner, context.getCurrentTime());
-  const usdzUrl = createMediaUrl(context, viewer, rows.build.usdzKey);
+  const { hasAr } = getActivePlan(row.owner, context.getCurrentTime());
+  const usdzUrl = createMediaUrl(context, viewer, row.build.usdzKey);
   return {
     build,
     otherBuilds: ownerBuilds.items.filter(({ id }) => id !== build.id).slice(0, OTHER_BUILD_COUNT),
