@@ -69,7 +69,7 @@ test('the banner of a failed build names the cause', async () => {
 
   await advanceTime(10_000);
 
-  expect(screen.getByText('Robot failed. The back photo is blurry.')).toBeOnTheScreen();
+  expect(await screen.findByText('Robot failed. The back photo is blurry.')).toBeOnTheScreen();
 });
 
 test('builds that finish together share one banner', async () => {
@@ -81,5 +81,5 @@ test('builds that finish together share one banner', async () => {
 
   await advanceTime(10_000);
 
-  expect(screen.getByText('2 models are ready. 1 build failed.')).toBeOnTheScreen();
+  expect(await screen.findByText('2 models are ready. 1 build failed.')).toBeOnTheScreen();
 });

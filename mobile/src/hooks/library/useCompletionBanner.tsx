@@ -1,5 +1,5 @@
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import { LONG_TOAST_DURATION_MS, type ToastOptions } from '~/contexts/ToastContext';
@@ -58,24 +58,22 @@ export function useCompletionBanner(navigation: RootNavigation): void {
   const { showToast } = useToast();
   const isAppActive = useIsAppActive();
   const builds = useAppSelector(selectUnannouncedBuilds);
-  const [isShowing, setIsShowing] = useState(false);
+  const nextBannerTimeRef = useRef(0);
 
   useEffect(() => {
-    if (builds.length === 0 || isShowing || !isAppActive) {
-      return;
-    }
-    const banner = createBanner(builds, navigation);
-    showToast(banner);
-    void notificationAsync(NotificationFeedbackType[banner.tone === 'error' ? 'Error' : 'Success']);
-    dispatch(completionsAnnounced(builds.map(({ id }) => id)));
-    setIsShowing(true);
-  }, [builds, dispatch, isAppActive, isShowing, navigation, showToast]);
-
-  useEffect(() => {
-    if (!isShowing) {
+    if (builds.length === 0 || !isAppActive) {
       return undefined;
     }
-    const timeout = setTimeout(() => setIsShowing(false), LONG_TOAST_DURATION_MS);
+    function showBanner(): void {
+      const banner = createBanner(builds, navigation);
+      showToast(banner);
+      void notificationAsync(
+        NotificationFeedbackType[banner.tone === 'error' ? 'Error' : 'Success']
+      );
+      nextBannerTimeRef.current = Date.now() + LONG_TOAST_DURATION_MS;
+      dispatch(completionsAnnounced(builds.map(({ id }) => id)));
+    }
+    const timeout = setTimeout(showBanner, Math.max(0, nextBannerTimeRef.current - Date.now()));
     return () => clearTimeout(timeout);
-  }, [isShowing]);
+  }, [builds, dispatch, isAppActive, navigation, showToast]);
 }
