@@ -32,7 +32,7 @@ export function TopBuilders({ builders }: TopBuildersProps): ReactElement {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={{ paddingHorizontal: 2, paddingBottom: spacing.xs }}>
+        contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: spacing.xs }}>
         {builders?.map(({ id, handle, ...user }) => (
           <PressableScale
             key={id}
