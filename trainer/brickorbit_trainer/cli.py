@@ -1,6 +1,7 @@
 """The command line: python -m brickorbit_trainer COMMAND."""
 
 import logging
+import subprocess
 import sys
 from argparse import ArgumentParser
 from collections.abc import Sequence
@@ -40,5 +41,5 @@ def main(command_line: Sequence[str]) -> None:
     logging.basicConfig(level=logging.INFO, format="%(asctime)s %(message)s", datefmt="%H:%M:%S")
     try:
         COMMANDS[arguments.command].run_command(arguments)
-    except (OSError, ValueError) as error:
+    except (OSError, ValueError, subprocess.CalledProcessError) as error:
         sys.exit(f"{arguments.command}: {error}")

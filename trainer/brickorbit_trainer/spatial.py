@@ -8,8 +8,8 @@ import numpy as np
 
 type Degrees = np.ndarray | float
 
-# The golden angle in radians. Its precision is part of the definition of the data set.
-FIBONACCI_ANGLE = 2.399963
+# The precision of this value is part of the definition of the data set.
+GOLDEN_ANGLE_RADIANS = 2.399963
 
 
 def create_directions(azimuth: Degrees, elevation: Degrees) -> np.ndarray:
@@ -33,7 +33,7 @@ def create_sphere_directions(count: int, min_y: float = -1) -> np.ndarray:
     indices = np.arange(count) + 0.5
     y = 1 - (1 - min_y) * indices / count
     radii = np.sqrt(1 - y * y)
-    angles = indices * FIBONACCI_ANGLE
+    angles = indices * GOLDEN_ANGLE_RADIANS
     return stack_vectors(radii * np.cos(angles), y, radii * np.sin(angles)).astype(np.float32)
 
 

@@ -16,7 +16,7 @@ def add_arguments(parser: ArgumentParser) -> None:
         type=Path,
         default=RESERVED_BUILDS_PATH,
         metavar="FILE",
-        help="names of the builds whose sets stay out of training (default: the project's list)",
+        help="build names of the benchmark split (default: dataset/reserved_builds.txt)",
     )
 
 

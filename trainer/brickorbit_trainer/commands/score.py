@@ -24,11 +24,18 @@ def add_arguments(parser: ArgumentParser) -> None:
 
 
 def run_command(arguments: Namespace) -> None:
-    evaluations = {}
-    for case_directory in list_case_directories(arguments.cases_directory):
-        model_path = get_model_path(arguments.models_directory, case_directory)
-        evaluations[case_directory.name] = evaluate_model(read_truth(case_directory), model_path)
-    if arguments.sheet:
-        write_contact_sheet(arguments.sheet, evaluations)
+    models_directory = arguments.models_directory
+    model_paths = {
+        case_directory: get_model_path(models_directory, case_directory)
+        for case_directory in list_case_directories(arguments.cases_directory)
+    }
+    if not any(path.exists() for path in model_paths.values()):
+        raise FileNotFoundError(f"models_directory {models_directory} has no <case name>.glb")
+    evaluations = {
+        case_directory.name: evaluate_model(read_truth(case_directory), model_path)
+        for case_directory, model_path in model_paths.items()
+    }
     print(format_table(evaluations))
     print(format_summary(evaluations.values()))
+    if arguments.sheet:
+        write_contact_sheet(arguments.sheet, evaluations)

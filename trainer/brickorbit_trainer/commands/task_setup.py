@@ -1,5 +1,6 @@
 """The options and set-up that `train` and `validate` share."""
 
+import logging
 from argparse import ArgumentParser, Namespace
 from pathlib import Path
 
@@ -7,7 +8,10 @@ import torch
 from torch import nn
 
 from brickorbit_trainer.capture import ImageSize
-from brickorbit_trainer.commands.arguments import parse_positive_integer
+from brickorbit_trainer.commands.arguments import (
+    add_asset_directory_argument,
+    parse_positive_integer,
+)
 from brickorbit_trainer.dataset.build import Split
 from brickorbit_trainer.device import get_device
 from brickorbit_trainer.networks.shape_network import GRID_SIZE, ShapeNetwork
@@ -21,6 +25,8 @@ from brickorbit_trainer.training.scene_buffer import BufferSettings, SceneBuffer
 from brickorbit_trainer.training.shape_task import ShapeTask
 from brickorbit_trainer.training.view_task import ViewTask
 
+logger = logging.getLogger(__name__)
+
 MAX_BOUNCES = 2
 MAX_VALIDATION_SCENE_COUNT = 256
 # (option, default, description)
@@ -29,7 +35,7 @@ SIZE_OPTIONS = [
     ("--shape-batch-size", 16, "scenes per step"),
     ("--buffer-capacity", 4000, "scenes on the device, 8.4 MB each at resolution 512"),
     ("--scenes-per-render", 32, "scenes added to the buffer at a time"),
-    ("--resolution", 512, "side of a rendered view in pixels"),
+    ("--resolution", 512, "side of a rendered view in pixels, a multiple of 8"),
     ("--samples-per-pixel", 4, "paths traced per pixel"),
     ("--crop-size", CROP_SIZE, "input side of the view network; reduce only for smoke tests"),
     ("--grid-size", GRID_SIZE, "grid side of the shape network; reduce only for smoke tests"),
@@ -37,12 +43,12 @@ SIZE_OPTIONS = [
 
 
 def add_setup_arguments(parser: ArgumentParser) -> None:
-    parser.add_argument("asset_directory", type=Path)
+    add_asset_directory_argument(parser)
     parser.add_argument(
         "--seed",
         type=parse_positive_integer,
         default=1,
-        help="of the initial weights, training scenes and batches (default: %(default)s)",
+        help="seed of the initial weights, training scenes and batches (default: %(default)s)",
     )
     sizes = parser.add_argument_group("sizes")
     sizes.add_argument(
@@ -73,11 +79,17 @@ def prepare_network(
     network.to(device, memory_format=memory_format)  # type: ignore[call-overload]
 
 
+def create_render_settings(arguments: Namespace) -> RenderSettings:
+    size = ImageSize(arguments.resolution, arguments.resolution)
+    return RenderSettings(size, arguments.samples_per_pixel, MAX_BOUNCES)
+
+
 class TaskSetup:
     """Both networks and the assets, on the device."""
 
     def __init__(self, arguments: Namespace) -> None:
         self._arguments = arguments
+        self._render_settings = create_render_settings(arguments)
         self._device = device = get_device()
         torch.manual_seed(arguments.seed)
         enable_fast_kernels(device)
@@ -111,8 +123,7 @@ class TaskSetup:
 
     def _create_buffer(self, split: Split, capacity: int, first_seed: int) -> SceneBuffer:
         arguments = self._arguments
-        size = ImageSize(arguments.resolution, arguments.resolution)
-        render_settings = RenderSettings(size, arguments.samples_per_pixel, MAX_BOUNCES)
-        settings = BufferSettings(capacity, arguments.scenes_per_render, render_settings)
+        logger.info("Rendering the initial scenes of split %s on device %s", split, self._device)
+        settings = BufferSettings(capacity, arguments.scenes_per_render, self._render_settings)
         scene = self._assets.load_split(split, self._device, arguments.build_limit)
         return SceneBuffer(scene, settings, first_seed)

@@ -44,10 +44,13 @@ def write_array_archive(path: Path, arrays: Arrays, records: Sequence[Record]) -
 
 
 def read_array_archive(path: Path) -> tuple[Arrays, list[Record]]:
-    with zipfile.ZipFile(path) as archive:
-        index = json.loads(lzma.decompress(archive.read(INDEX_NAME)))
-        arrays = {
-            name: decompress_array(archive.read(f"{name}.xz"), dtype, shape)
-            for name, (dtype, shape) in index["layouts"].items()
-        }
+    try:
+        with zipfile.ZipFile(path) as archive:
+            index = json.loads(lzma.decompress(archive.read(INDEX_NAME)))
+            arrays = {
+                name: decompress_array(archive.read(f"{name}.xz"), dtype, shape)
+                for name, (dtype, shape) in index["layouts"].items()
+            }
+    except (KeyError, lzma.LZMAError, zipfile.BadZipFile) as error:
+        raise ValueError(f"{path} is not a valid array archive: {error}") from error
     return arrays, index["metadata"]

@@ -55,6 +55,7 @@ def encode_deltas(values: np.ndarray) -> np.ndarray:
 
 
 def decode_deltas(values: np.ndarray) -> np.ndarray:
+    """Invert `encode_deltas`."""
     return np.cumsum((values >> 1) ^ -(values & 1), axis=0, dtype=np.int32)
 
 

@@ -47,6 +47,11 @@ def parse_credit(text: str, file_name: str) -> Credit | None:
     return Credit(author_match[1].strip(), license_match[1], source)
 
 
+def parse_set_number(name: str) -> str:
+    """Return "10281" for the file stem "10281-1_Bonsai" or for the name of one of its builds."""
+    return re.split(r"[-_ #]", name)[0]
+
+
 def count_pieces(library: PartLibrary, instances: Instances) -> int:
     return sum(mesh.is_piece for mesh in library.get_meshes(instances))
 
@@ -70,7 +75,7 @@ class BuildExtractor:
         return [
             Build(
                 name=f"{path.stem}#{index}",
-                set_number=re.split(r"[-_ ]", path.stem)[0],
+                set_number=parse_set_number(path.stem),
                 kind=kind,
                 piece_count=count_pieces(self._library, instances),
                 credit=credit,

@@ -36,6 +36,7 @@ class PartMesh:
 
 
 def choose_vertex_step(text: str, corners: np.ndarray) -> float:
+    """Return the quantisation step in LDU for a file with `corners` [N, 3]."""
     is_unit_sized = np.abs(corners).max(initial=0) < MAX_PRIMITIVE_COORDINATE
     if is_unit_sized or ldraw_format.is_primitive(text):
         return PRIMITIVE_VERTEX_STEP
@@ -72,6 +73,8 @@ class PartLibrary:
             for root in (ldraw_directory / "p", ldraw_directory / "parts")
             for path in root.rglob("*.dat")
         }
+        if not self._paths:
+            raise FileNotFoundError(f"ldraw_directory {ldraw_directory} has no parts/*.dat")
 
     def has_file(self, name: str) -> bool:
         return name in self._paths

@@ -48,6 +48,8 @@ def prepare_dataset(
     """Write models/geometry.zip and models/SOURCES.tsv in `asset_directory`."""
     library = PartLibrary(ldraw_directory)
     builds = extract_official_builds(library, models_directory)
+    if not builds:
+        raise ValueError(f"no file in models_directory {models_directory} contains a valid build")
     builds += generate_builds(library, round(len(builds) / OFFICIAL_BUILDS_PER_PROCEDURAL_BUILD))
     builds += generate_named_builds(library, sorted(reserved_names))
     splits = assign_splits(library, builds, reserved_names)

@@ -27,10 +27,12 @@ create_upsample_3d = partial(UpsampleBlock, dimension_count=3)
 
 
 def move_channels_first(voxels: Tensor) -> Tensor:
+    """Permute [B, X, Y, Z, C] to [B, C, X, Y, Z]."""
     return voxels.permute(0, 4, 1, 2, 3)
 
 
 def move_channels_last(voxels: Tensor) -> Tensor:
+    """Permute [B, C, X, Y, Z] to [B, X, Y, Z, C]."""
     return voxels.permute(0, 2, 3, 4, 1)
 
 
@@ -62,9 +64,11 @@ class ShapeNetwork(nn.Module):
         return self.predict_occupancy(self.compute_features(maps, projections), view_weights)
 
     def compute_features(self, maps: Tensor, projections: Tensor) -> Tensor:
+        """Return voxel features [B, V, 24, N^3]; see `forward` for the inputs."""
         return compute_voxel_features(maps, projections, self.axis, self.grid_size)
 
     def predict_occupancy(self, voxel_features: Tensor, view_weights: Tensor) -> Tensor:
+        """Return logits [B, 2 N, 2 N, 2 N] for `voxel_features` [B, V, 24, N^3]."""
         skip1 = self.encoder1(self._pool_views(voxel_features, view_weights))
         skip2 = self._add_mirror_features(self.encoder2(skip1))
         skip4 = self.encoder4(skip2)

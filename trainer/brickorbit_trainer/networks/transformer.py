@@ -18,6 +18,7 @@ def compute_rotary_angles(tokens_per_side: int, head_width: int) -> Tensor:
 
 
 def rotate_pairs(values: Tensor, cosines: Tensor, sines: Tensor) -> Tensor:
+    """Rotate channels i and i + C / 2 of `values` [B, T, head_count, C] by rotary angle i."""
     first, second = values.chunk(2, -1)
     return torch.cat([first * cosines - second * sines, first * sines + second * cosines], -1)
 

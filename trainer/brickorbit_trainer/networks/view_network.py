@@ -102,6 +102,7 @@ class ViewNetwork(nn.Module):
         )
 
     def _compute_tokens(self, features: Tensor) -> Tensor:
+        """Return tokens [B, T, TOKEN_WIDTH] for `features` [B, 256, S / 16, S / 16]."""
         tokens = self.embedding(features.flatten(2).transpose(1, 2))
         tokens = tokens + self.position_embedding(self.positions)
         for block in self.blocks:
@@ -109,6 +110,7 @@ class ViewNetwork(nn.Module):
         return self.token_norm(tokens)
 
     def _predict_camera(self, tokens: Tensor) -> Tensor:
+        """Return [B, 19] by attention pooling over `tokens` [B, T, TOKEN_WIDTH]."""
         weights = self.pooling_head(tokens).float().softmax(1)
         head_shape = (POOLING_HEAD_COUNT, CAMERA_WIDTH // POOLING_HEAD_COUNT)
         features = self.camera_features(tokens).reshape(-1, self.tokens_per_side**2, *head_shape)

@@ -62,7 +62,10 @@ def carve_occupancy(
 def sample_triangles(
     rng: np.random.Generator, vertices: np.ndarray, edges: np.ndarray, point_count: int
 ) -> tuple[np.ndarray, np.ndarray]:
-    """Return area-uniform points and their unit normals, both [point_count, 3]."""
+    """Return area-uniform points and their unit normals, both [point_count, 3].
+
+    Each triangle is given by its first vertex in `vertices` [T, 3] and two `edges` [2, T, 3].
+    """
     normals = np.cross(edges[0], edges[1])
     areas = np.linalg.norm(normals, axis=1).astype(np.float64)
     indices = rng.choice(len(areas), point_count, p=areas / areas.sum())
@@ -75,6 +78,7 @@ def sample_triangles(
 def count_unoccluded_directions(
     scene: DeviceScene, build_index: int, points: np.ndarray
 ) -> np.ndarray:
+    """Return int32 [N]: in how many VISIBILITY_DIRECTIONS each of `points` [N, 3] is visible."""
     counts = torch.empty(len(points), dtype=torch.int32, device=scene.device)
     scene.launch_kernel(
         "count_unoccluded_directions",

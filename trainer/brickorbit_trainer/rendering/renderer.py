@@ -24,7 +24,9 @@ class RenderSettings:
 
     def __post_init__(self) -> None:
         if self.size.width % TILE_SIZE.width or self.size.height % TILE_SIZE.height:
-            raise ValueError(f"size {tuple(self.size)} must be a multiple of {tuple(TILE_SIZE)}")
+            raise ValueError(
+                f"image size {tuple(self.size)} must be a multiple of {tuple(TILE_SIZE)} pixels"
+            )
 
 
 class RenderedViews(NamedTuple):

@@ -63,15 +63,14 @@ class SceneGeometry:
         vertices, edges = [], []
         for index in range(*self._instance_offsets[build_index : build_index + 2]):
             triangles = self.parts.get_triangles(self._instance_parts[index])
-            matrix, translation = (
-                self._part_to_world[index, :, :3],
-                self._part_to_world[index, :, 3],
-            )
+            matrix = self._part_to_world[index, :, :3]
+            translation = self._part_to_world[index, :, 3]
             vertices.append(triangles["vertex"] @ matrix.T + translation)
             edges.append(np.stack([triangles["edge1"], triangles["edge2"]]) @ matrix.T)
         return np.concatenate(vertices), np.concatenate(edges, 1)
 
     def _find_support_points(self) -> np.ndarray:
+        """Return float32 [B, 128, 3] in metres, before the builds are centred."""
         points = np.empty((len(self.builds), *SUPPORT_DIRECTIONS.shape), np.float32)
         self._builder.call_function(
             "find_support_points",
@@ -101,6 +100,7 @@ class SceneGeometry:
         return (lower + upper) / 2, (upper - lower) / 2
 
     def _compute_world_boxes(self) -> np.ndarray:
+        """Return the bounds [N, 2, 3] of each instance, in metres."""
         part_centers, part_half_sizes = self._get_part_boxes()
         matrices, translations = self._part_to_world[:, :, :3], self._part_to_world[:, :, 3]
         centers = np.einsum("nij,nj->ni", matrices, part_centers) + translations
@@ -108,6 +108,7 @@ class SceneGeometry:
         return np.ascontiguousarray(np.stack([centers - half_sizes, centers + half_sizes], 1))
 
     def _create_instance_trees(self) -> tuple[np.ndarray, np.ndarray]:
+        """Return the BVH_NODE array of all parts and builds, and each build's root index [B]."""
         boxes = self._compute_world_boxes()
         nodes = np.concatenate([self.parts.nodes, np.empty(len(boxes), BVH_NODE)])
         root_nodes = np.empty(len(self.builds), np.int32)
@@ -133,6 +134,7 @@ class SceneGeometry:
         return instances
 
     def _shrink_instances(self, instances: np.ndarray) -> np.ndarray:
+        """Return a copy of INSTANCE [N] with each part scaled about its centre to leave a seam."""
         centers, half_sizes = self._get_part_boxes()
         scales = np.maximum(1 - SEAM_INSET_LDU / half_sizes, MIN_SEAM_SCALE)
         shrunk = instances.copy()

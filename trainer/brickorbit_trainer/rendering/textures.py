@@ -3,11 +3,13 @@
 from pathlib import Path
 
 import numpy as np
-from PIL import Image
+from PIL import Image, ImageOps
 
 from brickorbit_trainer.color import compute_luminance, convert_srgb_to_linear
 from brickorbit_trainer.rendering.structs import LIGHT_MAP_HEIGHT, LIGHT_MAP_WIDTH, TEXTURE
 
+IMAGE_SUFFIXES = (".jpg", ".jpeg")
+MAX_IMAGE_SIDE = 1024  # pixels; all images are held in device memory
 HIGHLIGHT_GAIN = 6
 LIGHT_MAP_SUPERSAMPLING = 4
 LIGHT_MAP_BLUR_PASS_COUNT = 24
@@ -16,13 +18,24 @@ BLACK_LEVEL = 0.002
 
 
 def list_image_paths(directory: Path) -> list[Path]:
-    paths = sorted(directory.glob("*.jpg"))
+    paths = sorted(path for path in directory.glob("*") if path.suffix.lower() in IMAGE_SUFFIXES)
     if not paths:
         raise FileNotFoundError(f"directory {directory} has no .jpg file")
     return paths
 
 
+def load_image(path: Path) -> Image.Image:
+    """Return RGBA with the EXIF orientation applied, downscaled to at most MAX_IMAGE_SIDE."""
+    try:
+        with Image.open(path) as image:
+            image.thumbnail((MAX_IMAGE_SIDE, MAX_IMAGE_SIDE))
+            return ImageOps.exif_transpose(image).convert("RGBA")
+    except OSError as error:
+        raise OSError(f"image {path} is unreadable: {error}") from error
+
+
 def resize_to_linear(image: Image.Image, size: tuple[int, int]) -> np.ndarray:
+    """Return linear RGB [height, width, 3] for `size` = (width, height)."""
     pixels = np.asarray(image.resize(size, Image.Resampling.NEAREST))
     return convert_srgb_to_linear(pixels[..., :3] / 255) + BLACK_LEVEL
 
@@ -61,6 +74,7 @@ def is_tileable(image: Image.Image) -> bool:
 
 
 def create_texture_table(images: list[Image.Image]) -> np.ndarray:
+    """Return TEXTURE [T], with offsets in texels."""
     entries = []
     offset = 0
     for image in images:
@@ -92,7 +106,7 @@ class Textures:
         self.environments, self.surfaces, self.backdrops = np.split(indices, boundaries)
         self.names = [path.stem for path in paths]
 
-        images = [Image.open(path).convert("RGBA") for path in paths]
+        images = [load_image(path) for path in paths]
         self.table = create_texture_table(images)
         self.texels = np.concatenate([np.asarray(image).ravel() for image in images])
         thumbnails = np.array([resize_to_linear(image, (32, 32)) for image in images])

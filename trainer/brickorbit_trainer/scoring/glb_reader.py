@@ -42,6 +42,7 @@ def read_chunks(content: bytes) -> dict[bytes, bytes]:
 
 
 def compute_node_matrix(node: JsonObject) -> np.ndarray:
+    """Return the transform [4, 4] from the node's frame to its parent's."""
     if "matrix" in node:
         return np.array(node["matrix"], np.float64).reshape(4, 4).T
     matrix = np.eye(4)

@@ -94,6 +94,7 @@ def split_into_batches(
 def rasterize_triangles(
     vertices: ScreenVertices, triangles: np.ndarray, size: ImageSize
 ) -> RasterBuffers:
+    """Return the nearest of `triangles` (vertex indices [T, 3]) at each pixel centre."""
     shape = (size.height, size.width)
     buffers = RasterBuffers(np.full(shape, np.inf), np.full(shape, -1))
     flat_depths, flat_triangles = buffers.depths.ravel(), buffers.triangle_indices.ravel()

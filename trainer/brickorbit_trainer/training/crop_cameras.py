@@ -40,6 +40,7 @@ def measure_outline(rays: Tensor) -> tuple[Tensor, Tensor]:
 
 
 def apply_roll_and_mirror(rotations: Tensor, jitter: float) -> Tensor:
+    """Roll `rotations` [B, 3, 3] about their optical axis, and mirror each with probability 0.5."""
     roll = sample_normal(rotations, ROLL_DEVIATION, shape=(1,)) * jitter
     mirror_sign = torch.where(sample_uniform(rotations, shape=(1,)) < 0.5, -1.0, 1.0)
     right, down, forward = rotations.unbind(2)

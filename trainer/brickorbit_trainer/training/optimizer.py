@@ -42,7 +42,19 @@ def get_matrix_view(tensor: Tensor) -> Tensor:
 
 
 def is_hidden_matrix(name: str, parameter: Tensor) -> bool:
+    """Return whether Muon updates `parameter`. An output layer must have "head" in its `name`."""
     return parameter.ndim >= 2 and "head" not in name and parameter.numel() > MAX_ADAM_MATRIX_SIZE
+
+
+def allocate_gradients(parameters: Sequence[Tensor]) -> tuple[Tensor, list[Tensor]]:
+    """Return one flat buffer, which few kernels can clip, and a view of it for each parameter."""
+    sizes = [parameter.numel() for parameter in parameters]
+    flat_gradient = parameters[0].new_zeros(sum(sizes))
+    gradients = [
+        segment.as_strided(parameter.shape, parameter.stride())
+        for segment, parameter in zip(flat_gradient.split(sizes), parameters, strict=True)
+    ]
+    return flat_gradient, gradients
 
 
 class MuonGroup:
@@ -93,15 +105,7 @@ class MuonOptimizer:
     def __init__(self, network: nn.Module, weight_decay: float) -> None:
         self._weight_decay = weight_decay
         self._parameters = list(network.parameters())
-        sizes = [parameter.numel() for parameter in self._parameters]
-        # All gradients are views of one tensor, so that clipping takes few kernels.
-        self._flat_gradient = self._parameters[0].new_zeros(sum(sizes))
-        self._gradients = [
-            segment.as_strided(parameter.shape, parameter.stride())
-            for segment, parameter in zip(
-                self._flat_gradient.split(sizes), self._parameters, strict=True
-            )
-        ]
+        self._flat_gradient, self._gradients = allocate_gradients(self._parameters)
         self._learning_rate = self._flat_gradient.new_zeros(())
 
         adam_pairs = []

@@ -71,6 +71,7 @@ def list_linear_taps(coordinates: Tensor, size: int) -> list[tuple[Tensor, Tenso
 
 @compile_on_cuda
 def interpolate_occupancy(packed: Tensor, grid_to_cube: Tensor) -> Tensor:
+    """Return [B, N, N, N]. `grid_to_cube` [B, 3, 4] maps into the -1..1 cube of `packed`."""
     size = packed.shape[1]
     cube_points = transform_voxels(grid_to_cube, create_pixel_axis(size, packed.device))
     x, y, z = ((cube_points + 1) * (size / 2) - 0.5).unbind(1)

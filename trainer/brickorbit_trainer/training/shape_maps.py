@@ -19,12 +19,13 @@ from brickorbit_trainer.training.shape_cameras import GridCameras
 from brickorbit_trainer.training.tensor_math import compute_masked_mean, transform_channels
 
 # The view network is more accurate on its training builds than on new ones. Smooth noise of up to
-# this standard deviation, in grid units, makes up the difference.
+# this standard deviation, in grid units, compensates for the generalisation gap.
 MAX_DEPTH_NOISE = 0.054
 MAX_AUGMENTED_COLOR_WEIGHT = 0.3
 
 
 def sample_depth_noise(depth: Tensor) -> Tensor:
+    """Return smooth noise [B V, 1, H, W] in grid units, with one amplitude per scene."""
     fields = sample_smooth_field(depth, control_point_count=5, size=depth.shape[-1])
     scene_fields = fields.unflatten(0, (-1, VIEW_COUNT))
     deviations = sample_uniform(scene_fields, 0, MAX_DEPTH_NOISE, shape=(1, 1, 1, 1))

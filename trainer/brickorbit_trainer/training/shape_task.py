@@ -49,6 +49,7 @@ def get_all_views(buffer: SceneBuffer, scene_indices: Tensor) -> StoredViews:
 def sample_view_weights(batch: Tensor) -> Tensor:
     """Return [B, V]: 1 for the first 2, 3 or 4 views, of which any but the front may be dropped."""
     view_indices = torch.arange(VIEW_COUNT, device=batch.device)
+    # 2, 3 and 4 views have the probabilities 0.3, 0.33 and 0.37.
     is_captured = view_indices < sample_uniform(batch, 1.1, 4.1, shape=(1,))
     is_usable = sample_uniform(batch, shape=(VIEW_COUNT,)) > VIEW_DROPOUT_PROBABILITY
     return (is_captured & (is_usable | (view_indices == 0))).float()
@@ -56,7 +57,10 @@ def sample_view_weights(batch: Tensor) -> Tensor:
 
 @compile_on_cuda
 def compute_voxel_weights(occupancy: Tensor) -> Tensor:
-    """Balance the classes within 12 voxels, or thin parts at an uncertain position are omitted."""
+    """Return loss weights [B, N, N, N] that balance the classes within a 12-voxel window.
+
+    Without them, the network omits thin parts whose position is uncertain.
+    """
     coarse = F.avg_pool3d(F.avg_pool3d(occupancy[:, None], 4), 3, stride=1, padding=1)
     density = F.interpolate(coarse, scale_factor=4, mode="trilinear")[:, 0]
     solid_weights = (0.5 / (density + 1e-3)).clamp(1, MAX_SOLID_VOXEL_WEIGHT)

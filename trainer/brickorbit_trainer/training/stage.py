@@ -3,7 +3,7 @@
 import json
 import logging
 import time
-from collections.abc import Iterator, Mapping
+from collections.abc import Callable, Iterator, Mapping
 from dataclasses import dataclass
 from pathlib import Path
 from typing import NamedTuple
@@ -35,24 +35,39 @@ class Progress(NamedTuple):
     metrics: Mapping[str, float]  # means since the previous report
 
 
+def get_checkpoint_path(output_directory: Path, task_name: str) -> Path:
+    return output_directory / f"{task_name}.pt"
+
+
 def compute_learning_rate_factor(step: int, elapsed_fraction: float) -> float:
     warmup = min(1, step / WARMUP_STEP_COUNT)
     decay = min(1, max(MIN_DECAY_FACTOR, (1 - elapsed_fraction) / DECAY_FRACTION))
     return warmup * decay
 
 
-def run_steps(task: Task, buffer: SceneBuffer, settings: StageSettings) -> Iterator[Progress]:
-    """Train, and yield after each checkpoint interval and after the last step."""
-    optimizer = MuonOptimizer(task.network.train(), WEIGHT_DECAY)
+def compute_steps_per_render(task: Task, buffer: SceneBuffer, reuse_factor: float) -> int:
+    samples_per_render = buffer.settings.scenes_per_render * task.samples_per_scene
+    return max(1, round(reuse_factor * samples_per_render / task.batch_size))
+
+
+def capture_step(
+    task: Task, buffer: SceneBuffer, optimizer: MuonOptimizer
+) -> Callable[[], Metrics]:
+    """Return a function that samples a batch from `buffer` and updates the weights."""
 
     def run_step() -> Metrics:
         loss, metrics = task.compute_loss(buffer)
         optimizer.minimize_loss(loss)
         return metrics
 
-    replay_step = capture_graph(run_step)
-    samples_per_render = buffer.settings.scenes_per_render * task.samples_per_scene
-    steps_per_render = max(1, round(settings.reuse_factor * samples_per_render / task.batch_size))
+    return capture_graph(run_step)
+
+
+def run_steps(task: Task, buffer: SceneBuffer, settings: StageSettings) -> Iterator[Progress]:
+    """Train, and yield after each checkpoint interval and after the last step."""
+    optimizer = MuonOptimizer(task.network.train(), WEIGHT_DECAY)
+    replay_step = capture_step(task, buffer, optimizer)
+    steps_per_render = compute_steps_per_render(task, buffer, settings.reuse_factor)
     start_time = report_time = time.monotonic()
     step, elapsed_fraction = 0, 0.0
     sampled_metrics: list[Metrics] = []
@@ -69,8 +84,8 @@ def run_steps(task: Task, buffer: SceneBuffer, settings: StageSettings) -> Itera
         if is_render_step or not sampled_metrics:
             sampled_metrics.append({name: value.cpu() for name, value in metrics.items()})
         if elapsed_fraction >= 1 or time.monotonic() - report_time > CHECKPOINT_INTERVAL_SECONDS:
-            report_time = time.monotonic()
             yield Progress(step, average_metrics(sampled_metrics))
+            report_time = time.monotonic()  # the interval excludes the caller's validation
             sampled_metrics = []
 
 
@@ -90,7 +105,7 @@ def train_stage(
             "train": progress.metrics,
             "validation": validate_task(task, validation_buffer),
         }
-        save_checkpoint(task.network, output_directory / f"{task.name}.pt")
+        save_checkpoint(task.network, get_checkpoint_path(output_directory, task.name))
         line = json.dumps(record)
         logger.info("%s", line)
         with (output_directory / "log.jsonl").open("a") as log_file:

@@ -15,10 +15,12 @@ def add_tensors(terms: Sequence[Tensor]) -> Tensor:
 
 
 def multiply_matrices(left: Tensor, right: Tensor) -> Tensor:
+    """Return the products [..., I, K] of `left` [..., I, J] and `right` [..., J, K]."""
     return (left[..., None] * right[..., None, :, :]).sum(-2)
 
 
 def transform_vectors(matrices: Tensor, vectors: Tensor) -> Tensor:
+    """Return the products [..., I] of `matrices` [..., I, J] and `vectors` [..., J]."""
     return (matrices * vectors[..., None, :]).sum(-1)
 
 

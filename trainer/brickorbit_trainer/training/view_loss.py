@@ -50,17 +50,20 @@ def compute_laplace_loss(error: Tensor, log_expected_error: Tensor) -> Tensor:
     return error.detach() * (-log_expected_error).exp() + log_expected_error
 
 
+def get_pixel_pairs(maps: Tensor, dimension: int, step: int) -> tuple[Tensor, Tensor]:
+    """Return two views of `maps` [B, C, H, W] that are `step` pixels apart along `dimension`."""
+    length = maps.shape[dimension] - step
+    return maps.narrow(dimension, 0, length), maps.narrow(dimension, step, length)
+
+
 def compute_gradient_error(residual: Tensor, mask: Tensor) -> Tensor:
     """Return [B]: the mean absolute differences of `residual`, summed over axes and steps."""
     errors = []
     for step in GRADIENT_STEPS_PIXELS:
         for dimension in (2, 3):
-            length = residual.shape[dimension] - step
-            difference = residual.narrow(dimension, step, length) - residual.narrow(
-                dimension, 0, length
-            )
-            weights = mask.narrow(dimension, step, length) * mask.narrow(dimension, 0, length)
-            errors.append(compute_masked_mean(difference.abs(), weights))
+            first, second = get_pixel_pairs(residual, dimension, step)
+            first_mask, second_mask = get_pixel_pairs(mask, dimension, step)
+            errors.append(compute_masked_mean((second - first).abs(), first_mask * second_mask))
     return add_tensors(errors)
 
 
@@ -96,12 +99,14 @@ def compute_camera_terms(camera: Tensor, expected: Tensor) -> dict[str, Tensor]:
 
 
 def compute_mask_loss(mask_logit: Tensor, mask: Tensor) -> Tensor:
+    """Return a scalar for `mask_logit` and the true `mask` in 0..1, both [B, 1, S, S]."""
     cross_entropy = F.binary_cross_entropy_with_logits(mask_logit, mask)
     soft_iou = compute_soft_iou(mask_logit.sigmoid(), mask)
     return MASK_CROSS_ENTROPY_WEIGHT * cross_entropy + 1 - soft_iou
 
 
 def compute_mask_iou(mask_logit: Tensor, mask: Tensor) -> Tensor:
+    """Return the batch mean of the IoU of two thresholded masks [B, 1, S, S]."""
     predicted, expected = mask_logit > 0, mask > 0.5
     union = (predicted | expected).sum((1, 2, 3)).clamp(min=1)
     return ((predicted & expected).sum((1, 2, 3)) / union).mean()

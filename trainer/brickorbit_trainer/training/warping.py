@@ -34,6 +34,7 @@ class Tap(NamedTuple):
 
 
 def project_crop_pixels(homography: Tensor, axis: Tensor, resolution: int) -> SourcePoints:
+    """Apply `homography` [B, 3, 3] to the square grid of the coordinates `axis` [S]."""
     rows = homography[..., None, None].unbind(1)
     x, y, z = (row[:, 0] * axis + row[:, 1] * axis[:, None] + row[:, 2] for row in rows)
     z = z.clamp(min=1e-2)
@@ -42,6 +43,7 @@ def project_crop_pixels(homography: Tensor, axis: Tensor, resolution: int) -> So
 
 
 def read_pixels(source: Tensor, x: Tensor, y: Tensor) -> Tensor:
+    """Return the values [B, S, S] at pixel coordinates `x` and `y`, clamped to the edge."""
     resolution = source.shape[-1]
     columns, rows = x.clamp(0, resolution - 1).long(), y.clamp(0, resolution - 1).long()
     return gather_elements(source, rows * resolution + columns)

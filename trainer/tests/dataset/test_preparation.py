@@ -51,6 +51,12 @@ def test_excludes_a_near_duplicate_of_a_reserved_build(prepare_archive):
     assert get_official_splits(archive) == {"100-1#0": "benchmark"}
 
 
+def test_excludes_a_benchmark_set_that_the_given_list_omits(prepare_archive):
+    archive = prepare_archive({"100-1": format_tower(), "10020-1": OTHER_TOWER})
+
+    assert get_official_splits(archive) == {"100-1#0": "train"}
+
+
 def test_generates_a_reserved_procedural_build(prepare_archive):
     archive = prepare_archive({"100-1": format_tower()}, ["robot:100306"])
 
@@ -60,6 +66,18 @@ def test_generates_a_reserved_procedural_build(prepare_archive):
 def test_exits_when_a_reserved_build_is_missing(prepare_archive):
     with pytest.raises(SystemExit, match=r"reserved builds are missing .*300-1#0"):
         prepare_archive({"100-1": format_tower()}, ["300-1#0"])
+
+
+def test_exits_when_no_model_contains_a_build(prepare_archive):
+    with pytest.raises(SystemExit, match=r"no file in models_directory .* contains a valid build"):
+        prepare_archive({"100-1": format_reference("3001.dat")})
+
+
+def test_rejects_a_corrupt_archive(tmp_path):
+    (tmp_path / "geometry.zip").write_text("corrupt")
+
+    with pytest.raises(ValueError, match=r"geometry\.zip is not a valid array archive"):
+        read_geometry_archive(tmp_path / "geometry.zip")
 
 
 def test_preserves_part_positions_in_the_archive(prepare_archive):

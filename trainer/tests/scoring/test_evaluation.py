@@ -90,8 +90,16 @@ def test_counts_a_missing_model_as_0_in_the_mean(truth, tmp_path, capsys):
 
 def test_writes_a_contact_sheet_with_8_tiles_per_case(truth, tmp_path):
     write_truth(tmp_path / "truck", truth)
+    (tmp_path / "truck.glb").touch()
 
     main(["score", str(tmp_path), str(tmp_path), f"--sheet={tmp_path / 'sheet.png'}"])
 
     with Image.open(tmp_path / "sheet.png") as sheet:
         assert sheet.size == (1024, 146)
+
+
+def test_exits_when_no_case_has_a_model(truth, tmp_path):
+    write_truth(tmp_path / "truck", truth)
+
+    with pytest.raises(SystemExit, match=r"models_directory .* has no <case name>\.glb"):
+        main(["score", str(tmp_path), str(tmp_path)])

@@ -58,7 +58,7 @@ def test_validate_prints_the_metrics_of_both_networks(asset_directory, run_direc
 @pytest.mark.parametrize(
     ("options", "expected_message"),
     [
-        ([], "--view-seconds or --shape-seconds must be positive"),
+        ([], "--view-seconds or --shape-seconds is required"),
         (["--shape-seconds=1"], "the shape stage needs --view-weights"),
         (["--view-seconds=1"], "No such file or directory: .*geometry.zip"),
     ],
@@ -66,3 +66,16 @@ def test_validate_prints_the_metrics_of_both_networks(asset_directory, run_direc
 def test_exits_with_the_cause_when_an_input_is_missing(tmp_path, options, expected_message):
     with pytest.raises(SystemExit, match=expected_message):
         main(["train", str(tmp_path), str(tmp_path), *options])
+
+
+@pytest.mark.parametrize("value", ["0", "-1", "nan", "inf", "1,5"])
+def test_rejects_a_learning_rate_that_is_not_positive_and_finite(capsys, value):
+    with pytest.raises(SystemExit):
+        main(["train", "assets", "run", f"--view-learning-rate={value}"])
+
+    assert f"expected a positive finite number, got '{value}'" in capsys.readouterr().err
+
+
+def test_exits_instead_of_overwriting_a_checkpoint(asset_directory, run_directory):
+    with pytest.raises(SystemExit, match=r"checkpoint .*view\.pt exists"):
+        main(["train", str(asset_directory), str(run_directory), "--view-seconds=1", *TINY_SIZES])

@@ -42,6 +42,7 @@ def add_stack(builder: GridBuilder) -> None:
 
 
 def create_superellipse(radius_x: float, radius_z: float, exponent: float) -> set[Cell]:
+    """Return the cells inside a superellipse around the origin. Radii are in studs."""
     limit = int(max(radius_x, radius_z)) + 1
     return {
         (x, z)

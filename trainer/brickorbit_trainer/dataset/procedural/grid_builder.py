@@ -1,6 +1,7 @@
 """Adds parts to a stud grid without collisions.
 
-Grid coordinates are studs in x and z, and plates upwards in y. Colours are LDraw codes.
+Grid coordinates are studs in x and z, and plates upwards in y. Colours are LDraw codes. Each part
+occupies its whole bounding box, so one that is stacked on a slope may not touch it.
 """
 
 import itertools
@@ -32,6 +33,7 @@ def create_rectangle(x: int, z: int, width: int, depth: int) -> set[Cell]:
 
 
 def create_quarter_turn_rotation(quarter_turns: int) -> np.ndarray:
+    """Return the exact rotation [3, 3] about Y."""
     cosine, sine = [(1, 0), (0, 1), (-1, 0), (0, -1)][quarter_turns % 4]
     return np.array([[cosine, 0, sine], [0, 1, 0], [-sine, 0, cosine]], np.float32)
 

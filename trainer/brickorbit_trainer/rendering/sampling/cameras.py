@@ -33,12 +33,14 @@ def sample_front_azimuths(rng: np.random.Generator, scene_count: int) -> np.ndar
 def sample_azimuths(
     rng: np.random.Generator, front_azimuths: np.ndarray, is_guided: np.ndarray
 ) -> np.ndarray:
+    """Return [S, V] for `front_azimuths` [S]."""
     max_jitter = np.where(is_guided, GUIDED_AZIMUTH_JITTER, CASUAL_AZIMUTH_JITTER)
     jitter = max_jitter * rng.uniform(-1, 1, max_jitter.shape)
     return front_azimuths[:, None] + NOMINAL_AZIMUTHS + jitter
 
 
 def sample_elevations(rng: np.random.Generator, is_guided: np.ndarray) -> np.ndarray:
+    """Return the angles [S, V] above the table."""
     shape = (len(is_guided), VIEW_COUNT)
     elevations = np.where(is_guided, rng.uniform(20, 40, shape), rng.uniform(3, 50, shape))
     elevations[:, TOP_VIEW_INDEX] = rng.uniform(62, 90, len(is_guided))

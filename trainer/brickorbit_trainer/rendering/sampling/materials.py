@@ -50,6 +50,7 @@ class PropMaterialDistribution:
 def sample_paint_colors(
     rng: np.random.Generator, probabilities: PaintProbabilities, shape: Shape
 ) -> np.ndarray:
+    """Return linear RGB albedos [*shape, 3]."""
     paints = rng.choice(len(probabilities), shape, p=probabilities)
     albedos = rng.uniform(PAINT_ALBEDO_RANGES[paints, 0], PAINT_ALBEDO_RANGES[paints, 1])
     log_colors = rng.normal(0, 0.7, (*shape, 3)) * (paints == COLORED_PAINT_INDEX)[..., None]

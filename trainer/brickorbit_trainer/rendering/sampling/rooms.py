@@ -42,6 +42,7 @@ def sample_room(
     textures: Textures,
     is_cluttered: np.ndarray,
 ) -> RoomLayout:
+    """Return the props around S builds with `support_points` [S, P, 3], in metres."""
     room = RoomLayout(support_points)
     add_furniture(rng, room, textures)
     add_distractors(rng, room, textures, is_cluttered)
@@ -51,6 +52,7 @@ def sample_room(
 def move_wall_behind_cameras(
     room: RoomLayout, orientation: RoomOrientation, views: np.ndarray
 ) -> None:
+    """Keep the wall's centre 0.3 m behind all of VIEW [S, V], or 0.05 m if the build is rotated."""
     positions = rotate_yaw(views["position"], np.cos(orientation.yaws), -np.sin(orientation.yaws))
     clearances = np.where(orientation.is_build_rotated, 0.05, 0.3)
     wall_centers = room.props["center"][:, WALL]

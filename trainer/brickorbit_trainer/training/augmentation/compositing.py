@@ -53,6 +53,7 @@ class CompositingLayers(NamedTuple):
 
 
 def compute_luma(image: Tensor) -> Tensor:
+    """Return the Rec. 601 luma [B, 1, S, S] of the first three channels."""
     return 0.299 * image[:, :1] + 0.587 * image[:, 1:2] + 0.114 * image[:, 2:3]
 
 
@@ -94,6 +95,7 @@ def add_flash_shadow(image: Tensor, mask: Tensor, draws: CompositingDraws) -> Te
     columns = (pixels + (draws.shadow_x - 0.5) * 0.2 * size).clamp(0, size - 1).long()
     rows = (pixels[:, None] + (draws.shadow_y - 0.65) * 0.14 * size).clamp(0, size - 1).long()
     shadow = gather_elements(mask, rows * size + columns) * (1 - mask)
+    # The draw that selects a shadow also sets its opacity, in 0.25..0.81.
     opacity = torch.where(draws.shadow < FLASH_SHADOW_PROBABILITY, 0.25 + draws.shadow * 7, 0.0)
     return image * (1 - shadow * opacity)
 
@@ -127,6 +129,7 @@ def add_second_build(image: Tensor, rgba: Tensor, draws: CompositingDraws) -> Te
 def add_stickers(
     image: Tensor, rgba: Tensor, layers: CompositingLayers, draws: CompositingDraws
 ) -> Tensor:
+    """Blend blobs of a photo onto the build, like stickers and printed parts."""
     blobs = ((layers.sticker_field - 1.15) * 30).clamp(0, 1)
     opacity = (draws.sticker < STICKER_PROBABILITY) * (0.4 + 0.5 * draws.sticker_opacity)
     shaded_patch = layers.overlay_patch * (0.45 + compute_luma(rgba) * 0.8)

@@ -5,11 +5,11 @@ from typing import NamedTuple
 
 import numpy as np
 import torch
-from PIL import Image, ImageOps
+from PIL import ImageOps
 from torch import Tensor
 
 from brickorbit_trainer.networks.layers import create_pixel_axis
-from brickorbit_trainer.rendering.textures import list_image_paths
+from brickorbit_trainer.rendering.textures import list_image_paths, load_image
 from brickorbit_trainer.training.acceleration import compile_on_cuda
 from brickorbit_trainer.training.packing import pack_colors
 from brickorbit_trainer.training.random_tensors import sample_uniform
@@ -38,7 +38,7 @@ def load_photos(asset_directory: Path, device: torch.device) -> Tensor:
     paths = list_image_paths(asset_directory / "backdrops")
     paths += list_image_paths(asset_directory / "surfaces")
     size = (PHOTO_SIZE, PHOTO_SIZE)
-    photos = np.array([ImageOps.fit(Image.open(path).convert("RGBA"), size) for path in paths])
+    photos = np.array([ImageOps.fit(load_image(path), size) for path in paths])
     return pack_colors(torch.from_numpy(photos).to(device))
 
 
@@ -47,6 +47,7 @@ def reflect_into_photo(coordinates: Tensor) -> Tensor:
 
 
 def compute_patch_coordinates(draws: PatchDraws) -> tuple[Tensor, Tensor]:
+    """Return x and y, both [B, S, S], in pixels of the source photo."""
     axis = create_pixel_axis(draws.size.shape[-1], draws.size.device)
     half_size = (0.2 + 0.85 * draws.size) * (PHOTO_SIZE / 2)
     angle = (draws.angle - 0.5) * torch.where(draws.angle_range < 0.5, 0.4, 6.3)
@@ -59,6 +60,7 @@ def compute_patch_coordinates(draws: PatchDraws) -> tuple[Tensor, Tensor]:
 
 
 def read_patch_channels(photos: Tensor, draws: PatchDraws) -> list[Tensor]:
+    """Return bilinear samples of red, green and blue, each [B, S, S] in 0..1."""
     x, y = compute_patch_coordinates(draws)
     photo_indices = (draws.photo * (len(photos) - 0.01)).long()
     indices = (photo_indices * PHOTO_SIZE + y.long()) * PHOTO_SIZE + x.long()
@@ -72,6 +74,7 @@ def read_patch_channels(photos: Tensor, draws: PatchDraws) -> list[Tensor]:
 
 @compile_on_cuda
 def create_patches(photos: Tensor, random_values: Tensor) -> Tensor:
+    """Return patches [B, 3, S, S]. `random_values` [B, 10, S, S] are the PatchDraws."""
     draws = PatchDraws(*random_values.unbind(1))
     channels = read_patch_channels(photos, draws)
     gray = add_tensors(channels) / 3
