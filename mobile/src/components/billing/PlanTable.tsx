@@ -8,6 +8,7 @@ import { AppText, type AppTextProps } from '~/atoms/AppText';
 import { cardSurface } from '~/atoms/Card';
 import { Row } from '~/atoms/Flex';
 import { Icon } from '~/atoms/Icon';
+import { Skeleton, SkeletonGroup } from '~/atoms/Skeleton';
 import { type PlanCellValue, type PlanRowName, usePlanRows } from '~/hooks/billing/usePlanRows';
 import type { PlanDefinition, PlanId } from '~/store/api';
 import { applyOpacity, radii, spacing } from '~/styles/theme';
@@ -16,11 +17,12 @@ const TABLE_PADDING = 6;
 const MIN_REGULAR_WINDOW_WIDTH = 375;
 const REGULAR_LAYOUT = { columnWidth: 70, variant: 'caption' } as const;
 const COMPACT_LAYOUT = { columnWidth: 64, variant: 'small' } as const;
+const SKELETON_ROW_COUNT = 6;
 const HIGHLIGHT_TIMING = { duration: 180 };
 
 type PlanTableProps = {
   plans: PlanDefinition[];
-  highlightedPlanId: PlanId;
+  highlightedPlanId?: PlanId;
   /** The feature that the user asked for. */
   emphasizedRowName?: PlanRowName;
 };
@@ -60,7 +62,7 @@ export function PlanTable({
 
   return (
     <Container>
-      <Highlight style={[{ width: columnWidth }, highlightStyle]} />
+      {highlightedPlanId && <Highlight style={[{ width: columnWidth }, highlightStyle]} />}
       <TableRow aria-hidden>
         {renderCells(
           plans.map(({ id }) => t(`plans.${id}`)),
@@ -79,6 +81,21 @@ export function PlanTable({
         </TableRow>
       ))}
     </Container>
+  );
+}
+
+export function PlanTableSkeleton(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Container>
+        {Array.from({ length: SKELETON_ROW_COUNT }, (_, rowIndex) => (
+          <SkeletonRow key={rowIndex}>
+            <Skeleton width="32%" height={12} />
+            <Skeleton width="58%" height={12} />
+          </SkeletonRow>
+        ))}
+      </Container>
+    </SkeletonGroup>
   );
 }
 
@@ -101,6 +118,11 @@ const TableRow = styled(Row)`
   justify-content: flex-end;
   min-height: 36px;
   padding: 3px 0;
+`;
+
+const SkeletonRow = styled(TableRow)`
+  justify-content: space-between;
+  margin-right: ${TABLE_PADDING}px;
 `;
 
 const RowLabel = styled(AppText)`

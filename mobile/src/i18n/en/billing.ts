@@ -45,7 +45,7 @@ export const billing = {
     offlineWithoutPlans: 'Reconnect to see the plans.',
     unreachable: "Couldn't load the prices.",
     unavailableTitle: 'Subscribing is not available on this device.',
-    unavailable: 'A plan bought on another device works here too.',
+    unavailable: 'Plans bought elsewhere work here too.',
   },
   outcomes: {
     pending: {

@@ -16,7 +16,7 @@ export const settings = {
   blocked: {
     title: 'Blocked builders',
     note: "You and these builders can't see each other in the app.",
-    emptyTitle: "You haven't blocked anyone",
+    emptyTitle: 'No one is blocked',
     emptyMessage: 'To block a builder, open their profile and choose Block from its menu.',
     unblock: 'Unblock',
     unblockLabel: 'Unblock @{{handle}}',
@@ -58,7 +58,7 @@ export const settings = {
     creditsTitle: 'Illustrations',
     credit: 'by {{author}}',
     creditsNote:
-      'Rendered from models in the LDraw Official Model Repository (CCAL 2.0), with parts from LDraw.org (CC BY 4.0).',
+      'Rendered from models in the LDraw Official Model Repository (CCAL\u00A02.0), with parts from LDraw.org (CC\u00A0BY\u00A04.0).',
     independence:
       'Brickorbit is independent of every brick maker. Theme names belong to their owners.',
   },

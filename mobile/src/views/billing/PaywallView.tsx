@@ -5,10 +5,9 @@ import { useWindowDimensions } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
 import { Column } from '~/atoms/Flex';
-import { Skeleton, SkeletonGroup } from '~/atoms/Skeleton';
 import { MIN_HERO_HEIGHT, PaywallHero } from '~/components/billing/PaywallHero';
 import { PlanOffers } from '~/components/billing/PlanOffers';
-import { PlanTable } from '~/components/billing/PlanTable';
+import { PlanTable, PlanTableSkeleton } from '~/components/billing/PlanTable';
 import { HeroHeader } from '~/components/layout/HeroHeader';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollLayout } from '~/components/layout/ScrollLayout';
@@ -18,13 +17,12 @@ import { useAccount } from '~/hooks/useAccount';
 import { useHeroScroll } from '~/hooks/useHeroScroll';
 import type { PaywallReason } from '~/navigation/routes';
 import type { Account } from '~/store/api';
-import { radii, spacing } from '~/styles/theme';
+import { spacing } from '~/styles/theme';
 import { formatDayMonth } from '~/utils/formatTime';
 import { PaywallFooter } from '~/views/billing/PaywallFooter';
 
 /** In a shorter window the table would hide the offers, so they come first. */
 const MIN_TALL_WINDOW_HEIGHT = 660;
-const TABLE_SKELETON_HEIGHT = 230;
 const CONTENT_STYLE = { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.xs };
 
 const ROW_NAMES_BY_REASON: Partial<Record<PaywallReason, PlanRowName>> = {
@@ -40,7 +38,7 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
   const { t } = useTranslation('billing');
   const account = useAccount();
   const { isCollapsed, onScroll } = useHeroScroll(MIN_HERO_HEIGHT);
-  const { currentPlanId, selectedPlanId, storeStatus } = paywall;
+  const { selectedPlanId, storeStatus } = paywall;
   const plans = paywall.plansQuery.data?.items;
   const hasOffers = storeStatus !== 'unavailable';
   const offers = hasOffers && <PlanOffers paywall={paywall} />;
@@ -73,13 +71,11 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
         {plans ? (
           <PlanTable
             plans={plans}
-            highlightedPlanId={hasOffers ? selectedPlanId : currentPlanId}
+            highlightedPlanId={hasOffers ? selectedPlanId : undefined}
             emphasizedRowName={ROW_NAMES_BY_REASON[reason]}
           />
         ) : (
-          <SkeletonGroup>
-            <Skeleton height={TABLE_SKELETON_HEIGHT} radius={radii.card} />
-          </SkeletonGroup>
+          <PlanTableSkeleton />
         )}
         {!isShortWindow && offers}
       </ScrollLayout>
