@@ -1,0 +1,51 @@
+import type { ReportReason } from '~/store/api';
+
+import type { NewBuild } from '../support/Backend';
+import { getSegment } from '../support/community';
+import { expect, test } from '../support/fixtures';
+import { launchSettings, openModerationQueue } from '../support/settings';
+import { getButton, waitForModel } from '../support/viewer';
+
+const LONG_TITLE = 'The enormous rainbow house that we built over winter holiday';
+const REPORTED_BUILDS: [NewBuild, ReportReason[]][] = [
+  [{ sample: 'rainbow-house', title: LONG_TITLE }, ['spam', 'inappropriate', 'not_a_brick_build']],
+  [{ sample: 'rocket-ride', title: 'Rocket Ride' }, ['not_a_brick_build']],
+];
+
+test('Moderation queue', async ({ app, backend, page }) => {
+  const owner = await backend.createUser({ handle: 'tomek_bricks' });
+  for (const [values, reasons] of REPORTED_BUILDS) {
+    const { id: buildId } = await backend.createReadyBuild(owner, { ...values, isPublished: true });
+    for (const reason of reasons) {
+      await backend.sendRequest(await backend.createUser(), 'POST /reports', { buildId, reason });
+    }
+  }
+  const user = await backend.createUser({ plan: 'master', modelsUsed: 6, isModerator: true });
+  await launchSettings(app, { user });
+  await expect(getButton(page, 'Moderation queue, 2')).toBeVisible();
+  await app.saveScreenshots('settings/plan-master');
+  await openModerationQueue(page);
+  await app.saveScreenshots('moderation/open');
+
+  await getButton(page, 'Hide build, Rocket Ride').click();
+  await getButton(page, 'Hide build').click();
+  await getButton(page, `Dismiss, ${LONG_TITLE}`).click();
+  await app.saveScreenshots('moderation/dismiss');
+  await getButton(page, 'Dismiss').click();
+  await expect(page.getByText('All clear')).toBeVisible();
+  await app.saveScreenshots('moderation/empty');
+
+  await app.stallRequests('/moderation');
+  await getSegment(page, 'Hidden').click();
+  await app.saveScreenshots('moderation/loading');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await app.saveScreenshots('moderation/error');
+  await app.restoreRequests();
+  await getButton(page, 'Retry').click();
+  await expect(getButton(page, 'Unhide, Rocket Ride')).toBeVisible();
+  await app.saveScreenshots('moderation/hidden');
+
+  await page.getByRole('button', { name: /^Rocket Ride, @/ }).click();
+  await waitForModel(page);
+  await app.saveScreenshots('moderation/inspect');
+});
