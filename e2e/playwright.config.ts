@@ -24,7 +24,11 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromiumPath(), args: ['--use-angle=swiftshader'] },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      // Only WebGL runs on the emulated GPU. Chromium's software compositor needs far less CPU.
+      args: ['--use-angle=swiftshader', '--disable-gpu-compositing', '--disable-gpu-rasterization'],
+    },
   },
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
