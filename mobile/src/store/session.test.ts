@@ -4,6 +4,7 @@ import { api } from './api';
 import { selectAppearance, setAppearance } from './preferencesSlice';
 import { signOut } from './sessionThunks';
 import { setPreviewControls } from '../../dev/previewControls';
+import { createBuild } from '../../test/factories';
 import { createFailure } from '../../test/fakeServer';
 import { createFakeServices } from '../../test/fakeServices';
 import { startStore, waitUntilPersisted } from '../../test/startStore';
@@ -68,6 +69,18 @@ describe('the session', () => {
     await startStore(services);
 
     await waitFor(() => expect(listFileUris()).toEqual([DRAFT_PHOTO_URI]));
+  });
+
+  it('stores no build from a response that arrives after the sign-out', async () => {
+    const { services, store } = await startSignedInStore();
+    services.server.stubRoute('POST /builds/build-1/jobs', async () => {
+      await store.dispatch(signOut());
+      return createBuild();
+    });
+
+    await store.dispatch(api.endpoints.createJob.initiate({ id: 'build-1' }, { track: false }));
+
+    expect(store.getState().library.buildsById).toEqual({});
   });
 
   it('gives crash reporting the user id only while signed in', async () => {

@@ -16,6 +16,7 @@ export function addSessionListeners(startListening: AppStartListening): void {
     actionCreator: sessionEnded,
     effect: async ({ payload: { accountId, reason } }, { dispatch, extra }) => {
       const { files, modelCache } = extra;
+      // This also aborts the running requests, so that no response reaches the next account.
       dispatch(api.util.resetApiState());
       const deletions = [modelCache.deleteAllModels(), files.clearImageCache()];
       if (reason === 'signedOut' && accountId) {

@@ -47,9 +47,9 @@ export const signIn =
 /** Deletes the account's caches and drafts from the phone. Warn about the drafts first. */
 export const signOut =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { api }) => {
+  async (dispatch, getState, { api, crashReporting }) => {
     dispatch(sessionEnded({ accountId: selectAccountId(getState()), reason: 'signedOut' }));
-    await api.endSession();
+    await api.endSession().catch(crashReporting.reportError);
   };
 
 export const expireSession = (): AppThunk => (dispatch, getState) => {

@@ -92,17 +92,18 @@ describe('the API client', () => {
     expect(await api.hasSession()).toBe(false);
   });
 
-  it.each([createFailure(429, 'rate_limited'), createFailure(503, 'service_unavailable')])(
-    'keeps the session when the refresh fails with $status',
-    async (failure) => {
-      const { api, server } = createFakeServices();
-      server.stubRoute('POST /auth/refresh', failure);
+  it.each([
+    createFailure(403, 'forbidden'),
+    createFailure(429, 'rate_limited'),
+    createFailure(503, 'service_unavailable'),
+  ])('keeps the session when the refresh fails with $status', async (failure) => {
+    const { api, server } = createFakeServices();
+    server.stubRoute('POST /auth/refresh', failure);
 
-      await expect(api.sendRequest(REQUEST)).rejects.toThrow(failure.body.code);
+    await expect(api.sendRequest(REQUEST)).rejects.toThrow(failure.body.code);
 
-      expect(await api.hasSession()).toBe(true);
-    }
-  );
+    expect(await api.hasSession()).toBe(true);
+  });
 
   it('keeps the session when the refresh fails offline', async () => {
     const { api } = createFakeServices();
@@ -123,6 +124,15 @@ describe('the API client', () => {
         refreshToken: 'stored-token',
       })
     );
+  });
+
+  it('deletes the refresh token at sign-out even when it cannot be read', async () => {
+    const { api, secureStorage } = createFakeServices();
+    jest.spyOn(secureStorage, 'getItem').mockRejectedValueOnce(new Error('Keystore is busy'));
+
+    await expect(api.endSession()).rejects.toThrow('Keystore is busy');
+
+    expect(await api.hasSession()).toBe(false);
   });
 
   it('discards a refresh that completes after the session ended', async () => {

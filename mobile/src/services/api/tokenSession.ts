@@ -8,8 +8,8 @@ export const REFRESH_TOKEN_KEY = 'refreshToken';
 
 /** An access token is refreshed this long before it expires. */
 const EARLY_REFRESH_MS = 60_000;
-/** Statuses that reject the refresh token itself. Any other failure keeps the session. */
-const REJECTION_STATUSES = [400, 401, 403];
+/** Statuses that reject the refresh token itself. Any other, a proxy's 403 too, keeps the session. */
+const REJECTION_STATUSES = [400, 401];
 
 export interface TokenPair {
   accessToken: string;
@@ -59,10 +59,12 @@ export function createTokenSession({
     // A refresh that completed after this point would restore the session.
     refreshController.abort();
     access = null;
-    const refreshToken = await secureStorage.getItem(REFRESH_TOKEN_KEY);
-    await secureStorage.removeItem(REFRESH_TOKEN_KEY);
-    refreshController = new AbortController();
-    return refreshToken;
+    try {
+      return await secureStorage.getItem(REFRESH_TOKEN_KEY);
+    } finally {
+      await secureStorage.removeItem(REFRESH_TOKEN_KEY);
+      refreshController = new AbortController();
+    }
   }
 
   async function expireSession(): Promise<never> {
