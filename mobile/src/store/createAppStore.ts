@@ -28,7 +28,7 @@ export function createAppStore(services: Services): AppStore {
   addOfflineCacheListeners(startListening, createResponseCache(services.storage));
 
   const store = configureStore({
-    reducer: createRootReducer(services.storage),
+    reducer: createRootReducer(services),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

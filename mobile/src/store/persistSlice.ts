@@ -1,10 +1,9 @@
 import type { Reducer } from '@reduxjs/toolkit';
 import { createMigrate, type MigrationManifest, persistReducer } from 'redux-persist';
 
-import type { KeyValueStorage } from '~/services/storage/KeyValueStorage';
+import type { Services } from '~/services/Services';
 
 interface PersistOptions<State> {
-  storage: KeyValueStorage;
   /**
    * Increment it, and add a migration, when a stored field changes its name or type. A new
    * top-level field needs neither: it starts with its initial value.
@@ -19,12 +18,15 @@ interface PersistOptions<State> {
 /** Stores the slice under a key of its own, so that its size and version are independent. */
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
+  { crashReporting, storage }: Services,
   { migrations = {}, ...options }: PersistOptions<State>
 ): Reducer<State> {
   const reducer = persistReducer(
     {
       ...options,
       key: slice.name,
+      storage,
+      writeFailHandler: crashReporting.reportError,
       migrate: createMigrate(migrations),
       // After a timeout redux-persist would overwrite the stored state with the initial state.
       timeout: 0,

@@ -1,6 +1,6 @@
 import { combineReducers, type Reducer } from '@reduxjs/toolkit';
 
-import type { KeyValueStorage } from '~/services/storage/KeyValueStorage';
+import type { Services } from '~/services/Services';
 
 import { api } from './api';
 import { deepLinkSlice } from './deepLinkSlice';
@@ -31,17 +31,16 @@ const reducers = {
 
 export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof reducers)[Name]> };
 
-export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
+export function createRootReducer(services: Services): Reducer<RootState> {
   return combineReducers({
     ...reducers,
-    drafts: persistSlice(draftsSlice, { storage, version: 1 }),
-    library: persistSlice(librarySlice, {
-      storage,
+    drafts: persistSlice(draftsSlice, services, { version: 1 }),
+    library: persistSlice(librarySlice, services, {
       version: 1,
       whitelist: ['buildsById', 'hasSynced', 'unannouncedIds'],
     }),
-    preferences: persistSlice(preferencesSlice, { storage, version: 1 }),
-    recentSearches: persistSlice(recentSearchesSlice, { storage, version: 1 }),
-    session: persistSlice(sessionSlice, { storage, version: 1, whitelist: ['account'] }),
+    preferences: persistSlice(preferencesSlice, services, { version: 1 }),
+    recentSearches: persistSlice(recentSearchesSlice, services, { version: 1 }),
+    session: persistSlice(sessionSlice, services, { version: 1, whitelist: ['account'] }),
   });
 }

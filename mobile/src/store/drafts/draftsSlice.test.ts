@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { EMPTY_BUILD_DETAILS } from '~/utils/capture/buildDetails';
 
 import { selectActiveDraft, selectDraftCount } from './draftSelectors';
@@ -33,6 +35,22 @@ test('opens a draft that was stored in format version 1', async () => {
   expect(selectActiveDraft(store.getState())).toEqual(
     createDraft({ photos: { front: createDraftPhoto(services, 'front') } })
   );
+});
+
+test('reports a failed write of the drafts', async () => {
+  const services = createFakeServices();
+  const error = new Error('Database is full');
+  jest.spyOn(services.storage, 'setItem').mockImplementation(async (_key, json) => {
+    if (json.includes('draft-1')) {
+      throw error;
+    }
+  });
+  // redux-persist also logs the error outside production.
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+
+  await startStoreWithDraft({}, services);
+
+  await waitFor(() => expect(services.crashReporting.reportError).toHaveBeenCalledWith(error));
 });
 
 test("hides another account's draft", async () => {
