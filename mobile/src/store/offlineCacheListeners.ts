@@ -3,6 +3,7 @@ import type { InfiniteData } from '@reduxjs/toolkit/query';
 import type { ResponseCache } from '~/services/storage/responseCache';
 
 import { api, toApiError } from './api';
+import { libraryApi } from './library/libraryApi';
 import { selectAccountId, sessionEnded } from './sessionSlice';
 import type { AppStartListening, AppThunk } from './types';
 
@@ -141,6 +142,16 @@ function addRemovalListeners(startListening: AppStartListening, cache: ResponseC
     matcher: api.endpoints.deleteBuilds.matchFulfilled,
     effect: ({ meta }, { dispatch }) =>
       dispatch(deleteSavedBuilds(meta.arg.originalArgs.body.buildIds)),
+  });
+  startListening({
+    matcher: libraryApi.endpoints.syncLibrary.matchFulfilled,
+    effect: async (_action, { dispatch, getOriginalState, getState }) => {
+      const previousIds = Object.keys(getOriginalState().library.buildsById);
+      const deletedIds = previousIds.filter((id) => !(id in getState().library.buildsById));
+      if (deletedIds.length > 0) {
+        await dispatch(deleteSavedBuilds(deletedIds));
+      }
+    },
   });
   startListening({
     matcher: api.endpoints.blockUser.matchFulfilled,

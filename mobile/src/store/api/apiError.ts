@@ -18,6 +18,18 @@ function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'status' in error && 'code' in error;
 }
 
+/** For a response without a code, such as a proxy's error page. */
+function inferErrorCode(status: number): ApiErrorCode {
+  switch (status) {
+    case 408:
+      return 'request_timeout';
+    case 429:
+      return 'rate_limited';
+    default:
+      return status >= 500 ? 'service_unavailable' : 'unknown_error';
+  }
+}
+
 function convertAxiosError({
   code,
   response,
@@ -26,11 +38,10 @@ function convertAxiosError({
     const isTimeout = code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT;
     return { status: null, code: isTimeout ? 'request_timeout' : 'network_error' };
   }
-  // A proxy's error page has no code.
   const { status, data } = response;
   return {
     status,
-    code: data?.code ?? (status >= 500 ? 'service_unavailable' : 'unknown_error'),
+    code: data?.code ?? inferErrorCode(status),
     fields: data?.fields,
     receivedBytes: data?.receivedBytes,
   };

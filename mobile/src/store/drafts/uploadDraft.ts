@@ -83,6 +83,8 @@ export const uploadDraft =
   async (dispatch, getState) => {
     // `saveBuild` would silently recreate a build that has expired or was deleted.
     if ((await dispatch(fetchBuildStatus(draft.id))) !== 'uploading') {
+      // The response to `createJob` was lost, so the stored quota can predate the charge.
+      dispatch(api.util.invalidateTags(['Account', 'Collection']));
       return;
     }
     assertStillSubmitted(getState(), draft);

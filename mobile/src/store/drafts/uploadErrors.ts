@@ -5,6 +5,7 @@ import { type Angle, type ApiErrorCode, enumValues, toApiError } from '../api';
 const TRANSIENT_CODES: ApiErrorCode[] = [
   'photos_incomplete',
   'rate_limited',
+  'request_timeout',
   'unauthorized',
   'upload_closed',
 ];

@@ -1,6 +1,8 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { selectDraft, selectDrafts, selectHasQueuedWork } from './draftSelectors';
-import { draftCreated, draftDeleted, uploadStopped } from './draftsSlice';
-import { runUploadQueue } from './uploadQueue';
+import { draftCreated, draftDeleted, photosRemoved, uploadStopped } from './draftsSlice';
+import { runUploadQueue, submitDraft } from './uploadQueue';
 import { selectUploads } from './uploadQueueSlice';
 import { setPreviewControls } from '../../../dev/previewControls';
 import {
@@ -15,6 +17,7 @@ import { createFailure } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
 import { startStore } from '../../../test/startStore';
 import { libraryPageReceived } from '../library/libraryApi';
+import { selectLibraryBuilds, selectUnannouncedBuilds } from '../library/librarySlice';
 
 const CHUNK_ROUTE = 'POST /builds/draft-1/photos';
 const JOB_ROUTE = 'POST /builds/draft-1/jobs';
@@ -75,6 +78,18 @@ describe('upload', () => {
     await runQueue();
 
     expect(server.getRequests('POST /builds')).toEqual([]);
+  });
+
+  test('does not queue a draft whose photos changed during the Generate request', async () => {
+    const { getDraft, server, store } = await setUpQueue({ submission: null });
+    server.stubRoute('POST /builds', () => {
+      store.dispatch(photosRemoved({ draftId: 'draft-1', angles: ['back'] }));
+      return { uploads: [] };
+    });
+
+    await store.dispatch(submitDraft(getDraft(), createBuildDetails()));
+
+    expect(getDraft().submission).toBeNull();
   });
 
   test('sends the build to Unsorted when its collection was deleted', async () => {
@@ -175,6 +190,35 @@ describe('resumption', () => {
     expect(getDraft()).toBeUndefined();
   });
 
+  test('lists the build in the library when the response to its job was lost', async () => {
+    const { runQueue, server, store } = await setUpQueue();
+    server.stubRoute('GET /builds/draft-1', createBuild({ id: 'draft-1', status: 'processing' }));
+
+    await runQueue();
+
+    expect(selectLibraryBuilds(store.getState())).toMatchObject([{ status: 'processing' }]);
+  });
+
+  test('refetches the quota when the response to the job was lost', async () => {
+    const { runQueue, server } = await setUpQueue();
+    server.stubRoute('GET /builds/draft-1', createBuild({ id: 'draft-1', status: 'processing' }));
+
+    await runQueue();
+
+    await waitFor(() => expect(server.getRequests('GET /me')).toHaveLength(2));
+  });
+
+  test('announces a job that finished after its response was lost', async () => {
+    const { runQueue, server, store } = await setUpQueue();
+    server.stubRoute(JOB_ROUTE, createFailure(503, 'service_unavailable'));
+    await runQueue();
+    server.stubRoute('GET /builds/draft-1', createBuild({ id: 'draft-1', status: 'ready' }));
+
+    await runQueue();
+
+    expect(selectUnannouncedBuilds(store.getState())).toMatchObject([{ id: 'draft-1' }]);
+  });
+
   test('removes a stopped draft when the library shows that it has a job', async () => {
     const { getDraft, store } = await setUpQueue({ submission: null });
 
@@ -187,6 +231,9 @@ describe('resumption', () => {
     [500, 'internal_error'],
     [429, 'rate_limited'],
     [409, 'photos_incomplete'],
+    // A proxy's response has no code.
+    [408, undefined],
+    [429, undefined],
   ])('keeps the draft queued after %i %s', async (status, code) => {
     const { runQueue, getDraft, server } = await setUpQueue();
     server.stubRoute(JOB_ROUTE, createFailure(status, code));

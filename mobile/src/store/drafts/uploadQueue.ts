@@ -25,10 +25,13 @@ type ProblemListener = (draft: SubmittedDraft) => void;
  */
 export const submitDraft =
   (draft: Draft, details: BuildDetails): AppThunk<Promise<void>> =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
     dispatch(submissionStarted({ draftId: draft.id }));
     await dispatch(saveBuild(draft, details));
-    dispatch(draftSubmitted({ draftId: draft.id, details }));
+    // The user can return to the slots and change them during the request.
+    if (selectDraft(getState(), draft.id)?.photos === draft.photos) {
+      dispatch(draftSubmitted({ draftId: draft.id, details }));
+    }
   };
 
 const runUpload =

@@ -53,6 +53,16 @@ describe('a sync', () => {
     expect(listBuildIds(store)).toEqual(['a']);
   });
 
+  it('deletes the cached model of a build that was deleted on another phone', async () => {
+    const { services, store } = await startSyncedStore([createBuild({ id: 'b' })]);
+    const deleteBuildModels = jest.spyOn(services.modelCache, 'deleteBuildModels');
+    stubBuilds(services, []);
+
+    await syncLibrary(store);
+
+    await waitFor(() => expect(deleteBuildModels.mock.calls).toEqual([['b']]));
+  });
+
   it('removes nothing when a later page fails', async () => {
     const { services, store } = await startSyncedStore([createBuild({ id: 'b' })]);
     stubPages(services, createFailure(500, 'internal_error'));
@@ -126,6 +136,15 @@ describe('a poll', () => {
   it('removes a build that answers 404', async () => {
     const { services, store } = await startSyncedStore([createProcessingBuild()]);
     services.server.stubRoute('GET /builds/build-1', createFailure(404, 'not_found'));
+
+    await fetchBuild(store, 'build-1');
+
+    expect(listBuildIds(store)).toEqual([]);
+  });
+
+  it("does not add another user's build", async () => {
+    const { services, store } = await startSyncedStore([]);
+    stubBuilds(services, [createBuild({ isOwn: false })]);
 
     await fetchBuild(store, 'build-1');
 

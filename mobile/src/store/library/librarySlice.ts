@@ -105,7 +105,7 @@ export const librarySlice = createSlice({
         }
       })
       .addMatcher(endpoints.getBuild.matchFulfilled, (state, { payload: build }) => {
-        if (build.id in state.buildsById) {
+        if (build.isOwn) {
           storeBuild(state, build);
         }
       })
