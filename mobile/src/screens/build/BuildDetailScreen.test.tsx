@@ -57,6 +57,17 @@ describe('polling', () => {
 
     expect(await screen.findByText('Build not found')).toBeOnTheScreen();
   });
+
+  it('stops once the build is not found', async () => {
+    const { services } = await renderDetail(createOtherUsersBuild());
+    services.server.stubRoute('GET /builds/build-1', createFailure(404, 'not_found'));
+    await waitForPoll();
+    await screen.findByText('Build not found');
+
+    await waitForPoll();
+
+    expect(services.server.getRequests('GET /builds/build-1')).toHaveLength(2);
+  });
 });
 
 describe('publishing', () => {
