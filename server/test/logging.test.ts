@@ -96,3 +96,14 @@ describe('logs at debug level', () => {
     expect(logText).not.toContain(PASSWORD);
   });
 });
+
+describe('a logged error', () => {
+  it('has the code of its cause, such as the reason for a failed fetch', () => {
+    const write = vi.fn();
+    const cause = Object.assign(new Error(), { code: 'ECONNREFUSED' });
+
+    createLogger('error', { write }).error({ err: new TypeError('fetch failed', { cause }) });
+
+    expect(JSON.parse(write.mock.lastCall[0]).err.cause.code).toBe('ECONNREFUSED');
+  });
+});

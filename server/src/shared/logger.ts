@@ -12,7 +12,14 @@ function serializeError(error: unknown): object {
   if (error instanceof DrizzleQueryError)
     return { ...serializeError(error.cause), query: error.query };
   if (!(error instanceof Error)) return { message: String(error) };
-  return { type: error.name, message: error.message, stack: error.stack };
+  const { name, message, code, stack, cause }: NodeJS.ErrnoException = error;
+  return {
+    type: name,
+    message,
+    code,
+    stack,
+    cause: cause instanceof Error ? serializeError(cause) : undefined,
+  };
 }
 
 export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
