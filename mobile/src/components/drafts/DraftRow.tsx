@@ -36,7 +36,7 @@ export function DraftRow({ draft, isActive, onOpen, onDelete }: DraftRowProps): 
             {title}
           </AppText>
           <AppText variant="caption" color={draft.status === 'problem' ? 'warning' : 'textMuted'}>
-            {`${statusText} · ${formatDayMonth(draft.createdAt)}`}
+            {`${formatDayMonth(draft.createdAt)} · ${statusText}`}
           </AppText>
         </Fill>
         {isActive && <Icon name="check-circle" color="accent" />}

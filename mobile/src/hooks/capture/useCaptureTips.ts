@@ -6,8 +6,10 @@ import { captureTipsSeen, selectHasSeenCaptureTips } from '~/store/preferencesSl
 export interface CaptureTips {
   isOpen: boolean;
   openTips: () => void;
+  /** Cancels the pending action, as the back button does. */
   closeTips: () => void;
-  /** On first use, shows the tips and runs `action` when they close. Later it runs at once. */
+  finishTips: () => void;
+  /** On first use, shows the tips and leaves `action` to `finishTips`. Later it runs at once. */
   runAfterTips: (action: () => void) => void;
 }
 
@@ -16,12 +18,17 @@ export function useCaptureTips(): CaptureTips {
   const hasSeenTips = useAppSelector(selectHasSeenCaptureTips);
   const [request, setRequest] = useState<{ pendingAction?: () => void } | null>(null);
 
+  function closeTips(): void {
+    setRequest(null);
+    dispatch(captureTipsSeen());
+  }
+
   return {
     isOpen: request !== null,
     openTips: () => setRequest({}),
-    closeTips() {
-      setRequest(null);
-      dispatch(captureTipsSeen());
+    closeTips,
+    finishTips() {
+      closeTips();
       request?.pendingAction?.();
     },
     runAfterTips: (action) => (hasSeenTips ? action() : setRequest({ pendingAction: action })),

@@ -62,13 +62,15 @@ export function useDraftForm(
 
   function handleRejection(error: unknown): void {
     const { code } = toApiError(error);
+    if (code !== 'quota_exceeded' && code !== 'too_many_photos') {
+      setSubmitError(getErrorMessage(error));
+      return;
+    }
+    dispatch(api.util.invalidateTags(['Account']));
     if (code === 'quota_exceeded' && plan.id !== 'master') {
       openPaywall();
-    } else if (code === 'quota_exceeded' || code === 'too_many_photos') {
-      dispatch(api.util.invalidateTags(['Account']));
-      setReachedLimit(code);
     } else {
-      setSubmitError(getErrorMessage(error));
+      setReachedLimit(code);
     }
   }
 

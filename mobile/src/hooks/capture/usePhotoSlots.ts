@@ -22,7 +22,7 @@ export interface PhotoSlots {
   draft: Draft | undefined;
   photos: Draft['photos'];
   angles: Angle[];
-  /** The slots whose photos are being compressed. */
+  /** The slots whose photos are being picked or compressed. */
   importingAngles: Angle[];
   isImporting: boolean;
   /** From the last import. */
@@ -76,6 +76,8 @@ export function usePhotoSlots(): PhotoSlots {
   }
 
   async function pickPhotos(firstAngle: Angle): Promise<Angle[]> {
+    // The picker closes before it has downloaded a cloud photo, which can take many seconds.
+    setImportingAngles([firstAngle]);
     try {
       const sources = await services.photos.pickPhotos(getAnglesToFill(firstAngle).length);
       return await importPhotos(firstAngle, sources);
@@ -83,6 +85,8 @@ export function usePhotoSlots(): PhotoSlots {
       services.crashReporting.reportError(error);
       showToast({ tone: 'error', message: t('slots.pickFailed') });
       return [];
+    } finally {
+      setImportingAngles([]);
     }
   }
 

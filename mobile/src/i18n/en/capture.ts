@@ -202,7 +202,7 @@ export const capture = {
       quota_exceeded: 'No models left',
       too_many_photos: 'Too many photos for your plan',
       upload_expired: 'Upload expired',
-      daily_job_limit_reached: 'Try again tomorrow',
+      daily_job_limit_reached: 'Daily limit reached',
       other: "Couldn't be sent",
     },
   },

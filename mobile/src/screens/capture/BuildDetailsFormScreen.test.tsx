@@ -54,6 +54,16 @@ test('opens the Paywall and queues nothing when the quota is used up', async () 
   expect(getDraft().submission).toBeNull();
 });
 
+test('refetches the quota when the server says that it is used up', async () => {
+  const { server } = await openForm({ account: createPaidAccount('builder', 1) });
+  server.stubRoute('POST /builds', createFailure(402, 'quota_exceeded'));
+  server.stubRoute('GET /me', createPaidAccount('builder', 0));
+
+  await pressControl('Generate');
+
+  expect(await screen.findByText('0 left', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('shows a Master the reset date instead of the Paywall', async () => {
   const { server } = await openForm({ account: createPaidAccount('master', 0) });
   server.stubRoute('POST /builds', createFailure(402, 'quota_exceeded'));

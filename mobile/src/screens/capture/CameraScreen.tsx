@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 
 import { Screen } from '~/components/layout/Screen';
@@ -24,6 +25,7 @@ export function CameraScreen(props: RootScreenProps<'Camera'>): ReactElement {
 function CameraContent(props: RootScreenProps<'Camera'>): ReactElement {
   const camera = useCameraScreen(props);
   const { goBack } = props.navigation;
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return camera.status === 'denied' || camera.status === 'failed' ? (
     <CameraBlockedView reason={camera.status} camera={camera} onClose={goBack} />

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 
 import { setPreviewControls } from '../../../dev/previewControls';
 import { createPaidAccount, renderCapture } from '../../../test/renderCapture';
@@ -28,6 +29,36 @@ test('shows the tips once, before the first photo', async () => {
   await pressControl('Take photo');
 
   expect(getRoute()).toMatchObject({ name: 'Camera', params: { angle: 'front' } });
+});
+
+test('does not open the camera when the Android back button closes the tips', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const { getRoute } = await renderCapture({ hasSeenTips: false });
+  await pressControl('Take photos');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await act(async () => handleBackPress());
+
+  expect(getRoute().name).toBe('Tabs');
+});
+
+test('shows the slot as busy while the picker downloads a cloud photo', async () => {
+  const { services } = await renderCapture();
+  services.photos.pickPhotos.mockReturnValue(new Promise(() => {}));
+  await pressControl('Front photo, empty');
+
+  await pressControl('Choose from gallery');
+
+  expect(screen.getByRole('button', { name: 'Front photo, Preparing' })).toBeDisabled();
+});
+
+test('enables the slot again when the picker is cancelled', async () => {
+  await renderCapture();
+  await pressControl('Front photo, empty');
+
+  await pressControl('Choose from gallery');
+
+  expect(screen.getByRole('button', { name: 'Front photo, empty' })).toBeEnabled();
 });
 
 test('refuses the same photo at the second slot and names the first', async () => {

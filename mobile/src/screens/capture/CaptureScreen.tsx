@@ -39,7 +39,7 @@ export function CaptureScreen(): ReactElement {
         }
       />
       <CaptureView capture={capture} />
-      {tips.isOpen && <TipsSheet onClose={tips.closeTips} />}
+      {tips.isOpen && <TipsSheet onFinish={tips.finishTips} onClose={tips.closeTips} />}
       {sheet?.kind === 'slot' && (
         <SlotSheet
           angle={sheet.angle}

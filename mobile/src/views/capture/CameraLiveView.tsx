@@ -19,7 +19,7 @@ import type { CameraScreenState } from '~/hooks/capture/useCameraScreen';
 import { palette, spacing } from '~/styles/theme';
 import { findMissingAngle } from '~/utils/capture/photoSlots';
 
-/** Height over width of a phone's photo. A shorter viewfinder crops its image, never the photo. */
+/** Height over width of a phone's photo. On iOS a shorter viewfinder also crops the photo. */
 const PHOTO_HEIGHT_RATIO = 4 / 3;
 
 type CameraLiveViewProps = { camera: CameraScreenState; onClose: () => void };

@@ -12,9 +12,9 @@ import { radii } from '~/styles/theme';
 const TIP_NAMES: TipName[] = ['table', 'corners', 'height', 'frame'];
 const ARTWORK_STYLE = { aspectRatio: 1.6, borderRadius: radii.card };
 
-type TipsSheetProps = { onClose: () => void };
+type TipsSheetProps = { onFinish: () => void; onClose: () => void };
 
-export function TipsSheet({ onClose }: TipsSheetProps): ReactElement {
+export function TipsSheet({ onFinish, onClose }: TipsSheetProps): ReactElement {
   const { t } = useTranslation(['capture', 'common']);
   const [tipName, setTipName] = useState<TipName>('table');
   const position = TIP_NAMES.indexOf(tipName) + 1;
@@ -43,13 +43,13 @@ export function TipsSheet({ onClose }: TipsSheetProps): ReactElement {
       <Row $gap="sm">
         {nextTipName && (
           <Fill>
-            <Button variant="neutral" label={t('tips.skip')} onPress={onClose} />
+            <Button variant="neutral" label={t('tips.skip')} onPress={onFinish} />
           </Fill>
         )}
         <Fill>
           <Button
             label={nextTipName ? t('common:actions.next') : t('tips.finish')}
-            onPress={nextTipName ? () => setTipName(nextTipName) : onClose}
+            onPress={nextTipName ? () => setTipName(nextTipName) : onFinish}
           />
         </Fill>
       </Row>
