@@ -131,6 +131,16 @@ test.each([
   expect(screen.getByText(expected)).toBeVisible();
 });
 
+test('starts a new session after another screen has briefly covered it', async () => {
+  const { navigation } = await renderAr();
+  await pressControl('Place here');
+
+  await act(async () => navigation.navigate('BuildDetail', { buildId: 'build-2' }));
+  await act(async () => navigation.goBack());
+
+  expect(await screen.findByRole('button', { name: 'Place here' })).toBeVisible();
+});
+
 test('says so when the photo fails', async () => {
   setPreviewControls({ arFailure: 'photo_failed' });
   await renderAr();

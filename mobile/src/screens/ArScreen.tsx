@@ -1,10 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 
 import { Screen } from '~/components/layout/Screen';
 import { ThemedStatusBar } from '~/components/layout/ThemedStatusBar';
 import { useArScreen } from '~/hooks/ar/useArScreen';
-import { useIsScreenVisible } from '~/hooks/viewer/useIsScreenVisible';
 import type { RootScreenProps } from '~/navigation/routes';
 import { AppThemeProvider } from '~/styles/AppThemeProvider';
 import { ArBlockedView } from '~/views/ar/ArBlockedView';
@@ -12,14 +12,14 @@ import { ArSceneView } from '~/views/ar/ArSceneView';
 import { ModelErrorView } from '~/views/viewer/ModelErrorView';
 import { ModelLoadingView } from '~/views/viewer/ModelLoadingView';
 
-/** The content is unmounted under another screen, which releases the camera. */
+/** Each focus mounts new content, because Android ends the session when navigation detaches it. */
 export function ArScreen(props: RootScreenProps<'Ar'>): ReactElement {
-  const isVisible = useIsScreenVisible();
+  const isFocused = useIsFocused();
 
   return (
     <AppThemeProvider appearance="dark">
       <ThemedStatusBar />
-      <Screen edges={[]}>{isVisible && <ArContent {...props} />}</Screen>
+      <Screen edges={[]}>{isFocused && <ArContent {...props} />}</Screen>
     </AppThemeProvider>
   );
 }
