@@ -41,6 +41,15 @@ describe('usePagedList', () => {
     expect(result.current.error).toBeUndefined();
   });
 
+  it('has no onLoadMore during a refetch', async () => {
+    const { result, server } = await renderFirstPage();
+    server.stubRoute('GET /feed', () => new Promise(() => {}));
+
+    act(() => result.current.refresh());
+
+    await waitFor(() => expect(result.current.listProps.onLoadMore).toBeUndefined());
+  });
+
   it('shows the change after a mutation', async () => {
     const { store, server, getIds } = await renderFirstPage();
     server.stubRoute('DELETE /builds/first/publication', createBuild({ id: 'first' }));

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { type QueryResult, type QueryState, useQueryState } from '~/hooks/useQueryState';
 
@@ -22,8 +22,11 @@ export interface PagedListState<Item> extends Omit<QueryState<unknown>, 'data'> 
     isLoadingMore: boolean;
     /** The failure of a next page is reported here, and not in `error`. */
     hasLoadMoreError: boolean;
-    /** Does nothing on the last page or during a request. */
-    onLoadMore: () => void;
+    /**
+     * Undefined on the last page and during a request. FlashList reports the end of its data only
+     * once, so a callback that ignored the call would stop the paging.
+     */
+    onLoadMore: (() => void) | undefined;
   };
 }
 
@@ -45,11 +48,10 @@ export function usePagedList<Page, Item>(
     result;
 
   const items = useMemo(() => data?.pages.flatMap(getItems) ?? [], [data, getItems]);
-  const loadNextPage = useCallback(() => {
-    if (hasNextPage && !isFetching) {
-      fetchNextPage();
-    }
-  }, [fetchNextPage, hasNextPage, isFetching]);
+
+  function loadNextPage(): void {
+    fetchNextPage();
+  }
 
   return {
     ...queryState,
@@ -62,7 +64,7 @@ export function usePagedList<Page, Item>(
       onRefresh: queryState.refresh,
       isLoadingMore: isFetchingNextPage,
       hasLoadMoreError: isFetchNextPageError,
-      onLoadMore: loadNextPage,
+      onLoadMore: hasNextPage && !isFetching ? loadNextPage : undefined,
     },
   };
 }
