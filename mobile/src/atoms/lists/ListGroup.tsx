@@ -29,7 +29,7 @@ const Container = styled.View`
   ${cardSurface}
 `;
 
-const Divider = styled.View`
+export const Divider = styled.View`
   height: 1px;
   background-color: ${({ theme }) => theme.colors.border};
 `;

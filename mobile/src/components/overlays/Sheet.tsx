@@ -5,6 +5,7 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import {
   useCallback,
   useEffect,
@@ -24,14 +25,18 @@ import { SheetContent } from '~/components/overlays/SheetContent';
 import { useSheetStack } from '~/components/overlays/SheetProvider';
 import { getSheetTheme, radii, spacing } from '~/styles/theme';
 
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+
 export type SheetProps = PropsWithChildren<{
   isOpen: boolean;
-  /** Called when the user dismisses the sheet, not when `isOpen` becomes false. */
+  /** Called on a dismissal and when the screen loses focus, not when `isOpen` becomes false. */
   onClose: () => void;
   title: string;
   message?: string;
   /** Ignores drags and backdrop taps, to protect typed text. The back button calls `onClose`. */
   isLocked?: boolean;
+  /** Takes the maximum height and does not scroll, for `children` with a virtualized list. */
+  isFullHeight?: boolean;
 }>;
 
 /**
@@ -44,22 +49,24 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | nul
 
 function OpenSheet({
   isLocked = false,
+  isFullHeight = false,
   onClose,
   ...contentProps
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const sheetId = useId();
   const { registerSheet } = useSheetStack();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const sheetTheme = useMemo(() => getSheetTheme(theme), [theme]);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const requestClose = useEffectEvent(() => onClose());
+
+  // Sheets render above the navigator, where one would cover a screen opened by a link or a toast.
+  useEffect(() => navigation.addListener('blur', () => requestClose()), [navigation]);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -68,7 +75,10 @@ function OpenSheet({
     modal?.present();
     const unregisterSheet = registerSheet(sheetId);
     // BackHandler calls the newest listener first, so subscribing once keeps the stack order.
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
     return () => {
       isMountedRef.current = false;
       // Unmounting alone leaves the portal behind if the opening animation has not started.
@@ -102,11 +112,24 @@ function OpenSheet({
     [isLocked, t, theme]
   );
 
+  const content = (
+    <ThemeProvider theme={sheetTheme}>
+      <SheetContent
+        sheetId={sheetId}
+        isFullHeight={isFullHeight}
+        onClose={onClose}
+        {...contentProps}
+      />
+    </ThemeProvider>
+  );
+
   return (
     <BottomSheetModal
       ref={modalRef}
       stackBehavior="push"
       topInset={insets.top + spacing.xxl}
+      enableDynamicSizing={!isFullHeight}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enablePanDownToClose={!isLocked}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
@@ -119,11 +142,11 @@ function OpenSheet({
       backgroundStyle={{ backgroundColor: theme.colors.sheet }}
       handleComponent={SheetHandle}
       onDismiss={handleDismiss}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <ThemeProvider theme={sheetTheme}>
-          <SheetContent sheetId={sheetId} onClose={onClose} {...contentProps} />
-        </ThemeProvider>
-      </BottomSheetScrollView>
+      {isFullHeight ? (
+        content
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
+      )}
     </BottomSheetModal>
   );
 }

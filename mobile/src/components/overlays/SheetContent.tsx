@@ -12,6 +12,7 @@ type SheetContentProps = PropsWithChildren<{
   sheetId: string;
   title: string;
   message?: string;
+  isFullHeight: boolean;
   onClose: () => void;
 }>;
 
@@ -20,6 +21,7 @@ export function SheetContent({
   sheetId,
   title,
   message,
+  isFullHeight,
   onClose,
   children,
 }: SheetContentProps): ReactElement {
@@ -32,6 +34,7 @@ export function SheetContent({
       aria-label={title}
       aria-hidden={!isTopSheet}
       onAccessibilityEscape={onClose}
+      $isFullHeight={isFullHeight}
       $isInteractive={isTopSheet}>
       <Column $gap="xs">
         <AppText role="heading" variant="heading">
@@ -49,7 +52,8 @@ export function SheetContent({
   );
 }
 
-const Container = styled.View<{ $isInteractive: boolean }>`
+const Container = styled.View<{ $isFullHeight: boolean; $isInteractive: boolean }>`
+  flex: ${({ $isFullHeight }) => ($isFullHeight ? '1' : 'none')};
   gap: ${spacing.lg}px;
   padding: ${spacing.xs}px ${spacing.screen}px 0;
   pointer-events: ${({ $isInteractive }) => ($isInteractive ? 'auto' : 'none')};

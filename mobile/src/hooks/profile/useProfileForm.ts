@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,6 +13,8 @@ import {
   toProfileValues,
 } from '~/utils/profile/profileForm';
 
+export type SaveError = { title: string; message: string };
+
 export interface ProfileForm {
   control: Control<ProfileValues, unknown, ProfileValues>;
   avatar: AvatarDraft;
@@ -19,7 +22,7 @@ export interface ProfileForm {
   hasUnsavedChanges: boolean;
   focusField: (name: keyof ProfileValues) => void;
   /** Why the last save failed, unless a field shows it. */
-  saveError: string | undefined;
+  saveError: SaveError | undefined;
   canSave: boolean;
   isSaving: boolean;
   /** Never rejects: errors appear in the form. */
@@ -33,24 +36,49 @@ export function useProfileForm(profile: OwnProfile | null): ProfileForm {
   const isOnline = useIsOnline();
   const [saveProfile] = useSaveProfileMutation();
   const avatar = useAvatarDraft(profile?.avatarUrl ?? null);
+  const [saveError, setSaveError] = useState<SaveError>();
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     resolver: zodResolver(createProfileSchema(t)),
     mode: 'onTouched',
     defaultValues: toProfileValues(profile),
   });
 
-  async function saveValues(values: ProfileValues, onSaved?: () => void): Promise<void> {
+  async function trySaveFields(values: ProfileValues): Promise<boolean> {
     try {
-      // The avatar goes first, because Profile setup unmounts as soon as the profile exists.
-      await avatar.saveAvatar();
       await saveProfile({ profileUpdateInput: values }).unwrap();
+      return true;
     } catch (error) {
       const { code } = toApiError(error);
-      const field = code === 'handle_taken' || code === 'handle_reserved' ? 'handle' : 'root';
-      setError(field, { message: getErrorMessage(error) }, { shouldFocus: true });
-      return;
+      const message = getErrorMessage(error);
+      if (code === 'handle_taken' || code === 'handle_reserved') {
+        setError('handle', { message }, { shouldFocus: true });
+      } else {
+        setSaveError({ title: t('editor.saveFailed'), message });
+      }
+      return false;
     }
-    onSaved?.();
+  }
+
+  async function trySaveAvatar(): Promise<boolean> {
+    try {
+      await avatar.saveAvatar();
+      return true;
+    } catch (error) {
+      setSaveError({ title: t('avatar.saveFailed'), message: getErrorMessage(error) });
+      return false;
+    }
+  }
+
+  async function saveValues(values: ProfileValues, onSaved?: () => void): Promise<void> {
+    setSaveError(undefined);
+    // The editor sends the fields first, so that their rejection publishes no photo. Profile setup
+    // unmounts as soon as they are saved, and its photo is not public until then.
+    const isSaved = profile
+      ? (await trySaveFields(values)) && (await trySaveAvatar())
+      : (await trySaveAvatar()) && (await trySaveFields(values));
+    if (isSaved) {
+      onSaved?.();
+    }
   }
 
   return {
@@ -59,7 +87,7 @@ export function useProfileForm(profile: OwnProfile | null): ProfileForm {
     savedHandle: profile?.handle,
     hasUnsavedChanges: formState.isDirty || avatar.hasChanged,
     focusField: setFocus,
-    saveError: formState.errors.root?.message,
+    saveError,
     canSave: isOnline && !avatar.isPicking,
     isSaving: formState.isSubmitting,
     submitForm: (onSaved) => handleSubmit((values) => saveValues(values, onSaved))(),

@@ -114,6 +114,7 @@ export const profile = {
     change: 'Change profile photo',
     choose: 'Choose another photo',
     remove: 'Remove photo',
+    saveFailed: 'Photo not saved.',
     unreadable: "That photo couldn't be opened. Choose another.",
   },
   colors: {

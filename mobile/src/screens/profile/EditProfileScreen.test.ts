@@ -72,6 +72,20 @@ describe('handle', () => {
     expect(await screen.findByText('That handle is taken. Try another.')).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Boats.')).toBeOnTheScreen();
   });
+
+  it('still shows a conflict after the field loses focus', async () => {
+    const { server } = await openEditor();
+    server.stubRoute('GET /handles/availability', { status: 'available' });
+    await typeText('Handle', 'mira');
+    await screen.findByText(/is available/);
+    server.stubRoute('GET /handles/availability', { status: 'taken' });
+    server.stubRoute('PUT /me/profile', createFailure(409, 'handle_taken'));
+    await pressControl('Save');
+
+    await act(async () => fireEvent(screen.getByLabelText('Handle'), 'blur'));
+
+    expect(await screen.findByText('That handle is taken. Try another.')).toBeOnTheScreen();
+  });
 });
 
 describe('avatar', () => {
@@ -84,6 +98,30 @@ describe('avatar', () => {
     await pressControl('Discard');
 
     expect(server.getRequests('PUT /me/avatar')).toEqual([]);
+  });
+
+  it('is not uploaded when the other fields are rejected', async () => {
+    const { server, photos } = await openEditor();
+    server.stubRoute('PUT /me/profile', createFailure(409, 'handle_taken'));
+    photos.pickSquarePhoto.mockResolvedValue({ uri: 'file:///face.heic' });
+    await pressControl('Add a profile photo');
+
+    await pressControl('Save');
+
+    await screen.findByText('That handle is taken. Try another.');
+    expect(server.getRequests('PUT /me/avatar')).toEqual([]);
+  });
+
+  it('is named as the failure and stays in the form when only its upload fails', async () => {
+    const { server, photos } = await openEditor();
+    server.stubRoute('PUT /me/avatar', createFailure(500, 'internal_error'));
+    photos.pickSquarePhoto.mockResolvedValue({ uri: 'file:///face.heic' });
+    await pressControl('Add a profile photo');
+
+    await pressControl('Save');
+
+    expect(await screen.findByText('Photo not saved.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Change profile photo')).toBeOnTheScreen();
   });
 
   it('is deleted on Save after Remove photo', async () => {
@@ -133,6 +171,21 @@ describe('pinned builds', () => {
     await pressControl('Pinned builds, 3');
 
     expect(screen.getByRole('checkbox', { name: 'Build d' })).toBeDisabled();
+  });
+
+  it('come first in a long list, of which only the first rows are rendered', async () => {
+    const manyBuilds = Array.from({ length: 100 }, (_, index) =>
+      createOwnBuild({ id: `build-${index}`, title: `Build ${index}`, isPublished: true })
+    );
+    await openEditor({
+      builds: manyBuilds,
+      profile: createOwnProfile({ pinnedBuildIds: ['build-99'] }),
+    });
+
+    await pressControl('Pinned builds, 1');
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Build 99');
+    expect(screen.queryByLabelText('Build 98')).toBeNull();
   });
 
   it('exclude unpublished builds', async () => {

@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { deepLinkReceived } from '~/store/deepLinkSlice';
+
 import { setPreviewControls } from '../../../dev/previewControls';
 import {
   createBuilder,
@@ -97,6 +99,15 @@ describe('Profile', () => {
       url: 'https://brickorbit.test/u/tomek',
       title: 'Tomek',
     });
+  });
+
+  it('closes an open sheet when a deep link opens another screen', async () => {
+    const { store } = await openProfile();
+    await pressControl('Share profile');
+
+    await act(async () => store.dispatch(deepLinkReceived({ type: 'profile', handle: 'tomek' })));
+
+    expect(screen.queryByRole('button', { name: 'Share link' })).toBeNull();
   });
 
   it('keeps Settings reachable when the own profile fails to load', async () => {

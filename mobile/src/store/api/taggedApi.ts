@@ -24,6 +24,8 @@ export const api = pagedApi.enhanceEndpoints({
   addTagTypes: ALL_TAGS,
   endpoints: {
     getAccount: { providesTags: ['Account'] },
+    // A rejected `saveProfile` invalidates too, so a handle conflict repeats the check.
+    checkHandle: { providesTags: ['Account'] },
     getBuild: { providesTags: ['BuildDetail'] },
     getSharedBuild: { providesTags: ['BuildDetail'] },
     getBuildAr: { providesTags: ['BuildDetail'] },

@@ -3,10 +3,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/atoms/Button';
-import { ListGroup } from '~/atoms/lists/ListGroup';
 import { ListRow } from '~/atoms/lists/ListRow';
 import { Sheet } from '~/components/overlays/Sheet';
-import { PinOption } from '~/components/profile/editor/PinOption';
+import { PinList } from '~/components/profile/editor/PinList';
 import { Notice } from '~/components/states/Notice';
 import type { ProfileForm } from '~/hooks/profile/useProfileForm';
 import { inputLimits } from '~/store/api';
@@ -22,11 +21,6 @@ export function PinnedBuildsRow({ control }: Pick<ProfileForm, 'control'>): Reac
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
 
-  function togglePin(buildId: string): void {
-    const otherIds = pinnedIds.filter((id) => id !== buildId);
-    onChange(pinnedIds.includes(buildId) ? otherIds : [...otherIds, buildId]);
-  }
-
   return (
     <>
       <ListRow
@@ -37,6 +31,7 @@ export function PinnedBuildsRow({ control }: Pick<ProfileForm, 'control'>): Reac
       />
       <Sheet
         isOpen={isOpen}
+        isFullHeight={builds.length > 0}
         onClose={closeSheet}
         title={t('pins.title')}
         message={t('pins.message', { selected: pinnedIds.length, limit: PIN_LIMIT })}>
@@ -48,17 +43,7 @@ export function PinnedBuildsRow({ control }: Pick<ProfileForm, 'control'>): Reac
             message={t('pins.emptyMessage')}
           />
         ) : (
-          <ListGroup>
-            {builds.map((build) => (
-              <PinOption
-                key={build.id}
-                build={build}
-                pinIndex={pinnedIds.indexOf(build.id)}
-                isAtLimit={pinnedIds.length >= PIN_LIMIT}
-                onPress={() => togglePin(build.id)}
-              />
-            ))}
-          </ListGroup>
+          <PinList builds={builds} pinnedIds={pinnedIds} limit={PIN_LIMIT} onChange={onChange} />
         )}
         <Button label={t('common:actions.done')} onPress={closeSheet} />
       </Sheet>

@@ -3,12 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '~/components/states/Notice';
 import { OfflineBanner } from '~/components/states/OfflineBanner';
+import type { SaveError } from '~/hooks/profile/useProfileForm';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import { spacing } from '~/styles/theme';
 
 const MARGINS = { marginHorizontal: spacing.screen, marginBottom: spacing.sm };
 
-type SaveNoticeProps = { error: string | undefined };
+type SaveNoticeProps = { error: SaveError | undefined };
 
 /** Says why the profile cannot be, or was not, saved. It goes under the header. */
 export function SaveNotice({ error }: SaveNoticeProps): ReactElement | null {
@@ -18,12 +19,6 @@ export function SaveNotice({ error }: SaveNoticeProps): ReactElement | null {
     return <OfflineBanner message={t('editor.offline')} style={MARGINS} />;
   }
   return error === undefined ? null : (
-    <Notice
-      icon="alert-circle-outline"
-      tone="danger"
-      title={t('editor.saveFailed')}
-      message={error}
-      style={MARGINS}
-    />
+    <Notice icon="alert-circle-outline" tone="danger" {...error} style={MARGINS} />
   );
 }
