@@ -50,6 +50,13 @@ export function MutationSheet({
     onSuccess?.();
   }
 
+  // Android's back button reaches a locked sheet, and a closed sheet could not show a failure.
+  function closeUnlessLoading(): void {
+    if (!request.isLoading) {
+      sheetProps.onClose();
+    }
+  }
+
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -57,6 +64,7 @@ export function MutationSheet({
       isOpen
       isLocked={request.isLoading}
       isConfirmDisabled={isConfirmDisabled || isUnavailable}
+      onClose={closeUnlessLoading}
       onConfirm={submitRequest}>
       {children}
       {isUnavailable && <OfflineBanner message={t('offline.reconnect')} />}

@@ -5,6 +5,7 @@ import { BackHandler } from 'react-native';
 import { Button } from '~/atoms/Button';
 import { ActionSheet } from '~/components/overlays/ActionSheet';
 import { ConfirmSheet } from '~/components/overlays/ConfirmSheet';
+import { MutationSheet } from '~/components/overlays/MutationSheet';
 
 import { renderWithProviders } from '../../../test/render';
 
@@ -60,6 +61,25 @@ it('closes the sheet on the Android back button', async () => {
   act(() => handleBackPress());
 
   expect(screen.getByRole('button', { name: 'Options' })).toBeOnTheScreen();
+});
+
+it('ignores the Android back button while a request is pending', async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  await renderWithProviders(
+    <MutationSheet
+      title="Block this builder?"
+      confirmLabel="Block"
+      successMessage="Blocked"
+      onSubmit={() => new Promise(() => {})}
+      onClose={onClose}
+    />
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Block' }));
+
+  act(() => addEventListener.mock.calls.forEach(([, handleBackPress]) => handleBackPress()));
+
+  expect(onClose).not.toHaveBeenCalled();
 });
 
 it('ignores a press on the confirm button while the operation is pending', async () => {
