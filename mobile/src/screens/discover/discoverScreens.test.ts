@@ -46,6 +46,21 @@ describe('Explore', () => {
     expect(navigation.getCurrentRoute()).toMatchObject(expectedRoute);
   });
 
+  it('opens a build once when its card is pressed twice', async () => {
+    const { navigation } = await renderFeed();
+    const card = await screen.findByLabelText(CARD_LABEL);
+
+    await act(async () => {
+      fireEvent.press(card);
+      fireEvent.press(card);
+    });
+
+    expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual([
+      'Tabs',
+      'BuildDetail',
+    ]);
+  });
+
   it('suggests builders when Following is empty', async () => {
     const { services } = await renderApp(createCommunityServices());
     services.server.stubRoute('GET /builders/suggested', { items: [createBuilder()] });
