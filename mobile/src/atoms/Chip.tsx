@@ -52,6 +52,8 @@ export function ChipRow({ ref, children }: ChipRowProps): ReactElement {
     <Scroll
       ref={ref}
       horizontal
+      // iOS ignores a status bar tap while several scroll views on screen accept it.
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: spacing.screen }}>

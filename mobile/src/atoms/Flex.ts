@@ -17,3 +17,18 @@ export const Row = styled(Column)`
 export const Fill = styled(Column)`
   flex: 1;
 `;
+
+/** For content that neither fits nor scrolls, such as a screen's skeleton. */
+export const ClippedFill = styled(Fill)`
+  overflow: hidden;
+`;
+
+/**
+ * Covers its parent, padding included, and ignores touches. Percentage-sized artwork belongs in it:
+ * unlike CSS, Yoga resolves the percentages of an absolute view against its parent's content box.
+ */
+export const DecorationLayer = styled.View`
+  position: absolute;
+  inset: 0;
+  pointer-events: none;
+`;

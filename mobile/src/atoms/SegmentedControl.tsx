@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { styled } from 'styled-components/native';
 
-import { AppText } from '~/atoms/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE } from '~/atoms/AppText';
 import { PressableScale } from '~/atoms/PressableScale';
 import { radii, sizes, spacing } from '~/styles/theme';
 
@@ -45,6 +45,7 @@ export function SegmentedControl<Value extends string>({
                 color={isSelected ? 'text' : 'textMuted'}
                 align="center"
                 numberOfLines={1}
+                maxFontSizeMultiplier={isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE}
                 adjustsFontSizeToFit>
                 {option.label}
               </AppText>

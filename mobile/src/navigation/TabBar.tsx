@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled, useTheme } from 'styled-components/native';
 
-import { AppText } from '~/atoms/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '~/atoms/AppText';
 import { Icon } from '~/atoms/Icon';
 import { PressableScale } from '~/atoms/PressableScale';
 import type { TabParamList } from '~/navigation/routes';
@@ -21,9 +21,6 @@ const TABS = {
     selectedIcon: 'account-circle',
   },
 } as const;
-
-/** Five labels have to fit side by side on a screen that is 320 points wide. */
-const MAX_LABEL_SCALE = 1.15;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   function selectTab({ key, name }: { key: string; name: string }, isSelected: boolean): void {
@@ -71,7 +68,7 @@ function TabButton({ name, isSelected, onPress }: TabButtonProps): ReactElement 
         variant="small"
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {t(labelKey)}
       </Label>
     </TabPressable>

@@ -57,13 +57,17 @@ export function InputBox({
         onFocus={handleFocus}
         onBlur={handleBlur}
       />
-      {accessory}
+      {accessory ? <Accessory>{accessory}</Accessory> : null}
     </Box>
   );
 }
 
 const Box = styled.View<FieldBoxProps>`
   ${fieldBox}
+`;
+
+const Accessory = styled.View`
+  margin-left: ${spacing.sm}px;
 `;
 
 const Input = styled(TextInput)`

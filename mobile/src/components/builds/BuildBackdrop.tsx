@@ -3,6 +3,7 @@ import type { ViewProps } from 'react-native';
 import Svg, { Defs, Ellipse, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 
+import { DecorationLayer } from '~/atoms/Flex';
 import { RingPattern } from '~/components/builds/RingPattern';
 import { palette } from '~/styles/theme';
 
@@ -81,9 +82,6 @@ const Container = styled.View`
   overflow: hidden;
 `;
 
-const Layer = styled.View`
-  position: absolute;
-  inset: 0;
+const Layer = styled(DecorationLayer)`
   z-index: -1;
-  pointer-events: none;
 `;

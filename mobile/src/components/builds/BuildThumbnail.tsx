@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import { styled } from 'styled-components/native';
 
+import { DecorationLayer } from '~/atoms/Flex';
 import { Icon } from '~/atoms/Icon';
 import { RemoteImage } from '~/atoms/RemoteImage';
 import { BuildBackdrop } from '~/components/builds/BuildBackdrop';
@@ -38,12 +39,9 @@ export function BuildThumbnail({
   );
 }
 
-const Center = styled.View`
-  position: absolute;
-  inset: 0;
+const Center = styled(DecorationLayer)`
   align-items: center;
   justify-content: center;
-  pointer-events: none;
 `;
 
 const Render = styled(RemoteImage)`

@@ -19,6 +19,7 @@ export const TILE_ASPECT_RATIO = 1.15;
 type BuildTileProps = Omit<PressableScaleProps, 'children'> & {
   title: string;
   subtitle: string;
+  maxSubtitleLineCount?: number;
   themeSlug: SetThemeSlug;
   thumbnailUrl: string | null;
   /** A source photo, shown dimmed while `thumbnailUrl` is null. */
@@ -38,6 +39,7 @@ type BuildTileProps = Omit<PressableScaleProps, 'children'> & {
 export function BuildTile({
   title,
   subtitle,
+  maxSubtitleLineCount = 2,
   themeSlug,
   thumbnailUrl,
   photoUrl = null,
@@ -85,7 +87,7 @@ export function BuildTile({
           style={onOpenMenu && { marginRight: spacing.lg }}>
           {title}
         </AppText>
-        <AppText variant="caption" color="textMuted" numberOfLines={2}>
+        <AppText variant="caption" color="textMuted" numberOfLines={maxSubtitleLineCount}>
           {subtitle}
         </AppText>
       </PressableScale>

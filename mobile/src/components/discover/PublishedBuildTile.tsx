@@ -41,6 +41,7 @@ export function PublishedBuildTile({
       aria-label={[title, status, subtitle].filter(Boolean).join(', ')}
       title={title}
       subtitle={subtitle}
+      maxSubtitleLineCount={1}
       themeSlug={theme}
       thumbnailUrl={build.smallThumbnailUrl}
       badge={build.hidden ? <StatusBadge status="hidden" /> : pinBadge}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { styled } from 'styled-components/native';
 
+import { DecorationLayer } from '~/atoms/Flex';
 import { Icon } from '~/atoms/Icon';
 import { RemoteImage } from '~/atoms/RemoteImage';
 import { getSetThemeStyle, type SetThemeSlug } from '~/styles/setThemes';
@@ -12,6 +13,7 @@ type SetThemeCoverProps = {
   /** The cover build's thumbnail. Without one, a faint icon of `iconSize` points is shown. */
   url: string | null | undefined;
   iconSize: number;
+  /** Position and size within the parent. */
   style?: StyleProp<ViewStyle>;
 };
 
@@ -19,17 +21,20 @@ export function SetThemeCover({ slug, url, iconSize, style }: SetThemeCoverProps
   const { color, icon } = getSetThemeStyle(slug);
 
   return (
-    <Frame style={style}>
-      {url ? (
-        <RemoteImage url={url} contentFit="contain" style={StyleSheet.absoluteFill} />
-      ) : (
-        <Icon name={icon} size={iconSize} tint={applyOpacity(color, 0.3)} />
-      )}
-    </Frame>
+    <DecorationLayer>
+      <Frame style={style}>
+        {url ? (
+          <RemoteImage url={url} contentFit="contain" style={StyleSheet.absoluteFill} />
+        ) : (
+          <Icon name={icon} size={iconSize} tint={applyOpacity(color, 0.3)} />
+        )}
+      </Frame>
+    </DecorationLayer>
   );
 }
 
 const Frame = styled.View`
+  position: absolute;
   align-items: center;
   justify-content: center;
 `;

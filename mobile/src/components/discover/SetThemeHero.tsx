@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { AppText } from '~/atoms/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '~/atoms/AppText';
 import { Icon } from '~/atoms/Icon';
 import { BuildBackdrop } from '~/components/builds/BuildBackdrop';
 import { SetThemeCover } from '~/components/discover/SetThemeCover';
@@ -37,7 +37,7 @@ export function SetThemeHero({ setTheme, summary }: SetThemeHeroProps): ReactEle
         style={{ top: insets.top }}
       />
       <Icon name={icon} size={30} tint={color} />
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {setTheme.name}
       </AppText>
       {summary && (
@@ -59,7 +59,6 @@ const Backdrop = styled(BuildBackdrop)`
 `;
 
 const Cover = styled(SetThemeCover)`
-  position: absolute;
   right: ${spacing.sm}px;
   width: 48%;
   max-width: ${SET_THEME_HERO_HEIGHT}px;

@@ -42,7 +42,7 @@ export function SetThemeTile({ setTheme }: SetThemeTileProps): ReactElement {
         <Cover slug={slug} url={cover?.smallThumbnailUrl} iconSize={56} />
         <Icon name={icon} tint={color} />
         <Column>
-          <AppText variant="label" numberOfLines={1}>
+          <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
             {name}
           </AppText>
           <Count variant="caption">{countText}</Count>
@@ -61,7 +61,6 @@ const Backdrop = styled(BuildBackdrop)`
 `;
 
 const Cover = styled(SetThemeCover)`
-  position: absolute;
   top: ${spacing.xs}px;
   right: 6px;
   width: 50%;

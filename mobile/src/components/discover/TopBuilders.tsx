@@ -31,6 +31,7 @@ export function TopBuilders({ builders }: TopBuildersProps): ReactElement {
       <SectionHeader title={t('setTheme.topBuilders')} />
       <ScrollView
         horizontal
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={{ paddingHorizontal: spacing.sm, paddingBottom: spacing.xs }}>
         {builders?.map(({ id, handle, ...user }) => (

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
-import { AppText } from '~/atoms/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '~/atoms/AppText';
 import { Row } from '~/atoms/Flex';
 import { sizes, spacing } from '~/styles/theme';
 
@@ -11,7 +11,7 @@ type LargeHeaderProps = { title: string; actions?: ReactNode };
 export function LargeHeader({ title, actions }: LargeHeaderProps): ReactElement {
   return (
     <Container $gap="xs">
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {title}
       </AppText>
       <Row $gap="sm">{actions}</Row>

@@ -28,14 +28,14 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  // The leading side takes the width of `actions`, which keeps the title centred.
+  // The leading side grows to the width of `actions`, which centres a title that leaves space.
   const [actionsWidth, setActionsWidth] = useState<number>(sizes.target);
 
   return (
     <Container
       $gap="sm"
       style={isOverlay && { position: 'absolute', top: insets.top, left: 0, right: 0 }}>
-      <Side style={{ width: actionsWidth }}>
+      <Side style={{ flexGrow: 1, maxWidth: actionsWidth }}>
         {onBack && (
           <IconButton
             icon={BACK_ICONS[backKind]}
@@ -70,5 +70,5 @@ const Side = styled(Row)`
 `;
 
 const Title = styled(AppText)`
-  flex: 1;
+  flex-shrink: 1;
 `;

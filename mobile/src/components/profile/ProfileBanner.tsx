@@ -1,8 +1,9 @@
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import Svg, { Defs, LinearGradient, Mask, Path, Pattern, Rect, Stop } from 'react-native-svg';
 import { styled, useTheme } from 'styled-components/native';
 
+import { DecorationLayer } from '~/atoms/Flex';
 import type { BannerPattern } from '~/store/api';
 import { type ProfileColorName, profileColors } from '~/styles/profileColors';
 import { palette } from '~/styles/theme';
@@ -29,16 +30,18 @@ export function ProfileBanner({
 
   return (
     <Container {...viewProps}>
-      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0%" y1="0%" x2="100%" y2="70%">
-            <Stop offset={0} stopColor={profileColors[color]} stopOpacity={1} />
-            <Stop offset={1} stopColor={profileColors[color]} stopOpacity={0.35} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-        {pattern !== 'plain' && <FadingPattern key={pattern} {...PATTERN_TILES[pattern]} />}
-      </Svg>
+      <DecorationLayer aria-hidden>
+        <Svg width="100%" height="100%">
+          <Defs>
+            <LinearGradient id={gradientId} x1="0%" y1="0%" x2="100%" y2="70%">
+              <Stop offset={0} stopColor={profileColors[color]} stopOpacity={1} />
+              <Stop offset={1} stopColor={profileColors[color]} stopOpacity={0.35} />
+            </LinearGradient>
+          </Defs>
+          <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+          {pattern !== 'plain' && <FadingPattern key={pattern} {...PATTERN_TILES[pattern]} />}
+        </Svg>
+      </DecorationLayer>
       {children}
     </Container>
   );

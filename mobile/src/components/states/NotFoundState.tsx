@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '~/components/states/EmptyState';
+import { EmptyState, type EmptyStateProps } from '~/components/states/EmptyState';
 
-type NotFoundStateProps = { onBack: () => void; title?: string; message?: string };
+type NotFoundStateProps = Partial<Pick<EmptyStateProps, 'icon' | 'title' | 'message'>> & {
+  onBack: () => void;
+};
 
-export function NotFoundState({ onBack, title, message }: NotFoundStateProps): ReactElement {
+export function NotFoundState({
+  onBack,
+  icon = 'cube-off-outline',
+  title,
+  message,
+}: NotFoundStateProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <EmptyState
-      icon="cube-off-outline"
+      icon={icon}
       tone="textMuted"
       title={title ?? t('notFound.title')}
       message={message ?? t('notFound.message')}

@@ -1,10 +1,7 @@
 import { useOwnProfile } from '~/hooks/useAccount';
 import { useSetThemes } from '~/hooks/useSetThemes';
 import type { ThemeSummary } from '~/store/api';
-
-export function sortByBuildCount(setThemes: readonly ThemeSummary[]): ThemeSummary[] {
-  return [...setThemes].sort((first, second) => second.buildCount - first.buildCount);
-}
+import { sortByBuildCount } from '~/utils/discover/sortByBuildCount';
 
 /** The catalogue in the order of the filter chips: the user's favourites, then by build count. */
 export function useChipSetThemes(): ThemeSummary[] {

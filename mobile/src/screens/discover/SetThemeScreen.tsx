@@ -12,10 +12,10 @@ import { HeroHeader } from '~/components/layout/HeroHeader';
 import { Screen } from '~/components/layout/Screen';
 import { ListPlaceholder } from '~/components/states/ListPlaceholder';
 import { QueryBanner } from '~/components/states/QueryBanner';
-import { getHeaderListProps } from '~/hooks/discover/getHeaderListProps';
 import { useSetThemePage } from '~/hooks/discover/useSetThemePage';
 import { useHeroScroll } from '~/hooks/useHeroScroll';
 import type { RootScreenProps } from '~/navigation/routes';
+import { getHeaderListProps } from '~/utils/discover/getHeaderListProps';
 
 export function SetThemeScreen({ navigation, route }: RootScreenProps<'SetTheme'>): ReactElement {
   const { t } = useTranslation('discover');

@@ -6,10 +6,10 @@ import { SegmentedControl } from '~/atoms/SegmentedControl';
 import { Screen } from '~/components/layout/Screen';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { BuilderList } from '~/components/profile/BuilderList';
+import { BuilderNotFoundState } from '~/components/profile/BuilderNotFoundState';
 import { BuilderListSkeleton } from '~/components/profile/BuilderRow';
 import { EmptyState } from '~/components/states/EmptyState';
 import { ListPlaceholder } from '~/components/states/ListPlaceholder';
-import { NotFoundState } from '~/components/states/NotFoundState';
 import { QueryBanner } from '~/components/states/QueryBanner';
 import { useFollowList } from '~/hooks/profile/useFollowList';
 import { useRouteHandle } from '~/hooks/profile/useRouteHandle';
@@ -31,11 +31,7 @@ export function FollowListScreen({
     return (
       <Screen>
         <ScreenHeader onBack={navigation.goBack} />
-        <NotFoundState
-          title={t('notFound.title')}
-          message={t('notFound.message')}
-          onBack={navigation.goBack}
-        />
+        <BuilderNotFoundState onBack={navigation.goBack} />
       </Screen>
     );
   }

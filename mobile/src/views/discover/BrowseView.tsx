@@ -10,11 +10,11 @@ import { SectionHeader } from '~/components/discover/SectionHeader';
 import { SET_THEME_TILE_HEIGHT, SetThemeTile } from '~/components/discover/SetThemeTile';
 import { QueryBanner } from '~/components/states/QueryBanner';
 import { QueryErrorState } from '~/components/states/QueryErrorState';
-import { sortByBuildCount } from '~/hooks/discover/useChipSetThemes';
 import { useTabListRef } from '~/hooks/discover/useTabListRef';
 import { useQueryState } from '~/hooks/useQueryState';
 import { api, type ThemeSummary, useListThemesQuery } from '~/store/api';
 import { radii, spacing } from '~/styles/theme';
+import { sortByBuildCount } from '~/utils/discover/sortByBuildCount';
 
 const SKELETON_TILE_COUNT = 10;
 const MAX_COUNT_AGE_SECONDS = 60;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
-import { Column, Fill } from '~/atoms/Flex';
+import { ClippedFill, Column } from '~/atoms/Flex';
 import { Skeleton } from '~/atoms/Skeleton';
 import { BuildGrid, BuildGridSkeleton } from '~/components/builds/BuildGrid';
 import { CollectionMosaic } from '~/components/builds/CollectionMosaic';
@@ -12,11 +12,11 @@ import { BuilderRow } from '~/components/profile/BuilderRow';
 import { NothingPublishedState } from '~/components/profile/NothingPublishedState';
 import { ListPlaceholder } from '~/components/states/ListPlaceholder';
 import { QueryBanner } from '~/components/states/QueryBanner';
-import { getHeaderListProps } from '~/hooks/discover/getHeaderListProps';
 import { useCommunityNavigation } from '~/hooks/discover/useCommunityNavigation';
 import type { CollectionPage } from '~/hooks/profile/useCollectionPage';
 import type { CollectionDetail } from '~/store/api';
 import { radii, spacing } from '~/styles/theme';
+import { getHeaderListProps } from '~/utils/discover/getHeaderListProps';
 
 const MOSAIC_ASPECT_RATIO = 16 / 9;
 
@@ -67,7 +67,7 @@ export function CollectionView({ collection, page }: CollectionViewProps): React
 
 export function CollectionLoadingView(): ReactElement {
   return (
-    <Clip $gap="lg">
+    <ClippedFill $gap="lg">
       <Summary $gap="md">
         <Skeleton aspectRatio={MOSAIC_ASPECT_RATIO} radius={radii.card} />
         <Skeleton width="60%" height={24} />
@@ -75,7 +75,7 @@ export function CollectionLoadingView(): ReactElement {
         <Skeleton width="50%" height={48} radius={radii.pill} />
       </Summary>
       <BuildGridSkeleton />
-    </Clip>
+    </ClippedFill>
   );
 }
 
@@ -86,8 +86,4 @@ const Header = styled.View`
 
 const Summary = styled(Column)`
   padding: ${spacing.xs}px ${spacing.screen}px 0;
-`;
-
-const Clip = styled(Fill)`
-  overflow: hidden;
 `;

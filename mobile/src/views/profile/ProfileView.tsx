@@ -1,17 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { styled } from 'styled-components/native';
 
-import { Fill } from '~/atoms/Flex';
+import { ClippedFill } from '~/atoms/Flex';
 import { IconButton } from '~/atoms/IconButton';
 import { BuildGridSkeleton } from '~/components/builds/BuildGrid';
 import { HeroHeader } from '~/components/layout/HeroHeader';
 import { Screen } from '~/components/layout/Screen';
+import { BuilderNotFoundState } from '~/components/profile/BuilderNotFoundState';
 import { ProfileMenu } from '~/components/profile/ProfileMenu';
 import { PROFILE_BANNER_HEIGHT, ProfileSummarySkeleton } from '~/components/profile/ProfileSummary';
 import { ShareLinkButton } from '~/components/profile/ShareLinkButton';
-import { NotFoundState } from '~/components/states/NotFoundState';
 import { QueryErrorState } from '~/components/states/QueryErrorState';
 import { useProfilePage } from '~/hooks/profile/useProfilePage';
 import { useHeroScroll } from '~/hooks/useHeroScroll';
@@ -33,13 +32,7 @@ export function ProfileView({ handle, isOwn, onBack }: ProfileViewProps): ReactE
 
   function renderContent(): ReactElement {
     if (isNotFound && onBack) {
-      return (
-        <NotFoundState
-          title={t('notFound.title')}
-          message={t('notFound.message')}
-          onBack={onBack}
-        />
-      );
+      return <BuilderNotFoundState onBack={onBack} />;
     }
     if (profile) {
       return <ProfileContentView profile={profile} page={page} onScroll={onScroll} />;
@@ -47,10 +40,10 @@ export function ProfileView({ handle, isOwn, onBack }: ProfileViewProps): ReactE
     return error ? (
       <QueryErrorState query={page.profileQuery} />
     ) : (
-      <Clip>
+      <ClippedFill>
         <ProfileSummarySkeleton />
         <BuildGridSkeleton />
-      </Clip>
+      </ClippedFill>
     );
   }
 
@@ -86,7 +79,3 @@ export function ProfileView({ handle, isOwn, onBack }: ProfileViewProps): ReactE
     </Screen>
   );
 }
-
-const Clip = styled(Fill)`
-  overflow: hidden;
-`;
