@@ -1,7 +1,17 @@
+import type { Route } from '@playwright/test';
+
+import type { ShareLink } from '~/store/api';
+
 import type { AppDriver, LaunchOptions } from '../support/AppDriver';
 import type { Backend, NewBuild, NewUser } from '../support/Backend';
 import { expect, test } from '../support/fixtures';
-import { getButton, openViewer, placeModel, waitForModel } from '../support/viewer';
+import {
+  getButton,
+  openViewer,
+  placeModel,
+  waitForModel,
+  waitForWebModel,
+} from '../support/viewer';
 
 const SAMPLE_BUILD: NewBuild = { sample: 'cement-mixer', title: 'Cement Mixer', theme: 'city' };
 
@@ -49,11 +59,14 @@ test('viewer sheets', async ({ app, backend, page }) => {
   await page.getByRole('textbox').fill('9000');
   await getButton(page, 'Save size').click();
   await saveState(app, 'viewer/size-invalid', 'Enter between');
+  await page.getByRole('textbox').fill('12,5');
+  await getButton(page, 'Save size').click();
+  await saveState(app, 'viewer/size-saved', 'Measured size');
 });
 
 test('viewer without a model', async ({ app, backend, page }) => {
   await page.route(/\.glb\?/, (route) => route.abort());
-  await openSampleBuild({ app, backend });
+  const buildId = await openSampleBuild({ app, backend });
   await saveState(app, 'viewer/preview-error', 'Retry 3D');
   await page.route(/\/export$/, () => {});
   await getButton(page, 'Export GLB').click();
@@ -65,6 +78,12 @@ test('viewer without a model', async ({ app, backend, page }) => {
   await page.route(/\.glb\?/, () => {});
   await app.setControls({ isOnline: true });
   await saveState(app, 'viewer/loading', 'Loading the model');
+  await app.setControls({ isOnline: false });
+  await page.route(`**/builds/${buildId}`, (route) =>
+    route.fulfill({ status: 404, json: { code: 'not_found' } })
+  );
+  await app.setControls({ isOnline: true });
+  await saveState(app, 'viewer/not-found', 'Build not found');
 });
 
 test('AR session', async ({ app, backend, page }) => {
@@ -79,6 +98,12 @@ test('AR session', async ({ app, backend, page }) => {
   await app.saveScreenshots('ar/placed');
   await app.setControls({ arTrackingState: 'interrupted' });
   await saveState(app, 'ar/tracking-lost', 'Tracking lost');
+  // The preview logs the crash report of this failure as a console error.
+  await page.evaluate(() => {
+    console.error = () => undefined;
+  });
+  await app.setControls({ arFailure: 'session_failed' });
+  await saveState(app, 'ar/failed', "AR couldn't start");
 });
 
 test('AR sheets', async ({ app, backend, page }) => {
@@ -121,8 +146,14 @@ test('sharing', async ({ app, backend, page }) => {
   await app.failRequests(`/builds/${buildId}/share-link`);
   await getButton(page, 'Share link').click();
   await saveState(app, 'sharing/error', 'Something went wrong');
-  await app.restoreRequests();
+  // Four screenshots can take longer than the app's request timeout.
+  await page.evaluate(() => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined });
+  });
+  const stalledRoute = new Promise<Route>((resolve) => page.route('**/share-link', resolve));
   await getButton(page, 'Retry').click();
+  await app.saveScreenshots('sharing/loading');
+  await (await stalledRoute).continue();
   await saveState(app, 'sharing/link', 'Turn off this link');
   await getButton(page, 'Turn off this link').click();
   await saveState(app, 'sharing/revoke', 'Keep link');
@@ -138,4 +169,16 @@ test('shared links', async ({ app, backend, page }) => {
   await app.stallRequests('/share-links');
   await app.restart('/s/pending');
   await saveState(app, 'sharing/link-opening', 'Opening the link');
+});
+
+test('share page', async ({ app, backend, page }) => {
+  const owner = await backend.createUser({ plan: 'master', displayName: 'Mira Lind' });
+  const { id } = await backend.createReadyBuild(owner, SAMPLE_BUILD);
+  const { url } = await backend.sendRequest<ShareLink>(owner, `POST /builds/${id}/share-link`);
+  await page.goto(url);
+  await waitForWebModel(page);
+  await app.saveScreenshots('sharing/web');
+  await backend.sendRequest(owner, `DELETE /builds/${id}/share-link`);
+  await page.reload();
+  await app.saveScreenshots('sharing/web-not-found');
 });

@@ -9,10 +9,8 @@ declare const glProbe: GlProbe;
 
 /** The bounding box of the dev server's red brick on a canvas, in points. */
 export interface BrickBounds {
-  centerX: number;
   centerY: number;
   width: number;
-  height: number;
 }
 
 /** Counts WebGL contexts and draw calls, and keeps frames readable. Call it before the launch. */
@@ -25,6 +23,8 @@ export async function installGlProbe(page: Page): Promise<void> {
       apply(getContext, canvas, [contextType, attributes]) {
         const context = getContext.call(canvas, contextType, {
           ...attributes,
+          // Multisampling is slow in software WebGL.
+          antialias: false,
           preserveDrawingBuffer: true,
         });
         if (context instanceof WebGL2RenderingContext && !probe.contexts.includes(context)) {
@@ -90,10 +90,8 @@ export function measureBrick(page: Page): Promise<BrickBounds> {
       }
     }
     return {
-      centerX: columns.size && Math.min(...columns) + columns.size / 2,
       centerY: rows.size && Math.min(...rows) + rows.size / 2,
       width: columns.size,
-      height: rows.size,
     };
   });
 }
@@ -114,4 +112,19 @@ export async function placeModel(page: Page): Promise<void> {
   await getButton(page, 'Place here').click();
   await expect(getButton(page, 'Take a photo')).toBeVisible();
   await waitForModel(page);
+}
+
+/** Starts from the share sheet, and needs the clipboard permissions. */
+export async function copyLink(page: Page): Promise<string> {
+  await getButton(page, 'Copy link').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  return page.evaluate(() => navigator.clipboard.readText());
+}
+
+/** Waits until the share page's model-viewer shows its model. */
+export async function waitForWebModel(page: Page): Promise<void> {
+  await expect(page.locator('model-viewer')).toHaveJSProperty('modelIsVisible', true, {
+    // Software WebGL takes seconds of CPU time to filter the environment map.
+    timeout: 90_000,
+  });
 }
