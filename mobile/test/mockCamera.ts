@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { useEffect, useImperativeHandle } from 'react';
 
 import type { ViewfinderProps } from '~/services/camera/CameraService';
-import type { SourcePhoto } from '~/services/camera/PhotoService';
+import type { SourcePhoto } from '~/services/photos/PhotoService';
 
 import { createFakeCamera } from '../dev/camera/fakeCamera';
 import { getPreviewControls } from '../dev/previewControls';

@@ -3,8 +3,8 @@ import { getAdapter } from 'axios';
 import { registerApp } from '~/registerApp';
 import { createApiClient } from '~/services/api/axiosApiClient';
 import { createDeviceAuth } from '~/services/auth/deviceAuth';
-import { createDevicePhotos } from '~/services/camera/devicePhotos';
 import { createModelCache } from '~/services/files/modelCache';
+import { createDevicePhotos } from '~/services/photos/devicePhotos';
 import { plainStorage } from '~/services/storage/plainStorage';
 
 import { previewCrashReporting } from './previewCrashReporting';

@@ -3,11 +3,11 @@ import type { ArService } from './ar/ArService';
 import type { AuthService } from './auth/AuthService';
 import type { BillingServices } from './billing/BillingService';
 import type { CameraService } from './camera/CameraService';
-import type { PhotoService } from './camera/PhotoService';
 import type { CrashReportingService } from './crashReporting/CrashReportingService';
 import type { FileService } from './files/FileService';
 import type { ModelCache } from './files/modelCache';
 import type { NetworkService } from './network/NetworkService';
+import type { PhotoService } from './photos/PhotoService';
 import type { SharingService } from './sharing/SharingService';
 import type { KeyValueStorage } from './storage/KeyValueStorage';
 

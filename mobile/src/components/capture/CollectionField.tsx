@@ -6,7 +6,7 @@ import { SelectField } from '~/atoms/forms/SelectField';
 import {
   COLLECTION_ICONS,
   CollectionPickerSheet,
-} from '~/components/capture/CollectionPickerSheet';
+} from '~/components/library/CollectionPickerSheet';
 import type { BuildDetailsForm } from '~/hooks/capture/useBuildDetailsForm';
 import { useListCollectionsQuery } from '~/store/api';
 
@@ -14,7 +14,7 @@ type CollectionFieldProps = Pick<BuildDetailsForm, 'control'>;
 
 /** A collection that has been deleted shows as Unsorted, which is where the build will go. */
 export function CollectionField({ control }: CollectionFieldProps): ReactElement {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['library', 'capture']);
   const { field } = useController({ control, name: 'collectionId' });
   const { data } = useListCollectionsQuery();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -24,9 +24,9 @@ export function CollectionField({ control }: CollectionFieldProps): ReactElement
   return (
     <>
       <SelectField
-        label={t('form.collection')}
-        value={isNameUnknown ? undefined : (collection?.name ?? t('collections.unsorted'))}
-        placeholder={t('collections.pickerTitle')}
+        label={t('capture:form.collection')}
+        value={isNameUnknown ? undefined : (collection?.name ?? t('collection.unsorted'))}
+        placeholder={t('collection.pickerTitle')}
         icon={COLLECTION_ICONS[collection?.visibility ?? 'unsorted']}
         onPress={() => setIsPickerOpen(true)}
       />

@@ -6,7 +6,7 @@ import { styled } from 'styled-components/native';
 import { Chip, ChipRow } from '~/atoms/Chip';
 import { Column, Row } from '~/atoms/Flex';
 import { Skeleton } from '~/atoms/Skeleton';
-import { COLLECTION_ICONS } from '~/components/capture/CollectionPickerSheet';
+import { COLLECTION_ICONS } from '~/components/library/CollectionPickerSheet';
 import type { Collection, Visibility } from '~/store/api';
 import type { LibraryFilters } from '~/store/library/libraryFiltersSlice';
 import { radii, spacing } from '~/styles/theme';
@@ -34,13 +34,13 @@ export function CollectionChips({
   onSelect,
   onEdit,
 }: CollectionChipsProps): ReactElement {
-  const { t } = useTranslation(['library', 'capture', 'common']);
+  const { t } = useTranslation(['library', 'common']);
   const scrollRef = useRef<ScrollView>(null);
   const chipOffsetsRef = useRef(new Map<ChipId, number>());
   const options: ChipOption[] = [
     { id: undefined, name: t('allBuilds') },
     ...collections,
-    { id: null, name: t('capture:collections.unsorted') },
+    { id: null, name: t('collection.unsorted') },
   ];
 
   function scrollToChip(id: ChipId): void {
@@ -56,7 +56,7 @@ export function CollectionChips({
         const count = items.filter((item) => id === undefined || item.collectionId === id).length;
         const labelParts = [
           name,
-          visibility && t(`capture:collections.${visibility}`),
+          visibility && t(`collection.${visibility}`),
           t('common:counts.builds', { count }),
         ];
         return (

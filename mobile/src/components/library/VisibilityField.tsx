@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '~/atoms/Flex';
 import { Field } from '~/atoms/forms/Field';
 import { RadioCard } from '~/atoms/forms/RadioCard';
-import { COLLECTION_ICONS } from '~/components/capture/CollectionPickerSheet';
+import { COLLECTION_ICONS } from '~/components/library/CollectionPickerSheet';
 import { enumValues, type Visibility } from '~/store/api';
 
 type VisibilityFieldProps = { value: Visibility; onChange: (visibility: Visibility) => void };
 
 export function VisibilityField({ value, onChange }: VisibilityFieldProps): ReactElement {
-  const { t } = useTranslation(['library', 'capture']);
+  const { t } = useTranslation('library');
   const label = t('collection.visibilityLabel');
 
   return (
@@ -20,7 +20,7 @@ export function VisibilityField({ value, onChange }: VisibilityFieldProps): Reac
           <RadioCard
             key={visibility}
             icon={COLLECTION_ICONS[visibility]}
-            label={t(`capture:collections.${visibility}`)}
+            label={t(`collection.${visibility}`)}
             description={t(`collection.visibilityDescriptions.${visibility}`)}
             isSelected={visibility === value}
             onPress={() => onChange(visibility)}

@@ -13,7 +13,7 @@ interface BuildMove {
 }
 
 export function useMoveBuilds(): BuildMove {
-  const { t } = useTranslation(['build', 'capture']);
+  const { t } = useTranslation(['build', 'library']);
   const { showToast } = useToast();
   const getErrorMessage = useErrorMessage();
   const { moveDrafts } = useDraftActions();
@@ -32,7 +32,7 @@ export function useMoveBuilds(): BuildMove {
         }
       }
       moveDrafts(draftIds, collectionId);
-      const name = collection?.name ?? t('capture:collections.unsorted');
+      const name = collection?.name ?? t('library:collection.unsorted');
       showToast({ message: t('move.done', { count: items.length, name }) });
       return true;
     },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '~/contexts/ServicesContext';
 import { useAccount } from '~/hooks/useAccount';
 import { useToast } from '~/hooks/useToast';
-import type { SourcePhoto } from '~/services/camera/PhotoService';
+import type { SourcePhoto } from '~/services/photos/PhotoService';
 import type { Angle } from '~/store/api';
 import type { Draft } from '~/store/drafts/Draft';
 import { selectActiveDraft } from '~/store/drafts/draftSelectors';

@@ -3,7 +3,7 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useCollectionNameSchema } from '~/hooks/capture/useCollectionNameSchema';
+import { useCollectionNameSchema } from '~/hooks/library/useCollectionNameSchema';
 import { useFormScreen, type FormScreen } from '~/hooks/useFormScreen';
 import {
   enumValues,

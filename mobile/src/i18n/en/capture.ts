@@ -157,18 +157,6 @@ export const capture = {
     savedForLater: 'Saved as a draft',
     offline: 'This build is saved as a draft.',
   },
-  collections: {
-    pickerTitle: 'Choose a collection',
-    unsorted: 'Unsorted',
-    private: 'Private',
-    public: 'Public',
-    summary: '{{visibility}} · {{builds}}',
-    new: 'New collection',
-    newMessage: 'It starts private. You can make it public later.',
-    name: 'Name',
-    nameRequired: 'Give your collection a name.',
-    create: 'Create',
-  },
   drafts: {
     title: 'Drafts',
     message: 'Drafts stay on this phone until you generate them.',

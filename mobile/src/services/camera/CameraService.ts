@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-import type { SourcePhoto } from './PhotoService';
+import type { SourcePhoto } from '../photos/PhotoService';
 
 /** `requestable`: the system would show its prompt. `denied`: only its Settings can allow it. */
 export type CameraPermission = 'granted' | 'requestable' | 'denied';

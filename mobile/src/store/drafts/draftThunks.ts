@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digest, randomUUID } from 'expo-crypto';
 
-import type { JpegPhoto, SourcePhoto } from '~/services/camera/PhotoService';
 import { getAccountDirectory } from '~/services/files/accountDirectory';
+import type { JpegPhoto, SourcePhoto } from '~/services/photos/PhotoService';
 import { EMPTY_BUILD_DETAILS, toBuildDetailsValues } from '~/utils/capture/buildDetails';
 import { checkPhotoSize, MAX_LONG_SIDE_PX, type PhotoRefusal } from '~/utils/capture/photoRules';
 import { listFilledSlots } from '~/utils/capture/photoSlots';

@@ -13,7 +13,7 @@ import { useIsOnline } from '~/hooks/useIsOnline';
 
 /** The description, set number and collection. Others are sent only a public collection. */
 export function BuildAboutSection({ build, detail }: BuildViewProps): ReactElement {
-  const { t } = useTranslation(['build', 'capture']);
+  const { t } = useTranslation(['build', 'library']);
   const { openCollection } = useCommunityNavigation();
   const isOnline = useIsOnline();
   const { description, setNumber, collection, isOwn } = build;
@@ -46,7 +46,7 @@ export function BuildAboutSection({ build, detail }: BuildViewProps): ReactEleme
           <ListRow
             icon="folder-outline"
             description={t('details.collection')}
-            label={collection?.name ?? t('capture:collections.unsorted')}
+            label={collection?.name ?? t('library:collection.unsorted')}
             isDisabled={isOwn && !isOnline}
             onPress={() =>
               collection && !isOwn ? openCollection(collection.id) : detail.openSheet('move')

@@ -29,7 +29,7 @@ type CollectionEditorViewProps = {
 };
 
 export function CollectionEditorView({ collection }: CollectionEditorViewProps): ReactElement {
-  const { t } = useTranslation(['library', 'capture', 'common']);
+  const { t } = useTranslation(['library', 'common']);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const editor = useCollectionEditor(collection);
@@ -57,7 +57,7 @@ export function CollectionEditorView({ collection }: CollectionEditorViewProps):
         <ControlledTextField
           control={editor.control}
           name="name"
-          label={t('capture:collections.name')}
+          label={t('collection.name')}
           placeholder={t('collection.namePlaceholder')}
           characterLimit={inputLimits.CollectionName.maxLength}
           enterKeyHint="done"

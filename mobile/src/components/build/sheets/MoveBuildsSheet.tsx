@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CollectionPickerSheet } from '~/components/capture/CollectionPickerSheet';
+import { CollectionPickerSheet } from '~/components/library/CollectionPickerSheet';
 import { useMoveBuilds } from '~/hooks/build/useMoveBuilds';
 import type { LibraryItem } from '~/utils/library/libraryItems';
 

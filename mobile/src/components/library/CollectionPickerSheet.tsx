@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '~/atoms/Button';
-import { NewCollectionSheet } from '~/components/capture/NewCollectionSheet';
+import { NewCollectionSheet } from '~/components/library/NewCollectionSheet';
 import { ActionSheet, type SheetAction } from '~/components/overlays/ActionSheet';
 import { OfflineBanner } from '~/components/states/OfflineBanner';
 import { RetryNote } from '~/components/states/RetryNote';
@@ -34,16 +34,16 @@ export function CollectionPickerSheet({
   onSelect,
   onClose,
 }: CollectionPickerSheetProps): ReactElement {
-  const { t } = useTranslation(['capture', 'common']);
+  const { t } = useTranslation(['library', 'common']);
   const isOnline = useIsOnline();
   const { data, error, refresh } = useQueryState(useListCollectionsQuery());
   const [isCreating, setIsCreating] = useState(false);
 
   const createOption = (collection: Collection | null): SheetAction => ({
-    label: collection?.name ?? t('collections.unsorted'),
+    label: collection?.name ?? t('collection.unsorted'),
     description: collection
-      ? t('collections.summary', {
-          visibility: t(`collections.${collection.visibility}`),
+      ? t('collection.summary', {
+          visibility: t(`collection.${collection.visibility}`),
           builds: t('common:counts.builds', { count: collection.buildCount }),
         })
       : undefined,
@@ -64,7 +64,7 @@ export function CollectionPickerSheet({
   return (
     <ActionSheet
       isOpen={isOpen}
-      title={title ?? t('collections.pickerTitle')}
+      title={title ?? t('collection.pickerTitle')}
       actions={[null, ...(data?.items ?? [])].map(createOption)}
       onClose={onClose}>
       {!isOnline && <OfflineBanner />}
@@ -72,7 +72,7 @@ export function CollectionPickerSheet({
       <Button
         variant="outlined"
         icon="folder-plus-outline"
-        label={t('collections.new')}
+        label={t('collection.newTitle')}
         isDisabled={!isOnline}
         onPress={() => setIsCreating(true)}
       />

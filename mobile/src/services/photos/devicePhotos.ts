@@ -4,6 +4,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import type { JpegPhoto, PhotoService } from './PhotoService';
 import { encodeJpeg } from './encodeJpeg';
 import { hasEndMarker, isJpeg } from './jpegMarkers';
+import { listResizeSteps } from './resizeSteps';
 import type { FileService } from '../files/FileService';
 
 /**
@@ -15,13 +16,10 @@ async function resizePhoto(uri: string, maxSidePx: number, format: SaveFormat): 
   let image: ImageRef | undefined;
   try {
     image = await context.renderAsync();
-    const { width, height } = image;
-    const scale = maxSidePx / Math.max(width, height);
-    if (scale < 1) {
-      context.resize({ width: Math.round(width * scale), height: Math.round(height * scale) });
-      const fullSizeImage = image;
-      image = await context.renderAsync();
-      fullSizeImage.release();
+    for (const size of listResizeSteps(image, maxSidePx)) {
+      const largerImage = image;
+      image = await context.resize(size).renderAsync();
+      largerImage.release();
     }
     return (await image.saveAsync({ format, compress: 1 })).uri;
   } finally {

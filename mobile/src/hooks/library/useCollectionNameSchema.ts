@@ -5,10 +5,10 @@ import { inputLimits } from '~/store/api';
 import { createTextSchema } from '~/utils/textSchema';
 
 export function useCollectionNameSchema(): z.ZodString {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['library', 'capture']);
 
   return createTextSchema(inputLimits.CollectionName, {
-    required: t('collections.nameRequired'),
-    tooLong: t('form.tooLong', inputLimits.CollectionName),
+    required: t('collection.nameRequired'),
+    tooLong: t('capture:form.tooLong', inputLimits.CollectionName),
   });
 }

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type Control, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { useCollectionNameSchema } from '~/hooks/capture/useCollectionNameSchema';
+import { useCollectionNameSchema } from '~/hooks/library/useCollectionNameSchema';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { type Collection, useCreateCollectionMutation } from '~/store/api';
 

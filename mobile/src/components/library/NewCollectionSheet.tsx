@@ -6,20 +6,20 @@ import { Fill, Row } from '~/atoms/Flex';
 import { ControlledTextField } from '~/atoms/forms/ControlledTextField';
 import { Sheet } from '~/components/overlays/Sheet';
 import { Notice } from '~/components/states/Notice';
-import { useNewCollectionForm } from '~/hooks/capture/useNewCollectionForm';
+import { useNewCollectionForm } from '~/hooks/library/useNewCollectionForm';
 import { type Collection, inputLimits } from '~/store/api';
 
 type NewCollectionProps = { onCreated: (collection: Collection) => void; onClose: () => void };
 
 export function NewCollectionSheet(props: NewCollectionProps): ReactElement {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation('library');
 
   return (
     <Sheet
       isOpen
       isLocked
-      title={t('collections.new')}
-      message={t('collections.newMessage')}
+      title={t('collection.newTitle')}
+      message={t('collection.newMessage')}
       onClose={props.onClose}>
       <NameForm {...props} />
     </Sheet>
@@ -27,7 +27,7 @@ export function NewCollectionSheet(props: NewCollectionProps): ReactElement {
 }
 
 function NameForm({ onCreated, onClose }: NewCollectionProps): ReactElement {
-  const { t } = useTranslation(['capture', 'common']);
+  const { t } = useTranslation(['library', 'common']);
   const { control, isSaving, saveError, submitForm } = useNewCollectionForm(onCreated);
 
   return (
@@ -35,7 +35,7 @@ function NameForm({ onCreated, onClose }: NewCollectionProps): ReactElement {
       <ControlledTextField
         control={control}
         name="name"
-        label={t('collections.name')}
+        label={t('collection.name')}
         characterLimit={inputLimits.CollectionName.maxLength}
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
@@ -53,7 +53,7 @@ function NameForm({ onCreated, onClose }: NewCollectionProps): ReactElement {
           />
         </Fill>
         <Fill>
-          <Button label={t('collections.create')} isLoading={isSaving} onPress={submitForm} />
+          <Button label={t('collection.create')} isLoading={isSaving} onPress={submitForm} />
         </Fill>
       </Row>
     </>
