@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
-import { createCollection } from '../support/library';
+import { createCollection, getTile, launchMyBuilds } from '../support/library';
 import { getButton, waitForModel } from '../support/viewer';
 
 const SAMPLE = { sample: 'cement-mixer' };
@@ -121,6 +121,17 @@ test('hidden build', async ({ app, backend, page }) => {
   await waitForModel(page);
   await getButton(page, 'More options').click();
   await app.saveScreenshots('build/moderator');
+});
+
+test('unopened build while offline', async ({ app, backend, page }) => {
+  const user = await backend.createUser();
+  await backend.createReadyBuild(user, SAMPLE);
+  await launchMyBuilds(app, user);
+  await expect(getTile(page, 'Cement Mixer')).toBeVisible();
+  await app.setControls({ isOnline: false });
+  await getTile(page, 'Cement Mixer').click();
+  await expect(page.getByText('Reconnect for the 3D model')).toBeVisible();
+  await app.saveScreenshots('build/offline-unopened');
 });
 
 test('unavailable build', async ({ app, backend, page }) => {

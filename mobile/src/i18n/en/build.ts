@@ -14,6 +14,7 @@ export const build = {
     select: 'Select',
     retryDescription: "Doesn't use one of your models",
   },
+  offlineMessage: 'Reconnect for the 3D model and photos.',
   notFound: {
     title: 'Build not found',
     message: 'It may have been deleted or made private, or the link may have been turned off.',
@@ -101,6 +102,8 @@ export const build = {
     qualities: { standard: 'Standard', high: 'High', max: 'Max' },
     about: 'About this build',
     setNumber: 'Set {{setNumber}}',
+    setNumberLabel: 'set number',
+    added: 'added',
     collection: 'Collection',
     moreBuilds: 'More from this builder',
   },

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { BuildDetailScreen } from '~/screens/build/BuildDetailScreen';
+import { libraryApi } from '~/store/library/libraryApi';
 
 import { setPreviewControls } from '../../../dev/previewControls';
 import { createAccount, createBuild, createUserSummary } from '../../../test/factories';
@@ -11,6 +12,7 @@ import {
   createProcessingBuild,
   stubBuilds,
 } from '../../../test/libraryFactories';
+import { startStore, waitUntilPersisted } from '../../../test/startStore';
 import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
 
 const PUBLISH_ROUTE = 'PUT /builds/build-1/publication';
@@ -188,6 +190,19 @@ describe("another user's build", () => {
     const labels = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
     expect(labels).toEqual(expectedLabels);
   });
+});
+
+test("shows the library's fields of an unopened own build while offline", async () => {
+  const services = createLibraryServices([createBuild({ setNumber: '31009' })]);
+  const store = await startStore(services);
+  await store.dispatch(libraryApi.endpoints.syncLibrary.initiate());
+  await waitUntilPersisted(services, 'library', 'build-1');
+  await waitUntilPersisted(services, 'session', 'user-1');
+  setPreviewControls({ isOnline: false });
+
+  await renderRoute('BuildDetail', BuildDetailScreen, { buildId: 'build-1' }, services);
+
+  expect(await screen.findByLabelText('31009 set number')).toBeOnTheScreen();
 });
 
 test("Retake photos starts a draft with the failed build's details", async () => {

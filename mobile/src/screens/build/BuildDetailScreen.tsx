@@ -7,6 +7,7 @@ import type { RootScreenProps } from '~/navigation/routes';
 import { BuildDetailSheets } from '~/views/build/BuildDetailSheets';
 import { BuildFailedView } from '~/views/build/BuildFailedView';
 import { BuildLoadingView } from '~/views/build/BuildLoadingView';
+import { BuildOfflineView } from '~/views/build/BuildOfflineView';
 import { BuildProcessingView } from '~/views/build/BuildProcessingView';
 import { BuildReadyView } from '~/views/build/BuildReadyView';
 import { BuildUploadingView } from '~/views/build/BuildUploadingView';
@@ -23,6 +24,9 @@ export function BuildDetailScreen({ route }: RootScreenProps<'BuildDetail'>): Re
         <BuildDetailSheets build={build} detail={detail} />
       </>
     );
+  }
+  if (detail.error && detail.offlineBuild) {
+    return <BuildOfflineView build={detail.offlineBuild} />;
   }
   return detail.error ? (
     <QueryStateScreen query={detail} notFoundText={t('notFound', { returnObjects: true })} />

@@ -138,6 +138,7 @@ export const librarySlice = createSlice({
       (buildsById) =>
         Object.values(buildsById).sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))
     ),
+    selectLibraryBuild: (state, buildId: string) => state.buildsById[buildId],
     selectHasLibrarySynced: (state) => state.hasSynced,
     selectUnannouncedIds: (state) => state.unannouncedIds,
   },
@@ -146,7 +147,8 @@ export const librarySlice = createSlice({
 export const { completionsAnnounced } = librarySlice.actions;
 
 /** `selectLibraryBuilds` lists the newest build first. */
-export const { selectLibraryBuilds, selectHasLibrarySynced } = librarySlice.selectors;
+export const { selectLibraryBuild, selectLibraryBuilds, selectHasLibrarySynced } =
+  librarySlice.selectors;
 
 export const selectLiveJobBuildIds = createSelector(selectLibraryBuilds, (builds) =>
   builds.filter(hasLiveJob).map(({ id }) => id)
