@@ -21,7 +21,7 @@ export function CollectionBanner({ collection }: CollectionBannerProps): ReactEl
   const [cover] = collection.covers;
 
   return (
-    <Container $gap="sm">
+    <Container>
       <Cover themeSlug={cover?.theme ?? 'other'} url={cover?.smallThumbnailUrl ?? null} />
       <Fill>
         <AppText role="heading" weight="semibold" numberOfLines={2}>
@@ -33,12 +33,14 @@ export function CollectionBanner({ collection }: CollectionBannerProps): ReactEl
       </Fill>
       {visibility === 'public' && (
         <IconButton
+          variant="plain"
           icon="open-in-new"
           label={t('openPage')}
           onPress={() => navigation.navigate('Collection', { collectionId })}
         />
       )}
       <IconButton
+        variant="plain"
         icon="pencil-outline"
         label={t('editTitle')}
         onPress={() => navigation.navigate('CollectionEditor', { collectionId })}
@@ -50,12 +52,12 @@ export function CollectionBanner({ collection }: CollectionBannerProps): ReactEl
 const Container = styled(Row)`
   ${cardSurface}
   margin: ${spacing.xs}px ${spacing.screen}px 0;
-  padding: ${spacing.sm}px ${spacing.md}px ${spacing.sm}px ${spacing.sm}px;
+  padding: ${spacing.sm}px ${spacing.xs}px ${spacing.sm}px ${spacing.sm}px;
 `;
 
 const Cover = styled(BuildThumbnail)`
   width: 56px;
   height: 56px;
-  margin-right: ${spacing.xs}px;
+  margin-right: ${spacing.md}px;
   border-radius: ${spacing.md}px;
 `;
