@@ -36,6 +36,8 @@ module.exports = defineConfig([
     files: ['mobile/**/*.{ts,tsx}', '{e2e,scripts}/**/*.ts'],
     settings: {
       'import/internal-regex': '^~/',
+      // Despite `ignoreExternal`, import/no-cycle would parse every package that a file imports.
+      'import/ignore': ['node_modules'],
       'import/resolver': { typescript: { project: require.resolve('./mobile/tsconfig.json') } },
     },
     rules: {
