@@ -9,8 +9,9 @@ const children = ['main.js', 'worker.js'].map((fileName) =>
   fork(new URL(fileName, import.meta.url))
 );
 
+/** Signals each child once: a second signal would kill one that is already exiting. */
 function stopChildren(): void {
-  for (const child of children) child.kill('SIGTERM');
+  for (const child of children) if (!child.killed) child.kill('SIGTERM');
 }
 
 for (const child of children) {
