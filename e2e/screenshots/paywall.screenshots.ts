@@ -43,12 +43,15 @@ test('Paywall after each purchase outcome', async ({ app, backend, page }) => {
 
   await app.setControls({ purchaseOutcome: 'succeed' });
   const failures = [
-    [409, 'purchase_in_use', 'Another account'],
+    [409, 'purchase_in_use', 'another account'],
     [422, 'receipt_invalid', "couldn't confirm"],
     [500, 'internal_error', 'Your payment is safe'],
   ] as const;
   for (const [status, code, text] of failures) {
     await page.route('**/billing/purchases', (route) => route.fulfill({ status, json: { code } }));
+    await app.setControls({ storeSubscription: null });
+    await getButton(page, 'Close').click();
+    await getButton(page, 'See plans').click();
     await getButton(page, 'Subscribe').click();
     await expect(page.getByText(text)).toBeVisible();
     await app.saveScreenshots(`paywall/outcome-${status}`);

@@ -74,8 +74,10 @@ const PriceSlot = styled.View`
   min-height: 32px;
 `;
 
+// The negative margin keeps the period beside the price in a window of 320 points.
 const PriceRow = styled.View`
   flex-flow: row wrap;
   align-items: baseline;
   column-gap: ${spacing.xs}px;
+  margin-right: -${spacing.sm}px;
 `;

@@ -22,7 +22,7 @@ export function PlanOffers({ paywall }: PlanOffersProps): ReactElement {
           isPriceLoading={paywall.storeStatus === 'loading'}
           isCurrent={planId === paywall.currentPlanId}
           isSelected={planId === paywall.selectedPlanId}
-          isDisabled={paywall.isPurchasing || paywall.outcome === 'unconfirmed'}
+          isDisabled={paywall.purchaseStatus === 'running'}
           onPress={() => paywall.selectPlan(planId)}
         />
       ))}

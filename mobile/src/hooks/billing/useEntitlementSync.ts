@@ -17,7 +17,7 @@ import { useAppDispatch } from '~/store/hooks';
  */
 export function useEntitlementSync(): void {
   const { t } = useTranslation(['billing', 'common']);
-  const { entitlementEvents } = useServices();
+  const { crashReporting, entitlementEvents } = useServices();
   const { showToast } = useToast();
   const dispatch = useAppDispatch();
   const isAppActive = useIsAppActive();
@@ -41,7 +41,7 @@ export function useEntitlementSync(): void {
   );
 
   useUpgradeEffect((planId) => {
-    void notificationAsync(NotificationFeedbackType.Success);
+    notificationAsync(NotificationFeedbackType.Success).catch(crashReporting.reportError);
     showToast({ message: t('welcome', { plan: t(`common:plans.${planId}`) }) });
   });
 }

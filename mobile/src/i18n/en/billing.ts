@@ -8,6 +8,7 @@ export const billing = {
     export: 'Subscribe to export models as GLB files.',
     photos: 'More photos per build add more detail.',
     upgrade: 'Make more models, in finer detail.',
+    included: 'Your plan includes AR and GLB export.',
     highestPlan: "You're on Master, with everything unlocked.",
   },
   table: {
@@ -66,8 +67,8 @@ export const billing = {
       message: 'Contact us if you were charged.',
     },
     inUse: {
-      title: 'Another account has this subscription.',
-      message: 'Sign in to that account to use it.',
+      title: 'You subscribed with another account.',
+      message: 'Sign in to it, or cancel that subscription.',
     },
   },
   getHelp: 'Get help',

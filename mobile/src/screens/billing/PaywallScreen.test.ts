@@ -86,7 +86,7 @@ describe('purchase', () => {
     [
       "another account's",
       createFailure(409, 'purchase_in_use'),
-      'Another account has this subscription.',
+      'You subscribed with another account.',
     ],
     ['an invalid', createFailure(422, 'receipt_invalid'), "We couldn't confirm this purchase."],
     ['an expired', createPlanAccount('free'), "We couldn't confirm this purchase."],
@@ -112,6 +112,29 @@ describe('purchase', () => {
     await waitFor(() => expect(getRoutes()).toEqual([]));
   });
 
+  test('keeps offering Activate plan while the store does not list the paid purchase', async () => {
+    const { services } = await renderPaywall();
+    services.server.stubRoute('POST /billing/purchases', createFailure(500, 'internal_error'));
+    await pressControl('Subscribe');
+    setPreviewControls({ storeSubscription: null });
+
+    await pressControl('Activate plan');
+
+    expect(screen.getByRole('button', { name: 'Activate plan' })).toBeEnabled();
+  });
+
+  test('starts one purchase when Subscribe is pressed twice', async () => {
+    const { services } = await renderPaywall();
+    const purchaseSpy = jest
+      .spyOn(services.billing, 'purchase')
+      .mockReturnValue(new Promise(() => {}));
+    await pressControl('Subscribe');
+
+    await pressControl('Subscribe');
+
+    expect(purchaseSpy).toHaveBeenCalledTimes(1);
+  });
+
   test('closes when Restore purchases finds a subscription', async () => {
     const { getRoutes } = await renderPaywall();
     setPreviewControls({ storeSubscription: BUILDER_SUBSCRIPTION });
@@ -122,6 +145,44 @@ describe('purchase', () => {
   });
 });
 
+describe('with a store subscription that the account lacks', () => {
+  function renderWithSubscription(submissionResponse) {
+    setPreviewControls({ storeSubscription: BUILDER_SUBSCRIPTION });
+    const services = createBillingServices();
+    services.server.stubRoute('POST /billing/purchases', submissionResponse);
+    return renderPaywall(services);
+  }
+
+  test('disables Subscribe until the server has answered its submission', async () => {
+    await renderWithSubscription(() => new Promise(() => {}));
+
+    expect(screen.getByText('$4.99')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+  });
+
+  test('offers Activate plan instead of a second payment when its submission fails', async () => {
+    await renderWithSubscription(createFailure(500, 'internal_error'));
+
+    expect(await screen.findByRole('button', { name: 'Activate plan' })).toBeEnabled();
+    expect(screen.queryByText(/\$/)).toBeNull();
+  });
+
+  test('enables Activate plan without prices', async () => {
+    setPreviewControls({ storeStatus: 'unreachable' });
+
+    await renderWithSubscription(createFailure(500, 'internal_error'));
+
+    expect(await screen.findByRole('button', { name: 'Activate plan' })).toBeEnabled();
+  });
+
+  test('offers no purchase when it belongs to another account', async () => {
+    await renderWithSubscription(createFailure(409, 'purchase_in_use'));
+
+    expect(await screen.findByText('You subscribed with another account.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+  });
+});
+
 describe('for a subscriber', () => {
   test('upgrades from Builder to Master', async () => {
     const { store } = await renderPaywall(createBillingServices('builder'));
@@ -129,6 +190,21 @@ describe('for a subscriber', () => {
     await pressControl('Upgrade to Master');
 
     expect(selectAccount(store.getState()).plan.id).toBe('master');
+  });
+
+  test('explains a paid upgrade that leaves the plan at Builder', async () => {
+    const { services } = await renderPaywall(createBillingServices('builder'));
+    services.server.stubRoute('POST /billing/purchases', createPlanAccount('builder'));
+
+    await pressControl('Upgrade to Master');
+
+    expect(screen.getByText("We couldn't confirm this purchase.")).toBeOnTheScreen();
+  });
+
+  test('says that Builder includes AR when it opens for AR', async () => {
+    await renderPaywall(createBillingServices('builder'), 'ar');
+
+    expect(screen.getByText('Your plan includes AR and GLB export.')).toBeOnTheScreen();
   });
 
   test('offers Manage subscription instead of a purchase on Master', async () => {

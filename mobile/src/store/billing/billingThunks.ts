@@ -1,4 +1,5 @@
 import type { Entitlement } from '~/services/billing/BillingService';
+import { isHigherPlan } from '~/utils/billing/isHigherPlan';
 
 import { recordStoreFailure } from './recordStoreFailure';
 import { api, type PlanId, toApiError } from '../api';
@@ -7,7 +8,7 @@ import type { AppThunk } from '../types';
 
 /**
  * - `unconfirmed`: the store has the payment, but the request to the server failed.
- * - `rejected`: the server granted no plan for the receipt.
+ * - `rejected`: the server did not grant the receipt's plan.
  * - `inUse`: another account made the purchase.
  */
 type SubmissionOutcome = 'active' | 'unconfirmed' | 'rejected' | 'inUse';
@@ -16,9 +17,9 @@ export type PurchaseOutcome = SubmissionOutcome | 'cancelled' | 'pending' | 'fai
 
 export type RestoreOutcome = SubmissionOutcome | 'cancelled' | 'notFound' | 'failed';
 
-/** The response updates the stored account. */
+/** The response updates the stored account, whose plan must reach `minPlanId` to be `active`. */
 const submitEntitlement =
-  (entitlement: Entitlement): AppThunk<Promise<SubmissionOutcome>> =>
+  (entitlement: Entitlement, minPlanId: PlanId = 'builder'): AppThunk<Promise<SubmissionOutcome>> =>
   async (dispatch, _getState, { crashReporting }) => {
     const body = { receipt: entitlement.receipt };
     const { data: account, error } = await dispatch(
@@ -26,7 +27,7 @@ const submitEntitlement =
     );
     if (account) {
       await entitlement.finishTransaction().catch(crashReporting.reportError);
-      return account.plan.id === 'free' ? 'rejected' : 'active';
+      return isHigherPlan(minPlanId, account.plan.id) ? 'rejected' : 'active';
     }
     switch (toApiError(error).code) {
       case 'purchase_in_use':
@@ -44,7 +45,7 @@ export const purchasePlan =
     try {
       const result = await billing.purchase(planId);
       return result.status === 'purchased'
-        ? await dispatch(submitEntitlement(result.entitlement))
+        ? await dispatch(submitEntitlement(result.entitlement, planId))
         : result.status;
     } catch (error) {
       recordStoreFailure(crashReporting, 'purchase', error);

@@ -38,9 +38,11 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
   const { t } = useTranslation('billing');
   const account = useAccount();
   const { isCollapsed, onScroll } = useHeroScroll(MIN_HERO_HEIGHT);
-  const { selectedPlanId, storeStatus } = paywall;
+  const { currentPlanId, selectedPlanId, storeStatus, outcome } = paywall;
+  const paidPlanId = currentPlanId === 'free' ? undefined : currentPlanId;
   const plans = paywall.plansQuery.data?.items;
-  const hasOffers = storeStatus !== 'unavailable';
+  const isAlreadyPaid = outcome === 'unconfirmed' || outcome === 'inUse';
+  const hasOffers = storeStatus !== 'unavailable' && !isAlreadyPaid;
   const offers = hasOffers && <PlanOffers paywall={paywall} />;
   const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
 
@@ -71,7 +73,7 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
         {plans ? (
           <PlanTable
             plans={plans}
-            highlightedPlanId={hasOffers ? selectedPlanId : undefined}
+            highlightedPlanId={hasOffers ? selectedPlanId : paidPlanId}
             emphasizedRowName={ROW_NAMES_BY_REASON[reason]}
           />
         ) : (
@@ -96,6 +98,10 @@ function describeReason(
   }
   if (plan.id === 'master') {
     return t('reasons.highestPlan');
+  }
+  // Opening the Paywall submits a renewal that the server missed, which can unlock the feature.
+  if ((reason === 'ar' && plan.hasAr) || (reason === 'export' && plan.hasExport)) {
+    return t('reasons.included');
   }
   return t(`reasons.${reason === 'quota' ? 'upgrade' : reason}`);
 }
