@@ -8,12 +8,23 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock')
 );
 
+// Hermes reports unhandled rejections to the tracker that Bugsnag registers.
+let rejectionTracker;
+global.HermesInternal = {
+  hasPromise: () => true,
+  enablePromiseRejectionTracker: (tracker) => (rejectionTracker = tracker),
+};
+
 // Bugsnag starts once per process.
 const crashReporting = createBugsnagCrashReporting('0'.repeat(32));
 
+function getLastEvent() {
+  return JSON.parse(JSON.stringify(mockSendEvent.mock.lastCall[0].events[0]));
+}
+
 function reportError(message: string) {
   crashReporting.reportError(new Error(message));
-  return JSON.parse(JSON.stringify(mockSendEvent.mock.lastCall[0].events[0]));
+  return getLastEvent();
 }
 
 beforeEach(() => {
@@ -34,10 +45,34 @@ describe('Bugsnag crash reporting', () => {
     expect({ device, user, deviceMetadata: metaData.device }).toEqual({ device: {}, user: {} });
   });
 
-  it('removes URLs from the error message', () => {
-    const { exceptions } = reportError('Cannot load https://api.test/model.glb?grant=secret again');
+  it.each([
+    'https://api.test/model.glb?grant=secret',
+    'brickorbit://s/secret',
+    'file:///cache/exports/Mias-castle.glb',
+  ])('removes %s from the error message', (url) => {
+    const { exceptions } = reportError(`Cannot load ${url} again`);
 
     expect(exceptions[0].message).toBe('Cannot load [URL] again');
+  });
+
+  it('sends only the diagnostic fields of a reported object', () => {
+    crashReporting.reportError({ code: 'not_found', status: 404, params: { handle: 'mira' } });
+
+    expect(getLastEvent().exceptions[0].message).toBe('{"code":"not_found","status":404}');
+  });
+
+  it("omits an object that is an error's cause", () => {
+    crashReporting.reportError(new Error('Failed', { cause: { linkToken: 'secret' } }));
+
+    expect(getLastEvent().metaData).toEqual({});
+  });
+
+  it('omits the object of an unhandled rejection', () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+
+    rejectionTracker.onUnhandled(1, { linkToken: 'secret' });
+
+    expect(getLastEvent().metaData).toEqual({});
   });
 
   it('attaches navigation and API failure breadcrumbs', () => {

@@ -3,13 +3,30 @@ import Bugsnag, { type Client, type Event } from '@bugsnag/expo';
 import type { CrashReportingService } from './CrashReportingService';
 import { redactUrls } from './redactUrls';
 
+/** Besides device data, Bugsnag attaches any thrown, rejected or `cause` value that is no Error. */
+const AUTOMATIC_METADATA_SECTIONS = [
+  'device',
+  'ErrorUtils globalHandler',
+  'promise rejection tracking',
+  'error cause',
+];
+
+/** The other fields of a thrown object can hold a user's text. */
+const REPORTED_FIELDS = ['name', 'message', 'code', 'status'];
+
+function toError(value: unknown): Error {
+  return value instanceof Error ? value : new Error(JSON.stringify(value, REPORTED_FIELDS));
+}
+
 /** Without `apiKey` Bugsnag is not started and every method does nothing. */
 export function createBugsnagCrashReporting(apiKey: string | undefined): CrashReportingService {
   let currentUserId: string | undefined;
 
   function removePersonalData(event: Event): void {
     event.device = {};
-    event.clearMetadata('device');
+    for (const section of AUTOMATIC_METADATA_SECTIONS) {
+      event.clearMetadata(section);
+    }
     // Bugsnag substitutes a persistent device id when there is no user id.
     event.setUser(currentUserId);
     for (const error of event.errors) {
@@ -35,7 +52,6 @@ export function createBugsnagCrashReporting(apiKey: string | undefined): CrashRe
     recordNavigation: (routeName) => client?.leaveBreadcrumb(routeName, {}, 'navigation'),
     recordApiFailure: (failure) =>
       client?.leaveBreadcrumb('API request failed', { ...failure }, 'request'),
-    reportError: (error) =>
-      client?.notify(error instanceof Error ? error : new Error(JSON.stringify(error))),
+    reportError: (error) => client?.notify(toError(error)),
   };
 }
