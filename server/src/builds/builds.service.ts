@@ -9,6 +9,7 @@ import { runUserTransaction } from '../shared/database/transaction.js';
 import { createBuildNotFoundError, getOwnedBuild } from './buildQueries.js';
 import type { BuildChanges, Publication } from './builds.schemas.js';
 import { assertBuildReady } from './models.service.js';
+import { recordPublishedBuildId } from './publishedBuildIds.js';
 
 function matchOwnedBuilds(userId: string, buildIds: string[]): SQL | undefined {
   return and(eq(builds.ownerId, userId), inArray(builds.id, buildIds));
@@ -86,6 +87,7 @@ export function publishBuild(
   return runUserTransaction(database, userId, async (transaction) => {
     const build = await getOwnedBuild(transaction, userId, buildId);
     assertBuildReady(build);
+    await recordPublishedBuildId(transaction, buildId);
     const publishedAt = build.publishedAt ?? getCurrentTime();
     await transaction
       .update(users)

@@ -13,6 +13,7 @@ import { addMilliseconds, MS_PER_DAY } from '../shared/time.js';
 import { getOwnedBuild } from './buildQueries.js';
 import type { BuildUpload, CreateBuildInput } from './builds.schemas.js';
 import { clearEmptyTexts } from './builds.service.js';
+import { assertBuildIdNeverPublished } from './publishedBuildIds.js';
 
 // A draft is a build with status `uploading`.
 
@@ -50,6 +51,7 @@ export function saveDraft(
       .onConflictDoNothing();
     const { status } = await getOwnedBuild(transaction, user.id, id);
     if (status === 'uploading') {
+      await assertBuildIdNeverPublished(transaction, id);
       await assertModelAllowed(transaction, user, angles.length, getCurrentTime());
       await assertWithinDraftLimit(transaction, user.id);
       await assertCollectionOwned(transaction, user.id, details.collectionId);

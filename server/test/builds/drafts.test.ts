@@ -5,6 +5,7 @@ import { MS_PER_DAY, MS_PER_MINUTE } from '../../src/shared/time.js';
 import {
   createDraft,
   createQueuedBuild,
+  createReadyBuild,
   createUploadedBuild,
   fetchBuild,
   sendDraft,
@@ -61,6 +62,18 @@ describe('POST /builds', () => {
 
     expect(response.json().status).toBe('queued');
     expect((await fetchBuild(server, owner, build)).title).toBe('Small Cottage');
+  });
+
+  it('returns 404 for the id of a deleted build that was published', async () => {
+    const owner = await createUser(server);
+    const { id } = await createReadyBuild(server, owner);
+    const publication = { showPhotos: true, allowExport: true };
+    await server.sendRequest(owner, 'PUT', `/builds/${id}/publication`, publication);
+    await server.sendRequest(owner, 'DELETE', `/builds/${id}`);
+
+    const response = await sendDraft(server, await createUser(server), { id });
+
+    expect(response.statusCode).toBe(404);
   });
 
   it("returns 404 for the id of another user's build", async () => {

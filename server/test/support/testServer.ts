@@ -16,7 +16,7 @@ import { parseConfig } from '../../src/shared/config/config.js';
 
 /** Cascades and triggers empty the other tables. TRUNCATE is far slower for so few rows. */
 const DELETE_ALL_ROWS = `delete from users; delete from unreferenced_media; delete from oidc_records;
-  delete from rate_limits; delete from pgboss.job`;
+  delete from rate_limits; delete from published_build_ids; delete from pgboss.job`;
 
 export function createTestContext(settings) {
   const config = parseConfig({

@@ -11,7 +11,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 
-import { TIMESTAMP_OPTIONS } from '../columns.js';
+import { bytea, TIMESTAMP_OPTIONS } from '../columns.js';
 import { collections } from './collections.js';
 import {
   angleEnum,
@@ -98,3 +98,6 @@ export const builds = pgTable(
 );
 
 export type BuildRow = typeof builds.$inferSelect;
+
+/** The SHA-256 of every build id that was ever published. A row outlives its build and names no user. */
+export const publishedBuildIds = pgTable('published_build_ids', { idHash: bytea().primaryKey() });

@@ -1,1 +1,0 @@
-DROP INDEX "follower_counts_rank_index";

@@ -1,1 +1,0 @@
-CREATE INDEX "builds_hidden_index" ON "builds" USING btree ("id") WHERE "builds"."hidden";
