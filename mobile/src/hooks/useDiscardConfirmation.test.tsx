@@ -1,5 +1,5 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { Button } from '~/atoms/Button';
@@ -7,6 +7,7 @@ import { DiscardChangesSheet } from '~/components/overlays/DiscardChangesSheet';
 import type { RootScreenProps, RootStackParamList } from '~/navigation/routes';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';
+import { pressControl } from '../../test/interactions';
 import { renderWithProviders } from '../../test/render';
 
 jest.useFakeTimers();
@@ -39,31 +40,29 @@ async function openForm({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {
   return { getRouteName: () => navigation.getCurrentRoute()?.name };
 }
 
-const pressButton = (name: string) => fireEvent.press(screen.getByRole('button', { name }));
-
 describe('useDiscardConfirmation', () => {
   it('closes an unchanged form without asking', async () => {
     const { getRouteName } = await openForm({ hasUnsavedChanges: false });
 
-    pressButton('Back');
+    await pressControl('Back');
 
     expect(getRouteName()).toBe('Settings');
   });
 
   it('stays on a changed form after "Keep editing"', async () => {
     const { getRouteName } = await openForm({ hasUnsavedChanges: true });
-    pressButton('Back');
+    await pressControl('Back');
 
-    pressButton('Keep editing');
+    await pressControl('Keep editing');
 
     expect(getRouteName()).toBe('EditProfile');
   });
 
   it('closes a changed form after "Discard"', async () => {
     const { getRouteName } = await openForm({ hasUnsavedChanges: true });
-    pressButton('Back');
+    await pressControl('Back');
 
-    pressButton('Discard');
+    await pressControl('Discard');
 
     expect(getRouteName()).toBe('Settings');
   });
@@ -71,7 +70,7 @@ describe('useDiscardConfirmation', () => {
   it('closes a changed form without asking after a save', async () => {
     const { getRouteName } = await openForm({ hasUnsavedChanges: true });
 
-    pressButton('Save');
+    await pressControl('Save');
 
     expect(getRouteName()).toBe('Settings');
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { api } from '~/store/api';
 import { deepLinkReceived } from '~/store/deepLinkSlice';
@@ -6,12 +6,10 @@ import { deepLinkReceived } from '~/store/deepLinkSlice';
 import { createAccount } from '../../test/factories';
 import { createFailure } from '../../test/fakeServer';
 import { createFakeServices } from '../../test/fakeServices';
+import { pressControl } from '../../test/interactions';
 import { renderApp } from '../../test/renderApp';
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
-
-const pressButton = (name: string) =>
-  act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 const waitForRoutes = ({ navigation }: RenderedApp, expectedNames: string[]) =>
   waitFor(() =>
@@ -22,7 +20,7 @@ describe('RootNavigator', () => {
   it('opens the tabs after a returning user signs in', async () => {
     const app = await renderApp(createFakeServices({ isSignedIn: false }));
 
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     await waitForRoutes(app, ['Tabs']);
   });
@@ -31,7 +29,7 @@ describe('RootNavigator', () => {
     const account = createAccount({ profile: null });
     const app = await renderApp(createFakeServices({ account, isSignedIn: false }));
 
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     await waitForRoutes(app, ['ProfileSetup']);
   });
@@ -40,7 +38,7 @@ describe('RootNavigator', () => {
     const { services } = await renderApp(createFakeServices({ isSignedIn: false }));
     services.server.stubRoute('POST /auth/session', createFailure(401, 'sign_in_failed'));
 
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
   });
@@ -49,7 +47,7 @@ describe('RootNavigator', () => {
     const { services } = await renderApp(createFakeServices({ isSignedIn: false }));
     services.auth.requestAuthorization.mockResolvedValue(null);
 
-    await pressButton('Sign in');
+    await pressControl('Sign in');
 
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled();
     expect(screen.queryByText('Sign-in failed, try again')).toBeNull();
@@ -71,7 +69,7 @@ describe('RootNavigator', () => {
     await screen.findByText("Your account didn't load");
     services.server.stubRoute('GET /me', createAccount());
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     await waitForRoutes(app, ['Tabs']);
   });
@@ -82,7 +80,7 @@ describe('RootNavigator', () => {
     await act(async () =>
       app.store.dispatch(deepLinkReceived({ type: 'profile', handle: 'tomek' }))
     );
-    await pressButton('Sign in');
+    await pressControl('Sign in');
     await waitForRoutes(app, ['ProfileSetup']);
     app.services.server.stubRoute('GET /me', createAccount());
 

@@ -4,7 +4,8 @@ import { SharedLinkScreen } from '~/screens/SharedLinkScreen';
 
 import { createBuild } from '../../test/factories';
 import { createFailure } from '../../test/fakeServer';
-import { createBuildServices, renderRoute } from '../../test/viewer/renderRoute';
+import { renderRoute } from '../../test/renderRoute';
+import { createBuildServices } from '../../test/viewer/createBuildServices';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -10,9 +10,11 @@ import { parseModel } from '~/viewer/parseModel';
 import { setPreviewControls } from '../../dev/previewControls';
 import { createBuild } from '../../test/factories';
 import { createFailure } from '../../test/fakeServer';
+import { pressControl, setAppState } from '../../test/interactions';
+import { renderRoute } from '../../test/renderRoute';
+import { createBuildServices } from '../../test/viewer/createBuildServices';
 import { createGlContext, layOutCanvas } from '../../test/viewer/createGlContext';
 import { createModel } from '../../test/viewer/createModel';
-import { createBuildServices, pressControl, renderRoute } from '../../test/viewer/renderRoute';
 
 jest.mock('~/viewer/ModelStage', () => jest.requireActual('../../test/viewer/mockModelStage'));
 // This environment has no Skia.
@@ -27,11 +29,6 @@ beforeEach(() => {
 
 function renderViewer(services = createBuildServices('free')) {
   return renderRoute('Viewer', ViewerScreen, { buildId: 'build-1' }, services);
-}
-
-function setAppState(appState) {
-  AppState.currentState = appState;
-  act(() => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState)));
 }
 
 async function submitHeight(text) {
@@ -104,18 +101,18 @@ describe('GL lifecycle', () => {
     await renderViewer();
     const stage = await createGlContext();
 
-    setAppState('background');
+    await setAppState('background');
 
     expect(stage.setPaused).toHaveBeenLastCalledWith(true);
   });
 
   test('mounts no GLView for a model that loads in the background until the app returns', async () => {
-    setAppState('background');
+    await setAppState('background');
     await renderViewer();
     await layOutCanvas();
     expect(screen.UNSAFE_queryAllByType(GLView)).toHaveLength(0);
 
-    setAppState('active');
+    await setAppState('active');
 
     expect(screen.UNSAFE_queryAllByType(GLView)).toHaveLength(1);
   });

@@ -5,7 +5,9 @@ import { BuildActions } from '~/components/sharing/BuildActions';
 import { setPreviewControls } from '../../../dev/previewControls';
 import { createBuild } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
-import { createBuildServices, pressControl, renderRoute } from '../../../test/viewer/renderRoute';
+import { pressControl } from '../../../test/interactions';
+import { renderRoute } from '../../../test/renderRoute';
+import { createBuildServices } from '../../../test/viewer/createBuildServices';
 
 const EXPORT_ROUTE = 'GET /builds/build-1/export';
 const LINK_ROUTE = 'POST /builds/build-1/share-link';

@@ -4,8 +4,10 @@ import { ModelPreview } from '~/components/viewer/ModelPreview';
 import { ModelStage } from '~/viewer/ModelStage';
 
 import { createBuild } from '../../../test/factories';
+import { pressControl } from '../../../test/interactions';
+import { renderRoute } from '../../../test/renderRoute';
+import { createBuildServices } from '../../../test/viewer/createBuildServices';
 import { createGlContext } from '../../../test/viewer/createGlContext';
-import { createBuildServices, pressControl, renderRoute } from '../../../test/viewer/renderRoute';
 
 jest.mock('~/viewer/ModelStage', () => jest.requireActual('../../../test/viewer/mockModelStage'));
 jest.mock('~/viewer/parseModel', () => ({ parseModel: async () => ({}) }));

@@ -6,6 +6,7 @@ import { useEntitlementSync } from '~/hooks/billing/useEntitlementSync';
 import { setPreviewControls } from '../../../dev/previewControls';
 import { BUILDER_SUBSCRIPTION, createBillingServices } from '../../../test/billingFactories';
 import { createFailure } from '../../../test/fakeServer';
+import { setAppState } from '../../../test/interactions';
 import { renderHookWithProviders } from '../../../test/render';
 
 beforeEach(() => {
@@ -18,13 +19,6 @@ async function renderSync(services = createBillingServices()) {
   const result = await renderHookWithProviders(useEntitlementSync, services);
   await act(async () => {});
   return result;
-}
-
-function setAppState(appState) {
-  AppState.currentState = appState;
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(appState))
-  );
 }
 
 function stubEntitlement({ billing }) {

@@ -12,13 +12,12 @@ import {
   stubUploadRoutes,
 } from '../../../test/draftFactories';
 import { createFailure } from '../../../test/fakeServer';
+import { advanceTime } from '../../../test/interactions';
 import { renderHookWithProviders } from '../../../test/render';
 
 jest.useFakeTimers();
 
 const JOB_ROUTE = 'POST /builds/draft-1/jobs';
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function queueDraft() {
   const { services, store } = await renderHookWithProviders(useUploadQueue);

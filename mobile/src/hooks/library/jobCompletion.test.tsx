@@ -1,17 +1,18 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { useCompletionBanner } from '~/hooks/library/useCompletionBanner';
 import { useJobPolling } from '~/hooks/library/useJobPolling';
 import { useSyncLibraryQuery } from '~/store/library/libraryApi';
 
 import { createBuild } from '../../../test/factories';
+import { advanceTime, pressControl } from '../../../test/interactions';
 import {
   createFailedBuild,
   createLibraryServices,
   createProcessingBuild,
   stubBuilds,
 } from '../../../test/libraryFactories';
-import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
+import { renderRoute } from '../../../test/renderRoute';
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -23,8 +24,6 @@ function SessionHooks({ navigation }) {
   useCompletionBanner(navigation);
   return null;
 }
-
-const advanceTime = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Starts with every build processing. The next poll receives `nextBuilds`. */
 async function startPolling(nextBuilds) {

@@ -12,7 +12,8 @@ import {
   stubPurchaseRoute,
 } from '../../../test/billingFactories';
 import { createFailure } from '../../../test/fakeServer';
-import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
+import { pressControl } from '../../../test/interactions';
+import { renderRoute } from '../../../test/renderRoute';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -6,14 +6,15 @@ import { libraryApi } from '~/store/library/libraryApi';
 import { setPreviewControls } from '../../../dev/previewControls';
 import { createAccount, createBuild, createUserSummary } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
+import { advanceTime, pressControl } from '../../../test/interactions';
 import {
   createFailedBuild,
   createLibraryServices,
   createProcessingBuild,
   stubBuilds,
 } from '../../../test/libraryFactories';
+import { renderRoute } from '../../../test/renderRoute';
 import { startStore, waitUntilPersisted } from '../../../test/startStore';
-import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
 
 const PUBLISH_ROUTE = 'PUT /builds/build-1/publication';
 
@@ -38,7 +39,7 @@ async function renderDetail(build, { account = createAccount(), linkToken = unde
   return result;
 }
 
-const waitForPoll = () => act(() => jest.advanceTimersByTimeAsync(10_000));
+const waitForPoll = () => advanceTime(10_000);
 
 describe('polling', () => {
   it('replaces the progress with the model when the job has ended', async () => {

@@ -4,8 +4,9 @@ import { EditBuildScreen } from '~/screens/build/EditBuildScreen';
 import { api } from '~/store/api';
 
 import { createBuild } from '../../../test/factories';
+import { pressControl } from '../../../test/interactions';
 import { createLibraryServices, stubBuilds } from '../../../test/libraryFactories';
-import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
+import { renderRoute } from '../../../test/renderRoute';
 
 const UPDATE_ROUTE = 'PATCH /builds/build-1';
 

@@ -1,11 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { setPreviewControls } from '../../../dev/previewControls';
 import { createDraft } from '../../../test/draftFactories';
 import { createCollection } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
+import { pressControl, typeText } from '../../../test/interactions';
 import { createPaidAccount, renderCapture } from '../../../test/renderCapture';
-import { pressControl } from '../../../test/viewer/renderRoute';
 
 jest.useFakeTimers();
 
@@ -14,9 +14,6 @@ async function openForm(options = {}) {
   await pressControl('Next');
   return { ...result, server: result.services.server };
 }
-
-const typeText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 test('saves typed text to the draft, also when it is invalid', async () => {
   const { getDraft } = await openForm();

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { setPreviewControls } from '../../../dev/previewControls';
+import { pressControl } from '../../../test/interactions';
 import { createPaidAccount, renderCapture } from '../../../test/renderCapture';
-import { pressControl } from '../../../test/viewer/renderRoute';
 
 jest.useFakeTimers();
 

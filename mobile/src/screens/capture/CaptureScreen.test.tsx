@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { setPreviewControls } from '../../../dev/previewControls';
+import { pressControl } from '../../../test/interactions';
 import { createPaidAccount, renderCapture } from '../../../test/renderCapture';
-import { pressControl } from '../../../test/viewer/renderRoute';
 
 jest.useFakeTimers();
 

@@ -9,8 +9,8 @@ import {
 } from '../../../test/communityFactories';
 import { createBuildSummary, createPage } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
+import { advanceTime, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-import { pressControl } from '../../../test/viewer/renderRoute';
 
 const CARD_LABEL = 'Small Cottage, by @mira_builds';
 
@@ -92,7 +92,7 @@ describe('Search', () => {
 
   async function searchFor(text) {
     typeText(text);
-    await act(() => jest.advanceTimersByTimeAsync(300));
+    await advanceTime(300);
   }
 
   async function renderSearch(response) {
@@ -124,7 +124,7 @@ describe('Search', () => {
     await screen.findByText('Crane');
 
     earlyResponse.sendResponse(createBuildResults('Crocodile'));
-    await act(() => jest.advanceTimersByTimeAsync(300));
+    await advanceTime(300);
 
     expect(screen.queryByText('Crocodile')).toBeNull();
     expect(screen.getByText('Crane')).toBeOnTheScreen();

@@ -4,8 +4,9 @@ import { CollectionEditorScreen } from '~/screens/library/CollectionEditorScreen
 
 import { createCollection } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
+import { pressControl } from '../../../test/interactions';
 import { createLibraryServices } from '../../../test/libraryFactories';
-import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
+import { renderRoute } from '../../../test/renderRoute';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -7,12 +7,13 @@ import { setPreviewControls } from '../../../dev/previewControls';
 import { createDraft } from '../../../test/draftFactories';
 import { createBuild, createCollection } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
+import { pressControl } from '../../../test/interactions';
 import {
   createFailedBuild,
   createLibraryServices,
   stubBuilds,
 } from '../../../test/libraryFactories';
-import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
+import { renderRoute } from '../../../test/renderRoute';
 
 const COTTAGE = createBuild({ id: 'cottage', title: 'Cottage', collectionId: 'houses' });
 const CRANE = createBuild({ id: 'crane', title: 'Crane', theme: 'technic', setNumber: '42082' });

@@ -5,7 +5,8 @@ import { ModerationQueueScreen } from '~/screens/moderation/ModerationQueueScree
 import { createAccount, createBuildSummary, createPage } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
-import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
+import { pressControl } from '../../../test/interactions';
+import { renderRoute } from '../../../test/renderRoute';
 
 beforeEach(() => {
   jest.useFakeTimers();

@@ -8,8 +8,8 @@ import {
   createPage,
 } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
+import { pressControl, typeText } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-import { pressControl } from '../../../test/viewer/renderRoute';
 
 async function openEditor({ profile = createOwnProfile(), builds = [] } = {}) {
   const services = createCommunityServices({ account: createAccount({ profile }) });
@@ -21,9 +21,6 @@ async function openEditor({ profile = createOwnProfile(), builds = [] } = {}) {
   await act(async () => navigation.navigate('EditProfile'));
   return services;
 }
-
-const typeText = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 describe('handle', () => {
   it('is saved without spaces, capitals and the leading @', async () => {

@@ -11,8 +11,8 @@ import {
 } from '../../../test/communityFactories';
 import { createBuildSummary, createPage } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
+import { pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-import { pressControl } from '../../../test/viewer/renderRoute';
 
 async function openScreen(name, params, responsesByRoute = {}) {
   const services = createCommunityServices();

@@ -19,7 +19,8 @@ import { createDraft } from '../../../test/draftFactories';
 import { createUserSummary } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
-import { pressControl, renderRoute } from '../../../test/viewer/renderRoute';
+import { pressControl } from '../../../test/interactions';
+import { renderRoute } from '../../../test/renderRoute';
 
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn(async () => {}) }));
 

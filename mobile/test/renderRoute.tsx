@@ -1,28 +1,16 @@
 import { createStackNavigator } from '@react-navigation/stack';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
 import type { RootStackParamList } from '~/navigation/routes';
-import type { Build } from '~/store/api';
 
-import { createAccount, createBuild, createPlan } from '../factories';
-import { createFakeServices, type FakeServices } from '../fakeServices';
-import { renderWithProviders } from '../render';
+import type { FakeServices } from './fakeServices';
+import { renderWithProviders } from './render';
 
 const Stack = createStackNavigator();
 const ROUTE_NAMES = ['Tabs', 'BuildDetail', 'Viewer', 'Ar', 'SharedLink', 'Paywall'];
 
 const EmptyScreen = () => null;
-
-/** Services whose server has `build` and whose account is on the Free or the Builder plan. */
-export function createBuildServices(planId: 'free' | 'builder', build: Build = createBuild()) {
-  const isPaid = planId === 'builder';
-  const plan = createPlan({ id: planId, hasAr: isPaid, hasExport: isPaid });
-  const services = createFakeServices({ account: createAccount({ plan }) });
-  services.server.stubRoute(`GET /builds/${build.id}`, build);
-  services.files.contents.set(String(build.modelUrl), new Uint8Array([1]));
-  return services;
-}
 
 /** Opens `component` as the route `name`, in a stack whose other screens are empty. */
 export async function renderRoute<Name extends keyof RootStackParamList>(
@@ -52,10 +40,4 @@ export async function renderRoute<Name extends keyof RootStackParamList>(
       ?.routes.slice(1)
       .map((route) => ({ name: route.name, ...route.params }));
   return { ...result, getRoutes };
-}
-
-/** Waits for the control, presses it and flushes the promises that the press started. */
-export async function pressControl(name: string, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(async () => {});
 }
