@@ -28,6 +28,7 @@ test('Moderation queue', async ({ app, backend, page }) => {
   await app.saveScreenshots('moderation/open');
 
   await getButton(page, 'Hide build, Rocket Ride').click();
+  await app.saveScreenshots('moderation/hide');
   await getButton(page, 'Hide build').click();
   await getButton(page, `Dismiss, ${LONG_TITLE}`).click();
   await app.saveScreenshots('moderation/dismiss');
@@ -44,6 +45,9 @@ test('Moderation queue', async ({ app, backend, page }) => {
   await getButton(page, 'Retry').click();
   await expect(getButton(page, 'Unhide, Rocket Ride')).toBeVisible();
   await app.saveScreenshots('moderation/hidden');
+  await getButton(page, 'Unhide, Rocket Ride').click();
+  await app.saveScreenshots('moderation/unhide');
+  await getButton(page, 'Cancel').click();
 
   await page.getByRole('button', { name: /^Rocket Ride, @/ }).click();
   await waitForModel(page);

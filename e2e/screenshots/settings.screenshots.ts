@@ -20,32 +20,11 @@ test('Settings on Free, with a draft', async ({ app, backend, page }) => {
 
 test('Settings on Builder, and its pages', async ({ app, backend, page }) => {
   const user = await backend.createUser({ plan: 'builder', modelsUsed: 6 });
-  const blockedUsers = [
-    await backend.createUser({ displayName: 'Brick Deals Daily', profileColor: 'orange' }),
-    await backend.createUser({
-      displayName: 'Wolfgang Maximilian Wunderlich',
-      profileColor: 'teal',
-    }),
-  ];
-  for (const { id } of blockedUsers) {
-    await backend.sendRequest(user, 'POST /blocks', { userId: id });
-  }
   await launchSettings(app, { user });
   await getButton(page, 'Delete account').click();
   await page.getByRole('switch').click();
   await app.saveScreenshots('settings/delete-subscriber');
   await getButton(page, 'Cancel').click();
-
-  await getButton(page, 'Blocked builders').click();
-  await expect(page.getByText('Brick Deals Daily')).toBeVisible();
-  await app.saveScreenshots('settings/blocked');
-  for (const { handle } of blockedUsers) {
-    await getButton(page, `Unblock @${handle}`).click();
-    await getButton(page, 'Unblock').click();
-  }
-  await expect(getButton(page, 'Go back')).toBeVisible();
-  await app.saveScreenshots('settings/blocked-empty');
-  await getButton(page, 'Go back').click();
 
   await app.setControls({ isOnline: false });
   await app.saveScreenshots('settings/plan-builder-offline');
@@ -55,6 +34,40 @@ test('Settings on Builder, and its pages', async ({ app, backend, page }) => {
   await app.saveScreenshots('settings/licenses');
   await getButton(page, '@babel/runtime').click();
   await app.saveScreenshots('settings/license');
+});
+
+test('Blocked builders', async ({ app, backend, page }) => {
+  const user = await backend.createUser();
+  const blockedUsers = [
+    await backend.createUser({ displayName: 'Brick Deals Daily', profileColor: 'orange' }),
+    await backend.createUser({
+      handle: 'wolfgang_wunderwerke',
+      displayName: 'Wolfgang Maximilian Wunderlich',
+      profileColor: 'teal',
+    }),
+  ];
+  for (const { id } of blockedUsers) {
+    await backend.sendRequest(user, 'POST /blocks', { userId: id });
+  }
+  await launchSettings(app, { user });
+
+  await app.stallRequests('/blocks');
+  await getButton(page, 'Blocked builders').click();
+  await app.saveScreenshots('settings/blocked-loading');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await app.saveScreenshots('settings/blocked-error');
+  await app.restoreRequests();
+  await getButton(page, 'Retry').click();
+  await expect(page.getByText('Brick Deals Daily')).toBeVisible();
+  await app.saveScreenshots('settings/blocked');
+
+  await getButton(page, `Unblock @${blockedUsers[1].handle}`).click();
+  await app.saveScreenshots('settings/unblock');
+  await getButton(page, 'Unblock').click();
+  await getButton(page, `Unblock @${blockedUsers[0].handle}`).click();
+  await getButton(page, 'Unblock').click();
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await app.saveScreenshots('settings/blocked-empty');
 });
 
 // The `app` fixture would fail this test for the error that it provokes.

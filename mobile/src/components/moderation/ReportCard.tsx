@@ -125,6 +125,7 @@ export function ReportListSkeleton(): ReactElement {
               <Skeleton width="60%" height={12} />
             </Fill>
           </Row>
+          <Skeleton width={140} height={26} radius={radii.pill} />
           <Skeleton height={sizes.target} radius={radii.button} />
         </Container>
       ))}

@@ -12,8 +12,8 @@ export function UnblockSheet({ user: { id, handle }, onClose }: UnblockSheetProp
 
   return (
     <MutationSheet
-      title={t('confirmTitle', { handle })}
-      message={t('confirmMessage')}
+      title={t('confirmTitle')}
+      message={t('confirmMessage', { handle })}
       confirmLabel={t('unblock')}
       successMessage={t('done', { handle })}
       onSubmit={() => unblockUser({ userId: id }).unwrap()}

@@ -20,9 +20,9 @@ export const settings = {
     emptyMessage: 'To block a builder, open their profile and choose Block from its menu.',
     unblock: 'Unblock',
     unblockLabel: 'Unblock @{{handle}}',
-    confirmTitle: 'Unblock @{{handle}}?',
+    confirmTitle: 'Unblock this builder?',
     confirmMessage:
-      "You'll be able to see each other's profiles and builds again. Earlier follows don't come back.",
+      "You and @{{handle}} will see each other's profiles and builds again. Earlier follows don't come back.",
     done: 'You unblocked @{{handle}}',
   },
   signOut: {
