@@ -58,7 +58,6 @@ export function createAppStoreBilling(appStore: AppStoreModule, api: ApiClient):
 
     async currentEntitlement() {
       const transactions = await appStore.getCurrentEntitlements();
-      // Both products are monthly, so after an upgrade the newer one expires last.
       const [latest] = transactions.sort((first, second) => second.expiresAtMs - first.expiresAtMs);
       return latest ? toEntitlement(latest) : null;
     },
