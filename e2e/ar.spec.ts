@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { dragFingers } from './support/touch';
-import { copyLink, getButton, installGlProbe, measureBrick, placeModel } from './support/viewer';
+import { copyLink, installGlProbe, measureBrick, placeModel } from './support/viewer';
 
 const controls = { arSearchDurationMs: 0 };
 

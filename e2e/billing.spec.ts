@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { getPaywallHeading, launchSettings, openSettings } from './support/settings';
-import { getButton } from './support/viewer';
 
 test('a purchase returns to the build with export unlocked, and its expiry locks it again', async ({
   app,

@@ -9,7 +9,8 @@ import {
   takeSamplePhotos,
 } from './support/capture';
 import { expect, test } from './support/fixtures';
-import { getButton, openViewer } from './support/viewer';
+import { getButton } from './support/locators';
+import { openViewer } from './support/viewer';
 
 test('acceptance 1: a new free user sees two photo slots and "3 left"', async ({
   app,

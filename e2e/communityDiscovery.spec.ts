@@ -3,7 +3,7 @@ import type { Collection } from '~/store/api';
 import { prepareBuild } from './support/capture';
 import { getFeedCard, getSegment } from './support/community';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/viewer';
+import { getButton } from './support/locators';
 
 test('acceptance 8: a build published in a private collection is in Explore, and the collection is not on the profile', async ({
   app,

@@ -2,8 +2,8 @@ import type { Account, Profile } from '~/store/api';
 
 import { getFeedCard, getSegment, pickAvatar } from './support/community';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { openSignInPage } from './support/signIn';
-import { getButton } from './support/viewer';
 
 test('creates an account, sets up its profile and opens Explore', async ({ app, page }) => {
   await app.launch();

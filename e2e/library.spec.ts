@@ -2,8 +2,9 @@ import type { Account } from '~/store/api';
 
 import { expect, test } from './support/fixtures';
 import { getTile, launchMyBuilds } from './support/library';
+import { getButton } from './support/locators';
 import { dragFingers } from './support/touch';
-import { getButton, openViewer, waitForModel } from './support/viewer';
+import { openViewer, waitForModel } from './support/viewer';
 
 const LONG_PRESS = { delay: 900 };
 

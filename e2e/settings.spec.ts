@@ -1,8 +1,8 @@
 import { getFeedCard, getSegment } from './support/community';
 import { expect, test } from './support/fixtures';
 import { getTile, launchMyBuilds } from './support/library';
+import { getButton } from './support/locators';
 import { launchSettings, openModerationQueue } from './support/settings';
-import { getButton } from './support/viewer';
 
 test('acceptance 11: a build that a moderator hides leaves the feed, and its owner sees Hidden', async ({
   app,

@@ -2,8 +2,9 @@ import type { Download } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { signInWithPassword } from './support/signIn';
-import { copyLink, getButton, waitForModel, waitForWebModel } from './support/viewer';
+import { copyLink, waitForModel, waitForWebModel } from './support/viewer';
 
 const GLB_JSON_OFFSET = 20;
 

@@ -1,9 +1,9 @@
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/locators';
 import { dragFingers } from './support/touch';
 import {
   countDrawCalls,
   countLiveGlContexts,
-  getButton,
   installGlProbe,
   measureBrick,
   openViewer,

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '../support/fixtures';
 import { createCollection, getTile, launchMyBuilds } from '../support/library';
-import { getButton, waitForModel } from '../support/viewer';
+import { getButton } from '../support/locators';
+import { waitForModel } from '../support/viewer';
 
 const SAMPLE = { sample: 'cement-mixer' };
 const LONGEST_TITLE = 'The enormous yellow mining truck that we built over the week';

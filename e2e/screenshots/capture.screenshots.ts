@@ -8,8 +8,8 @@ import {
   prepareBuild,
 } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { REPOSITORY_DIRECTORY } from '../support/servers';
-import { getButton } from '../support/viewer';
 
 const SMALL_IMAGE_PATH = path.join(
   REPOSITORY_DIRECTORY,

@@ -1,7 +1,7 @@
 import { createCommunity, LONGEST_TEXTS } from './createCommunity';
 import { getFeedCard, getSegment } from '../support/community';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/viewer';
+import { getButton } from '../support/locators';
 
 test('Explore', async ({ app, backend, page }) => {
   const { newcomer } = await createCommunity(backend, 'moc');

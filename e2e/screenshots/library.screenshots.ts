@@ -1,7 +1,7 @@
 import type { Backend, TestUser } from '../support/Backend';
 import { expect, test } from '../support/fixtures';
 import { createCollection, getTile, launchMyBuilds } from '../support/library';
-import { getButton } from '../support/viewer';
+import { getButton } from '../support/locators';
 
 async function createCollector(backend: Backend): Promise<TestUser> {
   const user = await backend.createUser({ plan: 'master' });

@@ -3,8 +3,9 @@ import type { ReportReason } from '~/store/api';
 import type { NewBuild } from '../support/Backend';
 import { getSegment } from '../support/community';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { launchSettings, openModerationQueue } from '../support/settings';
-import { getButton, waitForModel } from '../support/viewer';
+import { waitForModel } from '../support/viewer';
 
 const LONG_TITLE = 'The enormous rainbow house that we built over winter holiday';
 const REPORTED_BUILDS: [NewBuild, ReportReason[]][] = [

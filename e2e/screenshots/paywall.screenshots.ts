@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { getPaywallHeading, launchSettings } from '../support/settings';
-import { getButton } from '../support/viewer';
 
 test('Paywall for each locked feature', async ({ app, backend, page }) => {
   const user = await backend.createUser();

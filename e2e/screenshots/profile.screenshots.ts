@@ -1,7 +1,7 @@
 import { createCommunity, LONGEST_TEXTS } from './createCommunity';
 import { getSegment, pickAvatar } from '../support/community';
 import { test } from '../support/fixtures';
-import { getButton } from '../support/viewer';
+import { getButton } from '../support/locators';
 
 test('Own profile, followers and collections', async ({ app, backend, page }) => {
   const { mira } = await createCommunity(backend, 'lind');

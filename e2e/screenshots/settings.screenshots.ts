@@ -1,8 +1,8 @@
 import { AppDriver } from '../support/AppDriver';
 import { takeSamplePhotos } from '../support/capture';
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 import { launchSettings, openSettings } from '../support/settings';
-import { getButton } from '../support/viewer';
 
 test('Settings on Free, with a draft', async ({ app, backend, page }) => {
   await app.launch({ user: await backend.createUser({ modelsUsed: 1 }) });

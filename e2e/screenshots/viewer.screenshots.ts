@@ -5,13 +5,8 @@ import type { ShareLink } from '~/store/api';
 import type { AppDriver, LaunchOptions } from '../support/AppDriver';
 import type { Backend, NewBuild, NewUser } from '../support/Backend';
 import { expect, test } from '../support/fixtures';
-import {
-  getButton,
-  openViewer,
-  placeModel,
-  waitForModel,
-  waitForWebModel,
-} from '../support/viewer';
+import { getButton } from '../support/locators';
+import { openViewer, placeModel, waitForModel, waitForWebModel } from '../support/viewer';
 
 const SAMPLE_BUILD: NewBuild = { sample: 'cement-mixer', title: 'Cement Mixer', theme: 'city' };
 

@@ -2,8 +2,8 @@ import { expect, type FileChooser, type Locator, type Page } from '@playwright/t
 import path from 'node:path';
 
 import type { AppDriver } from './AppDriver';
+import { getButton } from './locators';
 import { REPOSITORY_DIRECTORY } from './servers';
-import { getButton } from './viewer';
 
 export function getSamplePhotoPath(sample: string, angle: string): string {
   return path.join(REPOSITORY_DIRECTORY, 'server/dev/samples', sample, `${angle}.jpg`);

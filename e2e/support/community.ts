@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { getSamplePhotoPath } from './capture';
-import { getButton } from './viewer';
+import { getButton } from './locators';
 
 /** Without `title`, every rendered card of Explore matches. */
 export function getFeedCard(page: Page, title = '.+'): Locator {

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 
 import type { AppDriver, LaunchOptions } from './AppDriver';
-import { getButton } from './viewer';
+import { getButton } from './locators';
 
 export async function openSettings(app: AppDriver): Promise<void> {
   await app.openTab('Profile');

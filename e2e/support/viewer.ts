@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { getButton } from './locators';
+
 interface GlProbe {
   contexts: WebGL2RenderingContext[];
   drawCallCount: number;
@@ -94,10 +96,6 @@ export function measureBrick(page: Page): Promise<BrickBounds> {
       width: columns.size,
     };
   });
-}
-
-export function getButton(scope: Page | Locator, name: string): Locator {
-  return scope.getByRole('button', { name, exact: true });
 }
 
 /** Starts from Build detail. */
