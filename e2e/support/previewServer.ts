@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
-import { tmpdir } from 'node:os';
+import { availableParallelism, tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import sirv from 'sirv';
@@ -11,9 +11,16 @@ import { listenOnFreePort, REPOSITORY_DIRECTORY, type RunningServer } from './se
 /** Exports the browser preview of mobile/dev, and serves it. */
 export async function startPreviewServer(): Promise<RunningServer> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'brickorbit-preview-'));
+  const exportOptions = [
+    `--output-dir=${outputDirectory}`,
+    // Metro's default is a single worker on two cores.
+    `--max-workers=${Math.min(availableParallelism(), 4)}`,
+    // Saves build time, and keeps the stack traces of failed tests readable.
+    '--no-minify',
+  ];
   await promisify(execFile)(
     'npm',
-    ['--workspace', 'mobile', 'run', 'export:preview', '--', '--output-dir', outputDirectory],
+    ['--workspace', 'mobile', 'run', 'export:preview', '--', ...exportOptions],
     { cwd: REPOSITORY_DIRECTORY }
   );
 
