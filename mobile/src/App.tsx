@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 
 import { AppProviders } from '~/AppProviders';
 import { useDeviceEvents } from '~/hooks/useDeviceEvents';
-import { useRootViewColor } from '~/hooks/useRootViewColor';
+import { useNativeTheme } from '~/hooks/useNativeTheme';
 import { AppNavigationContainer } from '~/navigation/AppNavigationContainer';
 import { RootNavigator } from '~/navigation/RootNavigator';
 import type { Services } from '~/services/Services';
@@ -33,7 +33,7 @@ function AppContent({ services }: AppProps): ReactElement | null {
   const sessionStatus = useAppSelector(selectSessionStatus);
   const isReady = areFontsReady && sessionStatus !== 'restoring';
   useDeviceEvents();
-  useRootViewColor();
+  useNativeTheme();
 
   useEffect(() => {
     if (isReady) {

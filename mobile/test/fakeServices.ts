@@ -63,6 +63,7 @@ export function createFakeServices({
       crashReporting,
       adapter: addOfflineControl(server.adapter),
     }),
+    appearance: { setNativeAppearance: jest.fn() },
     ar: createMockAr(),
     auth: { requestAuthorization: jest.fn(async (): Promise<AuthorizationGrant | null> => grant) },
     camera: createMockCamera(),

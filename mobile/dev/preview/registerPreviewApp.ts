@@ -30,6 +30,12 @@ export function registerPreviewApp(): void {
       crashReporting: previewCrashReporting,
       adapter: addOfflineControl(getAdapter('xhr')),
     }),
+    appearance: {
+      setNativeAppearance(appearance) {
+        document.documentElement.style.colorScheme =
+          appearance === 'system' ? 'light dark' : appearance;
+      },
+    },
     ar: createFakeAr(),
     auth: createDeviceAuth(baseUrl),
     camera: createFakeCamera(SampleViewfinder),

@@ -1,4 +1,5 @@
 import type { ApiClient } from './api/ApiClient';
+import type { AppearanceService } from './appearance/AppearanceService';
 import type { ArService } from './ar/ArService';
 import type { AuthService } from './auth/AuthService';
 import type { BillingServices } from './billing/BillingService';
@@ -14,6 +15,7 @@ import type { KeyValueStorage } from './storage/KeyValueStorage';
 /** What the app needs from its environment. The entry point creates these and passes them to `App`. */
 export interface Services extends BillingServices {
   api: ApiClient;
+  appearance: AppearanceService;
   ar: ArService;
   auth: AuthService;
   camera: CameraService;

@@ -1,5 +1,6 @@
 import type { Services } from './Services';
 import { createApiClient } from './api/axiosApiClient';
+import { deviceAppearance } from './appearance/deviceAppearance';
 import { createDeviceAuth } from './auth/deviceAuth';
 import type { BillingServices } from './billing/BillingService';
 import { createDeviceCamera } from './camera/deviceCamera';
@@ -30,6 +31,7 @@ export function createDeviceServices({
 
   return {
     api: createApiClient({ baseUrl, secureStorage, crashReporting }),
+    appearance: deviceAppearance,
     auth: createDeviceAuth(baseUrl),
     camera: createDeviceCamera(),
     crashReporting,
