@@ -45,7 +45,7 @@ test('Blocked builders', async ({ app, backend, page }) => {
       displayName: 'Wolfgang Maximilian Wunderlich',
       profileColor: 'teal',
     }),
-  ];
+  ] as const;
   for (const { id } of blockedUsers) {
     await backend.sendRequest(user, 'POST /blocks', { userId: id });
   }

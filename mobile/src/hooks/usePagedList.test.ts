@@ -41,6 +41,19 @@ describe('usePagedList', () => {
     expect(result.current.error).toBeUndefined();
   });
 
+  it('requests only the first page on a refresh', async () => {
+    const { result, server, getIds } = await renderFirstPage();
+    server.stubRoute('GET /feed', createPage([createBuildSummary({ id: 'second' })]));
+    act(() => result.current.listProps.onLoadMore());
+    await waitFor(() => expect(getIds()).toHaveLength(2));
+    server.stubRoute('GET /feed', createPage([createBuildSummary({ id: 'newest' })], 'next'));
+
+    act(() => result.current.refresh());
+
+    await waitFor(() => expect(getIds()).toEqual(['newest']));
+    expect(server.getRequests('GET /feed')).toHaveLength(3);
+  });
+
   it('has no onLoadMore during a refetch', async () => {
     const { result, server } = await renderFirstPage();
     server.stubRoute('GET /feed', () => new Promise(() => {}));

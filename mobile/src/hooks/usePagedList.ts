@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { type QueryResult, type QueryState, useQueryState } from '~/hooks/useQueryState';
 
@@ -8,6 +8,7 @@ interface PagedQueryResult<Page> extends QueryResult<{ pages: Page[] }> {
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage: () => unknown;
+  refetch: (options?: { refetchCachedPages: boolean }) => PromiseLike<unknown>;
 }
 
 export interface PagedListState<Item> extends Omit<QueryState<unknown>, 'data'> {
@@ -43,7 +44,10 @@ export function usePagedList<Page, Item>(
   result: PagedQueryResult<Page>,
   getItems: (page: Page) => Item[]
 ): PagedListState<Item> {
-  const { data, error, ...queryState } = useQueryState(result);
+  const { refetch } = result;
+  // By default, a refetch requests every loaded page in sequence.
+  const refetchFirstPage = useCallback(() => refetch({ refetchCachedPages: false }), [refetch]);
+  const { data, error, ...queryState } = useQueryState({ ...result, refetch: refetchFirstPage });
   const { hasNextPage, isFetching, isFetchingNextPage, isFetchNextPageError, fetchNextPage } =
     result;
 
