@@ -7,6 +7,7 @@ import { reconstructModel } from '../reconstruction/reconstructModel.js';
 import {
   MODEL_QUALITIES,
   PHOTO_ANGLES,
+  type InputPhoto,
   type ModelQuality,
   type PhotoAngle,
 } from '../reconstruction/types.js';
@@ -15,8 +16,13 @@ const USAGE =
   'Usage: npm --prefix server run reconstruct -- --front FILE --back FILE [--left FILE] [--top FILE] ' +
   `--quality ${MODEL_QUALITIES.join('|')} --output MODEL.glb [--network-directory DIRECTORY]`;
 
+interface PhotoFile {
+  angle: PhotoAngle;
+  filePath: string;
+}
+
 interface CommandOptions {
-  photoFiles: { angle: PhotoAngle; filePath: string }[];
+  photoFiles: PhotoFile[];
   quality: ModelQuality;
   outputPath: string;
   networkDirectory?: string;
@@ -52,15 +58,21 @@ function parseOptions(): CommandOptions {
   return { photoFiles, quality, outputPath: resolvePath(values.output), networkDirectory };
 }
 
+async function readPhoto({ angle, filePath }: PhotoFile): Promise<InputPhoto> {
+  try {
+    return { angle, image: await readFile(filePath) };
+  } catch (cause) {
+    throw new Error(`Cannot read the --${angle} file: ${formatError(cause)}`, { cause });
+  }
+}
+
 async function runCommand({
   photoFiles,
   quality,
   outputPath,
   networkDirectory,
 }: CommandOptions): Promise<void> {
-  const photos = await Promise.all(
-    photoFiles.map(async ({ angle, filePath }) => ({ angle, image: await readFile(filePath) }))
-  );
+  const photos = await Promise.all(photoFiles.map(readPhoto));
   const { glb, dimensions, usedAngles } = await reconstructModel({
     photos,
     quality,

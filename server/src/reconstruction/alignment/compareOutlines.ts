@@ -11,9 +11,10 @@ import {
   subtractVectors,
   type Vector3,
 } from '../math/vector.js';
+import { sampleCropMap } from '../raster/raster.js';
 import { createJacobian, unprojectPixel, type PosedView } from './posedView.js';
 import { getCauchyCost, getCauchyWeight, SURFACE_DEVIATION } from './robustLoss.js';
-import { isCutOff, sampleSurface } from './viewSurface.js';
+import { isCutOff } from './viewSurface.js';
 
 /** Standard deviation of the residual once the views are aligned, in world units. */
 const TANGENCY_DEVIATION = 0.003;
@@ -86,16 +87,21 @@ function findTangentPoints(view: PosedView, { forward, sideways }: EpipolarFrame
   const localForward = transformVector(worldToCamera, forward);
   const localSideways = transformVector(worldToCamera, sideways);
   const { outline } = view.surface;
-  const angles = outline.map((point) => {
-    const ray: Vector3 = [point[0] * view.tangent, point[1] * view.tangent, 1];
-    return Math.atan2(dotVectors(ray, localSideways), dotVectors(ray, localForward));
-  });
-  return [Math.min(...angles), Math.max(...angles)].map((angle) => {
-    const coordinates = outline[angles.indexOf(angle)];
-    const { depth } = sampleSurface(view.surface.maps, coordinates);
+  const angles = new Float64Array(outline.length);
+  let minIndex = 0;
+  let maxIndex = 0;
+  for (let index = 0; index < outline.length; index++) {
+    const ray: Vector3 = [outline[index][0] * view.tangent, outline[index][1] * view.tangent, 1];
+    angles[index] = Math.atan2(dotVectors(ray, localSideways), dotVectors(ray, localForward));
+    if (angles[index] < angles[minIndex]) minIndex = index;
+    if (angles[index] > angles[maxIndex]) maxIndex = index;
+  }
+  return [minIndex, maxIndex].map((index) => {
+    const coordinates = outline[index];
+    const depth = sampleCropMap(view.surface.maps.depth, ...coordinates);
     return {
       point: unprojectPixel(view, coordinates, depth),
-      angle,
+      angle: angles[index],
       isOnBorder: isCutOff(view.surface, ...coordinates),
     };
   });

@@ -10,10 +10,10 @@ import {
   type Vector2,
   type Vector3,
 } from '../math/vector.js';
-import { sampleCropMap } from '../raster/raster.js';
+import { sampleCropMap, sampleCropVector } from '../raster/raster.js';
 import { createJacobian, getCameraDepth, getPixelRay, type PosedView } from './posedView.js';
 import { getCauchyCost, getCauchyWeight } from './robustLoss.js';
-import { getMaskDistance, sampleSurface, type SurfaceSample } from './viewSurface.js';
+import { getMaskDistance, type SurfaceSample } from './viewSurface.js';
 
 /** Depth errors are correlated, so the samples of a view together weigh as much as this many. */
 const EFFECTIVE_SAMPLE_COUNT = 40;
@@ -74,6 +74,7 @@ export function compareSurfaces(
       coneDistance > MAX_INSIDE_DISTANCE
         ? createSilhouetteResidual(projected, coneDistance, tolerance)
         : createDepthResidual(projected, tolerance);
+    if (!residual) return;
     residual.weight *= sampleWeight;
     residual.cost *= sampleWeight;
     residuals.push(residual);
@@ -101,28 +102,37 @@ function createSilhouetteResidual(
   };
 }
 
-function createDepthResidual(projected: ProjectedSample, tolerance: number): Residual {
+/** Returns null for a point that is hidden behind another surface, which constrains nothing. */
+function createDepthResidual(projected: ProjectedSample, tolerance: number): Residual | null {
   const { source, target, sample, point, targetCoordinates, targetDepth } = projected;
-  const other = sampleSurface(target.surface.maps, targetCoordinates);
+  const { maps } = target.surface;
+  const u = targetCoordinates[0];
+  const v = targetCoordinates[1];
+  const otherDepth = sampleCropMap(maps.depth, u, v);
   const ray = getPixelRay(target, targetCoordinates);
   const ownNormal = transformVector(source.rotation, sample.normal);
-  const otherNormal = transformVector(target.rotation, other.normal);
+  const otherNormal = transformVector(target.rotation, sampleCropVector(maps.normal, u, v));
   const isFacing =
     dotVectors(ownNormal, otherNormal) > MIN_NORMAL_AGREEMENT && dotVectors(ownNormal, ray) < 0;
   const gradient = normalizeVector(isFacing ? addVectors(ownNormal, otherNormal) : otherNormal);
   const slope = Math.max(-dotVectors(gradient, ray), MIN_SLOPE);
   // Positive in front of the target's surface.
-  const value = slope * (getCameraDepth(target, targetCoordinates, other.depth) - targetDepth);
+  const value = slope * (getCameraDepth(target, targetCoordinates, otherDepth) - targetDepth);
+  if (!isFacing && value <= 0) return null;
 
   const sourceTerms = linearizeSource(projected, gradient);
-  const targetDeviation = other.depthError * target.halfWidth * slope;
+  const targetDeviation = sampleCropMap(maps.depthError, u, v) * target.halfWidth * slope;
   const variance = sourceTerms.variance + targetDeviation ** 2 + tolerance ** 2;
   const squaredError = value ** 2 / variance;
-  const colorDifference = subtractVectors(sample.color, other.color);
+  const colorDifference = subtractVectors(sample.color, sampleCropVector(maps.color, u, v));
   const colorError = dotVectors(colorDifference, colorDifference) / COLOR_DEVIATION ** 2;
   const match = isFacing ? Math.exp(-squaredError / MATCH_SQUARED_SCALE) : 0;
   const violation = value > 0 ? FREE_SPACE_WEIGHT * (1 - match) : 0;
-  const targetDepthTerms = getDepthTerms(other, slope * targetDepth * target.tangent);
+  const targetDepthTerms = getDepthTerms(
+    targetCoordinates,
+    otherDepth,
+    slope * targetDepth * target.tangent
+  );
   return {
     value,
     weight: (match / (1 + colorError) + violation * getCauchyWeight(squaredError)) / variance,
@@ -142,14 +152,15 @@ function linearizeSource(
   gradient: Vector3
 ): { jacobian: number[]; variance: number } {
   const slope = dotVectors(subtractVectors(point, source.position), gradient) / source.distance;
+  const depthTerms = getDepthTerms(sample.coordinates, sample.depth, slope * source.halfWidth);
   return {
-    jacobian: createJacobian(point, gradient, getDepthTerms(sample, slope * source.halfWidth)),
+    jacobian: createJacobian(point, gradient, depthTerms),
     variance:
       (sample.depthError * source.halfWidth) ** 2 * (ISOTROPIC_VARIANCE_FRACTION + slope ** 2),
   };
 }
 
-function getDepthTerms({ coordinates, depth }: SurfaceSample, factor: number): Vector3 {
+function getDepthTerms(coordinates: Vector2, depth: number, factor: number): Vector3 {
   return [coordinates[0] * factor, coordinates[1] * factor, depth * factor];
 }
 

@@ -77,6 +77,8 @@ function buildNormalEquations(
     views.flatMap((view) => view.parameters),
     views.flatMap((view) => getPriorDeviations(view.surface.view))
   );
+  const mirroredViews =
+    mirrorAxis === null ? [] : views.map((view) => mirrorView(view, mirrorAxis));
   views.forEach((source, sourceIndex) => {
     const sourceOffset = sourceIndex * PARAMETER_COUNT;
     for (const residual of compareLattice(source.surface.lines, source.rotation, angleTolerance)) {
@@ -89,7 +91,7 @@ function buildNormalEquations(
     views.forEach((target, targetIndex) => {
       const residuals = target === source ? [] : compareViews(target, targetIndex);
       if (mirrorAxis !== null) {
-        const mirrored = compareViews(mirrorView(target, mirrorAxis), targetIndex);
+        const mirrored = compareViews(mirroredViews[targetIndex], targetIndex);
         residuals.push(
           ...mirrored.map((residual) => convertMirroredResidual(residual, mirrorAxis))
         );

@@ -2,7 +2,8 @@ import { createEdgeLines, type EdgeLine } from '../lattice/compareLattice.js';
 import type { Vector2, Vector3 } from '../math/vector.js';
 import { computeDistanceTransform } from '../raster/distanceTransform.js';
 import { blurRaster, downsampleRaster, remapPixels } from '../raster/filters.js';
-import { mapRaster, sampleCropMap, type FloatRaster } from '../raster/raster.js';
+import { mapRaster, sampleCropMap, sampleCropVector, type FloatRaster } from '../raster/raster.js';
+import { computePalette } from '../validation/comparePalettes.js';
 import { findTouchedBorders, type FrameBorder } from '../views/frameBorders.js';
 import { getOutline, getPixelCoordinates, listMaskPixels, MASK_THRESHOLD } from '../views/mask.js';
 import type { BuildView } from '../views/view.js';
@@ -39,6 +40,7 @@ export interface ViewSurface {
   outline: Vector2[];
   lines: EdgeLine[];
   touchedBorders: FrameBorder[];
+  palette: Float64Array;
 }
 
 export function createViewSurface(view: BuildView): ViewSurface {
@@ -55,7 +57,7 @@ export function createViewSurface(view: BuildView): ViewSurface {
   const maskPixels = listMaskPixels(view.mapMask);
   const samples = Array.from({ length: SAMPLE_COUNT }, (_, index) => {
     const pixel = maskPixels[Math.floor(((index * GOLDEN_RATIO_FRACTION) % 1) * maskPixels.length)];
-    return sampleSurface(maps, getPixelCoordinates(pixel, side));
+    return sampleMaps(maps, getPixelCoordinates(pixel, side));
   });
   const maskDistance = mapRaster(distances, (pixels) => (2 * Math.max(pixels - 0.5, 0)) / side);
   const lines = createEdgeLines(view.segments, view.photo.pixels, view.crop);
@@ -67,6 +69,7 @@ export function createViewSurface(view: BuildView): ViewSurface {
     outline: getOutline(view.mask),
     lines,
     touchedBorders: findTouchedBorders(view),
+    palette: computePalette(view),
   };
 }
 
@@ -81,17 +84,13 @@ export function isCutOff({ touchedBorders }: ViewSurface, u: number, v: number):
   return touchedBorders.some(({ line }) => line[0] * u + line[1] * v + line[2] < 0);
 }
 
-export function sampleSurface(maps: SurfaceMaps, coordinates: Vector2): SurfaceSample {
+function sampleMaps(maps: SurfaceMaps, coordinates: Vector2): SurfaceSample {
   const [u, v] = coordinates;
   return {
     coordinates,
     depth: sampleCropMap(maps.depth, u, v),
     depthError: sampleCropMap(maps.depthError, u, v),
-    normal: sampleVector(maps.normal, u, v),
-    color: sampleVector(maps.color, u, v),
+    normal: sampleCropVector(maps.normal, u, v),
+    color: sampleCropVector(maps.color, u, v),
   };
-}
-
-function sampleVector(map: FloatRaster, u: number, v: number): Vector3 {
-  return [sampleCropMap(map, u, v, 0), sampleCropMap(map, u, v, 1), sampleCropMap(map, u, v, 2)];
 }

@@ -73,10 +73,12 @@ export function compareLattice(
   for (const line of lines) {
     const normal = transformVector(rotation, line.planeNormal);
     const ray = transformVector(rotation, line.ray);
-    const getSine = (axis: number): number =>
-      Math.sqrt(Math.max(1 - ray[axis] * ray[axis], MIN_AXIS_SINE * MIN_AXIS_SINE));
-    const axis = findMinimum(AXES, (candidate) => Math.abs(normal[candidate]) / getSine(candidate));
-    const value = normal[axis] / getSine(axis);
+    const axis = findMinimum(
+      AXES,
+      (candidate) => Math.abs(normal[candidate]) / getAxisSine(ray, candidate)
+    );
+    const sine = getAxisSine(ray, axis);
+    const value = normal[axis] / sine;
     const variance = line.variance + tolerance * tolerance;
     const odds =
       (INLIER_ODDS_RADIANS / Math.sqrt(variance)) * Math.exp((-value * value) / (2 * variance));
@@ -85,8 +87,12 @@ export function compareLattice(
       value,
       weight: (LINE_WEIGHT * odds) / (1 + odds) / variance,
       cost: -LINE_WEIGHT * Math.log1p(odds),
-      jacobians: [scaleVector(crossVectors(normal, IDENTITY_MATRIX[axis]), 1 / getSine(axis))],
+      jacobians: [scaleVector(crossVectors(normal, IDENTITY_MATRIX[axis]), 1 / sine)],
     });
   }
   return residuals;
+}
+
+function getAxisSine(ray: Vector3, axis: number): number {
+  return Math.sqrt(Math.max(1 - ray[axis] * ray[axis], MIN_AXIS_SINE * MIN_AXIS_SINE));
 }

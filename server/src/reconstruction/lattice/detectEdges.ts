@@ -14,7 +14,7 @@ export interface EdgePoint {
   magnitude: number;
 }
 
-/** Returns the local maxima of the gradient magnitude of a grey `image`, strongest first. */
+/** Returns the local maxima of the gradient magnitude of a grey `image`. */
 export function detectEdges(image: FloatRaster): EdgePoint[] {
   const { width, height } = image;
   const { data: gradients } = computeGradients(image);
@@ -41,7 +41,7 @@ export function detectEdges(image: FloatRaster): EdgePoint[] {
       });
     }
   }
-  return points.sort((a, b) => b.magnitude - a.magnitude);
+  return points;
 }
 
 /** Sobel operator. The channels are the gradient in x, the gradient in y and their magnitude. */

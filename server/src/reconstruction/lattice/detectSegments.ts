@@ -11,12 +11,12 @@ const MAX_LINE_ERROR_PIXELS = 0.4;
 
 export type Segment = readonly [Vector2, Vector2];
 
-/** Links the edge points of a square image into straight segments. `edges` are strongest first. */
+/** Links the edge points of a square image into straight segments, starting at the strongest. */
 export function detectSegments(edges: EdgePoint[], side: number): Segment[] {
   const unlinked = new Array<EdgePoint | null>(side * side).fill(null);
   for (const edge of edges) unlinked[edge.pixel] = edge;
   const segments: Segment[] = [];
-  for (const seed of edges) {
+  for (const seed of edges.toSorted((a, b) => b.magnitude - a.magnitude)) {
     if (!unlinked[seed.pixel]) continue;
     unlinked[seed.pixel] = null;
     const chain = growChain(seed, unlinked, side);

@@ -14,7 +14,7 @@ export interface Residual {
 /** The normal equations of one Gauss-Newton iteration. */
 export interface NormalEquations {
   parameters: readonly number[];
-  /** Row-major; only the lower triangle is complete. */
+  /** Row-major; only the lower triangle is filled. */
   hessian: Float64Array;
   gradient: Float64Array;
   cost: number;
@@ -53,10 +53,10 @@ export function addResidual(
       const weighted = weight * jacobians[rowBlock][index];
       gradient[row] += weighted * value;
       for (let columnBlock = 0; columnBlock < jacobians.length; columnBlock++) {
-        if (blockOffsets[columnBlock] > row) continue;
         const jacobian = jacobians[columnBlock];
         const start = row * gradient.length + blockOffsets[columnBlock];
-        for (let column = 0; column < jacobian.length; column++)
+        const columnCount = Math.min(jacobian.length, row + 1 - blockOffsets[columnBlock]);
+        for (let column = 0; column < columnCount; column++)
           hessian[start + column] += weighted * jacobian[column];
       }
     }

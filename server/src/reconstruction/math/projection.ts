@@ -1,5 +1,5 @@
 import type { Matrix3 } from './matrix.js';
-import { dotVectors, type Vector3 } from './vector.js';
+import { dotVectors, type Vector2, type Vector3 } from './vector.js';
 
 /** A row-major 3x4 matrix that maps (x, y, z, 1) to (u * depth, v * depth, depth). */
 export type Projection = readonly number[];
@@ -20,4 +20,16 @@ export function projectPoint(projection: Projection, point: Vector3): Vector3 {
 /** Returns the projection of a camera at `position`: `matrix * (point - position)`. */
 export function createProjection(matrix: Matrix3, position: Vector3): Projection {
   return matrix.flatMap((row) => [...row, -dotVectors(row, position)]);
+}
+
+/** Returns the projection to the image coordinates `(u, v) * scale + offset`. */
+export function transformProjection(
+  projection: Projection,
+  scale: Vector2,
+  offset: Vector2
+): Projection {
+  return projection.map((value, index) => {
+    const row = Math.floor(index / 4);
+    return row < 2 ? value * scale[row] + projection[8 + (index % 4)] * offset[row] : value;
+  });
 }

@@ -24,7 +24,7 @@ export function computeCovariance(a: ArrayLike<number>, b: ArrayLike<number>): n
 
 /** Returns the nearest-rank quantile for each of `fractions`, which are in 0..1. */
 export function computeQuantiles(values: ArrayLike<number>, fractions: number[]): number[] {
-  const sorted = Float64Array.from(values).sort();
+  const sorted = new Float64Array(values).sort();
   return fractions.map((fraction) => sorted[Math.round(fraction * (sorted.length - 1))]);
 }
 

@@ -58,23 +58,28 @@ function padVolume({ side, logits }: Volume): Volume {
 }
 
 /** Returns the mean of the zero crossings on the 12 edges of the cell whose lowest voxel is `cell`. */
-function averageCrossings({ side, logits }: Volume, cell: number): Vector3 {
-  // Bits 0, 1 and 2 of a corner are its offsets in x, y and z.
-  const getLogit = (corner: number): number => {
-    const voxel = cell + ((corner & 1) * side + ((corner >> 1) & 1)) * side + (corner >> 2);
-    return clampValue(logits[voxel], -MAX_LOGIT, MAX_LOGIT);
-  };
+function averageCrossings(volume: Volume, cell: number): Vector3 {
   const sum = [0, 0, 0];
   let crossingCount = 0;
   for (let corner = 0; corner < 8; corner++) {
-    const start = getLogit(corner);
+    const start = getCornerLogit(volume, cell, corner);
     for (let axis = 0; axis < 3; axis++) {
-      const end = getLogit(corner | (1 << axis));
+      const end = getCornerLogit(volume, cell, corner | (1 << axis));
       if (start > 0 === end > 0) continue;
       for (let bit = 0; bit < 3; bit++) sum[bit] += (corner >> bit) & 1;
       sum[axis] += start / (start - end);
       crossingCount++;
     }
   }
-  return addScaledVector(getVoxelCoordinates(cell, side), readVector(sum, 0), 1 / crossingCount);
+  return addScaledVector(
+    getVoxelCoordinates(cell, volume.side),
+    readVector(sum, 0),
+    1 / crossingCount
+  );
+}
+
+/** Bits 0, 1 and 2 of `corner` are its offsets from `cell` in x, y and z. */
+function getCornerLogit({ side, logits }: Volume, cell: number, corner: number): number {
+  const voxel = cell + ((corner & 1) * side + ((corner >> 1) & 1)) * side + (corner >> 2);
+  return clampValue(logits[voxel], -MAX_LOGIT, MAX_LOGIT);
 }

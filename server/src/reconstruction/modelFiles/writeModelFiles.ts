@@ -16,10 +16,10 @@ export async function writeModelFiles(
   photos: CalibratedPhoto[]
 ): Promise<ModelFiles> {
   const cameraPositions = photos.map((photo) => photo.cameraPosition);
-  // sharp encodes the textures on its own threads while this thread renders.
-  const [{ model, glb }, thumbnails] = await Promise.all([
-    encodeModel(mesh, MAX_GLB_BYTES),
+  // sharp encodes the images on its own threads while this thread renders and formats the USDZ.
+  const [files, thumbnails] = await Promise.all([
+    encodeModel(mesh, MAX_GLB_BYTES).then(({ model, glb }) => ({ glb, usdz: writeUsdz(model) })),
     renderThumbnails(mesh, cameraPositions),
   ]);
-  return { glb, usdz: writeUsdz(model), ...thumbnails };
+  return { ...files, ...thumbnails };
 }

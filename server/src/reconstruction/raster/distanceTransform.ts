@@ -18,8 +18,11 @@ export function computeDistanceTransform(
   const nearestIndices = new Int32Array(width * height);
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
+      // The distance grows by at most 1 from one pixel to the next.
+      const radius = column > 0 ? Math.ceil(distances.data[row * width + column - 1]) + 1 : width;
+      const endColumn = Math.min(column + radius + 1, width);
       let minSquaredDistance = Infinity;
-      for (let otherColumn = 0; otherColumn < width; otherColumn++) {
+      for (let otherColumn = Math.max(column - radius, 0); otherColumn < endColumn; otherColumn++) {
         const otherRow = nearestRows[row * width + otherColumn];
         const rowOffset = otherRow - row;
         const columnOffset = otherColumn - column;

@@ -36,9 +36,10 @@ export function remapPixels(
 export function convertToGray({ width, height, channelCount, data }: FloatRaster): FloatRaster {
   const output = createFloatRaster(width, height);
   for (let pixel = 0; pixel < output.data.length; pixel++) {
-    for (let channel = 0; channel < channelCount; channel++) {
-      output.data[pixel] += data[pixel * channelCount + channel] / channelCount;
-    }
+    let sum = 0;
+    for (let channel = 0; channel < channelCount; channel++)
+      sum += data[pixel * channelCount + channel];
+    output.data[pixel] = sum / channelCount;
   }
   return output;
 }

@@ -1,4 +1,5 @@
 import { clampValue } from '../math/scalar.js';
+import type { Vector3 } from '../math/vector.js';
 
 /** Row-major pixels with interleaved channels. */
 export interface Raster<Data extends Uint8Array | Float32Array = Uint8Array | Float32Array> {
@@ -38,6 +39,15 @@ export function sampleRaster(raster: Raster, x: number, y: number, channel = 0):
 /** As `sampleRaster`, at crop coordinates: `u` and `v` span the raster from -1 to 1. */
 export function sampleCropMap(raster: Raster, u: number, v: number, channel = 0): number {
   return sampleRaster(raster, ((u + 1) * raster.width) / 2, ((v + 1) * raster.height) / 2, channel);
+}
+
+/** As `sampleCropMap`, for all channels of a 3-channel raster. */
+export function sampleCropVector(raster: Raster, u: number, v: number): Vector3 {
+  return [
+    sampleCropMap(raster, u, v, 0),
+    sampleCropMap(raster, u, v, 1),
+    sampleCropMap(raster, u, v, 2),
+  ];
 }
 
 /** Applies `mapValue` to every channel value; `index` is the value's index in `data`. */

@@ -67,6 +67,7 @@ function rasterizeTriangle(
   if (determinant === 0 || Math.min(positions[a + 2], positions[b + 2], positions[c + 2]) <= 0)
     return;
 
+  const inverseDeterminant = 1 / determinant;
   const inverseDepthA = 1 / positions[a + 2];
   const inverseDepthB = 1 / positions[b + 2];
   const inverseDepthC = 1 / positions[c + 2];
@@ -84,16 +85,17 @@ function rasterizeTriangle(
     const offsetY = y - positions[a + 1];
     for (let column = startColumn; column < endColumn; column++) {
       const offsetX = column + 0.5 - positions[a];
-      const weightB = (offsetX * acY - offsetY * acX) / determinant;
-      const weightC = (abX * offsetY - abY * offsetX) / determinant;
+      const weightB = (offsetX * acY - offsetY * acX) * inverseDeterminant;
+      const weightC = (abX * offsetY - abY * offsetX) * inverseDeterminant;
       const inverseDepth =
         (1 - weightB - weightC) * inverseDepthA + weightB * inverseDepthB + weightC * inverseDepthC;
       const pixel = row * size + column;
       if (inverseDepth <= inverseDepths[pixel]) continue;
       triangles[pixel] = triangle;
       inverseDepths[pixel] = inverseDepth;
-      weights[2 * pixel] = (weightB * inverseDepthB) / inverseDepth;
-      weights[2 * pixel + 1] = (weightC * inverseDepthC) / inverseDepth;
+      const depth = 1 / inverseDepth;
+      weights[2 * pixel] = weightB * inverseDepthB * depth;
+      weights[2 * pixel + 1] = weightC * inverseDepthC * depth;
     }
   }
 }

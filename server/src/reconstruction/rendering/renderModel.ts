@@ -1,10 +1,10 @@
 import { transformVector, transposeMatrix } from '../math/matrix.js';
 import { normalizeVector, type Vector3 } from '../math/vector.js';
 import type { ByteRaster } from '../raster/raster.js';
+import { sampleColor } from '../raster/sampleColor.js';
 import type { TexturedMesh } from '../texture/texturedMesh.js';
 import { frameMesh, type Viewpoint } from './frameMesh.js';
 import { interpolateAttribute, NO_TRIANGLE, rasterizeProjection } from './rasterizeMesh.js';
-import { sampleColor } from './sampleColor.js';
 
 // The app viewer's lights, as factors on linear colour. They are soft and sum to about 1 on a face
 // turned to the camera, because the texture already holds the photos' lighting.

@@ -1,6 +1,6 @@
 import type { Vector3 } from '../math/vector.js';
+import { openRaster } from '../raster/openRaster.js';
 import type { TexturedMesh } from '../texture/texturedMesh.js';
-import { openRaster } from './openRaster.js';
 import { renderModel } from './renderModel.js';
 import { selectViewpoint } from './selectViewpoint.js';
 

@@ -35,7 +35,7 @@ export async function textureMesh(
     throw new ReconstructionError(
       'reconstruction_failed',
       null,
-      'no photo shows any surfel of the mesh'
+      'No photo shows any surfel of the mesh'
     );
   }
   const correction = correctColors(surface.graph, allSources, observations);

@@ -1,9 +1,9 @@
 import { computeQuantiles } from '../math/statistics.js';
 import { CROP_SIZE } from '../networks/viewNetwork.js';
-import { createFullFrameCamera } from '../views/cropCamera.js';
+import { downsampleRaster } from '../raster/filters.js';
+import { openRaster } from '../raster/openRaster.js';
+import { createFloatRaster } from '../raster/raster.js';
 import type { Photo } from '../views/decodePhoto.js';
-import { MAIN_CAMERA_FOCAL_LENGTH_MM } from '../views/focalLength.js';
-import { warpCrop } from '../views/warpCrop.js';
 import { checkLimits } from './checkLimits.js';
 import { measureSharpness } from './measureSharpness.js';
 
@@ -14,15 +14,14 @@ const MIN_HIGHLIGHT_LEVEL = 0.18;
 const MIN_PHOTO_SHARPNESS = 0.36;
 
 /** Rejects a photo whose central square is too dark or too blurred to look for a build in. */
-export function checkPhoto({ angle, pixels }: Photo): void {
-  const fullFrame = createFullFrameCamera(pixels, MAIN_CAMERA_FOCAL_LENGTH_MM);
-  const aspectRatio = Math.min(pixels.width, pixels.height) / Math.max(pixels.width, pixels.height);
-  const center = warpCrop(
-    pixels,
-    { ...fullFrame, tangent: fullFrame.tangent * aspectRatio },
-    CROP_SIZE
-  );
-  const [highlightLevel] = computeQuantiles(center.data, [HIGHLIGHT_QUANTILE]);
+export async function checkPhoto({ angle, pixels }: Photo): Promise<void> {
+  const bytes = await openRaster(pixels)
+    .resize(CROP_SIZE, CROP_SIZE, { fit: 'cover', kernel: 'mitchell' })
+    .raw()
+    .toBuffer();
+  const center = createFloatRaster(CROP_SIZE, CROP_SIZE, 3);
+  for (let index = 0; index < bytes.length; index++) center.data[index] = bytes[index] / 255;
+  const [highlightLevel] = computeQuantiles(downsampleRaster(center).data, [HIGHLIGHT_QUANTILE]);
   checkLimits(angle, [
     {
       code: 'photo_too_dark',

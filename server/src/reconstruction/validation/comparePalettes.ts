@@ -12,16 +12,13 @@ const BLACK_LEVEL = 0.1;
 /** Brightnesses between which a grey pixel turns from dark to light. */
 const BRIGHTNESS_RANGE = [0.15, 0.65] as const;
 
-type MaskedImage = Pick<View, 'image' | 'mask'>;
-
-/** Returns the fraction (0..1) of the build's colours that two views have in common. */
-export function comparePalettes(a: MaskedImage, b: MaskedImage): number {
-  const other = computePalette(b);
-  return sumValues(computePalette(a).map((fraction, bin) => Math.min(fraction, other[bin])));
+/** Returns the fraction (0..1) of the colours that two results of `computePalette` have in common. */
+export function comparePalettes(a: Float64Array, b: Float64Array): number {
+  return sumValues(a.map((fraction, bin) => Math.min(fraction, b[bin])));
 }
 
-/** A histogram with linear interpolation: the hues, then dark grey and light grey. */
-function computePalette({ image, mask }: MaskedImage): Float64Array {
+/** Returns a histogram of the build's colours: the hues, then dark grey and light grey. */
+export function computePalette({ image, mask }: Pick<View, 'image' | 'mask'>): Float64Array {
   const bins = new Float64Array(HUE_BIN_COUNT + 2);
   const pixels = listMaskPixels(mask);
   for (const pixel of pixels) {

@@ -16,7 +16,7 @@ const LOG_SIZE_RATIO_SCALE = 2;
  */
 export function measureMismatch(view: PosedView, others: PosedView[]): number {
   const paletteOverlap = Math.max(
-    ...others.map(({ surface }) => comparePalettes(view.surface.view, surface.view))
+    ...others.map(({ surface }) => comparePalettes(view.surface.palette, surface.palette))
   );
   const shapeMismatches = [measureAgreement([view], others), measureAgreement(others, [view])].map(
     ({ outsideFraction, cost }) =>

@@ -1,4 +1,4 @@
-import { clampValue } from '../math/scalar.js';
+import { computeRamp } from '../math/scalar.js';
 import { computeWeightedMean } from '../math/statistics.js';
 import type { View } from './view.js';
 
@@ -8,7 +8,7 @@ export const MAIN_CAMERA_FOCAL_LENGTH_MM = 26;
 /** Weight of the estimate, against the main camera's focal length, where the two are close. */
 const MIN_ESTIMATE_WEIGHT = 0.35;
 /** The weight rises to 1 over this range of log(estimate / main camera): the user zoomed in. */
-const ZOOM_LOG_RATIO_RANGE = [0.1, 0.3];
+const ZOOM_LOG_RATIO_RANGE = [0.1, 0.3] as const;
 
 /** Returns one focal length for all photos, from the strength of the perspective in each. */
 export function estimateFocalLength(
@@ -22,8 +22,7 @@ export function estimateFocalLength(
     ),
     views.map(({ cameraErrors }) => cameraErrors.logTangent ** -2)
   );
-  const [start, end] = ZOOM_LOG_RATIO_RANGE;
-  const zoomEvidence = clampValue((logRatio - start) / (end - start), 0, 1);
+  const zoomEvidence = computeRamp(logRatio, ...ZOOM_LOG_RATIO_RANGE);
   const weight = MIN_ESTIMATE_WEIGHT + (1 - MIN_ESTIMATE_WEIGHT) * zoomEvidence;
   return MAIN_CAMERA_FOCAL_LENGTH_MM * Math.exp(weight * logRatio);
 }

@@ -21,7 +21,7 @@ export async function predictViews(
   runNetwork: NetworkRunner,
   photos: Photo[]
 ): Promise<BuildView[]> {
-  photos.forEach(checkPhoto);
+  for (const photo of photos) await checkPhoto(photo);
   const initialViews: BuildView[] = [];
   for (const photo of photos) initialViews.push(await locateBuild(runNetwork, photo));
 

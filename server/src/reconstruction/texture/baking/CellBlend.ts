@@ -1,7 +1,7 @@
 import { ATLAS_GRID_SIZE } from '../atlas/atlasGrid.js';
 import { NO_SURFEL, type Surfels } from '../surfels/createSurfels.js';
 
-/** Offsets in `CellBlend.values`. Gain and displacement have 3 components, premultiplied by weight. */
+/** Indices for `CellBlend.getValue`. Gain and displacement have 3 components, premultiplied by weight. */
 export const WEIGHT = 0;
 export const GAIN = 1;
 export const DISPLACEMENT = 4;
@@ -20,8 +20,8 @@ export interface SurfelAttributes {
  * adjacent surfels of that label in the same chart, so values are continuous from cell to cell.
  */
 export class CellBlend {
-  /** The values at the current texel. */
-  readonly values = new Float32Array(VALUE_COUNT);
+  /** The values at the first texel of the selected row, and their change per texel. */
+  private readonly values = new Float32Array(VALUE_COUNT);
   private readonly increments = new Float32Array(VALUE_COUNT);
   /** Top left, top right, bottom left, bottom right. */
   private readonly corners = new Float32Array(4 * VALUE_COUNT);
@@ -70,7 +70,6 @@ export class CellBlend {
     }
   }
 
-  /** Moves to just before the first texel of `row`. */
   selectRow(row: number): void {
     const { corners, values, increments, cellSize } = this;
     const fraction = (row + 0.5) / cellSize;
@@ -79,12 +78,11 @@ export class CellBlend {
       const right =
         corners[VALUE_COUNT + index] * (1 - fraction) + corners[3 * VALUE_COUNT + index] * fraction;
       increments[index] = (right - left) / cellSize;
-      values[index] = left - increments[index] / 2;
+      values[index] = left + increments[index] / 2;
     }
   }
 
-  advanceTexel(): void {
-    const { values, increments } = this;
-    for (let index = 0; index < VALUE_COUNT; index++) values[index] += increments[index];
+  getValue(index: number, column: number): number {
+    return this.values[index] + column * this.increments[index];
   }
 }

@@ -1,11 +1,11 @@
 import type { Projection } from '../../math/projection.js';
 import type { ByteRaster } from '../../raster/raster.js';
+import { sampleColor } from '../../raster/sampleColor.js';
 import {
   type Fragments,
   interpolateAttribute,
   NO_TRIANGLE,
 } from '../../rendering/rasterizeMesh.js';
-import { sampleColor } from '../../rendering/sampleColor.js';
 import { getCellSize, getFirstTexel } from '../atlas/atlasGrid.js';
 import type { Atlas } from '../atlas/createAtlas.js';
 import { NO_SURFEL } from '../surfels/createSurfels.js';
@@ -29,12 +29,12 @@ const point = new Float32Array(3);
 const uv = new Float32Array(2);
 const color = new Float32Array(3);
 
-/** Writes to `color` what `layer` shows at `point`, displaced by the blended `values`. */
-function sampleLayer({ pixels, projection }: Layer, values: Float32Array): void {
-  const inverseWeight = 1 / values[WEIGHT];
-  const x = point[0] + values[DISPLACEMENT] * inverseWeight;
-  const y = point[1] + values[DISPLACEMENT + 1] * inverseWeight;
-  const z = point[2] + values[DISPLACEMENT + 2] * inverseWeight;
+/** Writes to `color` what `layer` shows at `point`, displaced as `blend` gives for `column`. */
+function sampleLayer({ pixels, projection }: Layer, blend: CellBlend, column: number): void {
+  const inverseWeight = 1 / blend.getValue(WEIGHT, column);
+  const x = point[0] + blend.getValue(DISPLACEMENT, column) * inverseWeight;
+  const y = point[1] + blend.getValue(DISPLACEMENT + 1, column) * inverseWeight;
+  const z = point[2] + blend.getValue(DISPLACEMENT + 2, column) * inverseWeight;
   const depth = projection[8] * x + projection[9] * y + projection[10] * z + projection[11];
   uv[0] =
     (projection[0] * x + projection[1] * y + projection[2] * z + projection[3]) /
@@ -54,25 +54,24 @@ function accumulateLayer(
   sums: Float32Array
 ): void {
   const cellSize = getCellSize(texels.size);
-  const { values } = blend;
   if (!layer) color.fill(1);
   for (let row = 0; row < cellSize; row++) {
     blend.selectRow(row);
     for (let column = 0; column < cellSize; column++) {
-      blend.advanceTexel();
       const texel = firstTexel + row * texels.size + column;
       if (texels.triangles[texel] === NO_TRIANGLE) continue;
       if (layer) {
         interpolateAttribute(texels, texel, atlas.indices, atlas.positions, point);
-        sampleLayer(layer, values);
+        sampleLayer(layer, blend, column);
       }
       // Cubing the weight narrows the band in which two photos overlap and could ghost.
-      const squaredWeight = values[WEIGHT] * values[WEIGHT];
+      const weight = blend.getValue(WEIGHT, column);
+      const squaredWeight = weight * weight;
       const index = 4 * (row * cellSize + column);
-      sums[index] += squaredWeight * values[GAIN] * color[0];
-      sums[index + 1] += squaredWeight * values[GAIN + 1] * color[1];
-      sums[index + 2] += squaredWeight * values[GAIN + 2] * color[2];
-      sums[index + 3] += squaredWeight * values[WEIGHT];
+      sums[index] += squaredWeight * blend.getValue(GAIN, column) * color[0];
+      sums[index + 1] += squaredWeight * blend.getValue(GAIN + 1, column) * color[1];
+      sums[index + 2] += squaredWeight * blend.getValue(GAIN + 2, column) * color[2];
+      sums[index + 3] += squaredWeight * weight;
     }
   }
 }

@@ -1,4 +1,5 @@
 import type { CalibratedPhoto, CropMaps } from '../../buildGeometry.js';
+import { transformProjection } from '../../math/projection.js';
 import type { ByteRaster } from '../../raster/raster.js';
 import { interpolateAttribute, NO_TRIANGLE } from '../../rendering/rasterizeMesh.js';
 import { type MirrorPlane, mirrorProjection } from '../sources/mirrorPlane.js';
@@ -25,9 +26,8 @@ function createNormalLayer(
     (value, index) => ZERO_BYTE * (1 + (index % 3 === mirrorPlane?.axis ? -value : value))
   );
   // Crop coordinates span -1..1, so a pixel coordinate is (coordinate + 1) * size / 2.
-  const pixelProjection = projection.map((value, index) =>
-    index < 8 ? ((value + projection[8 + (index % 4)]) * normal.width) / 2 : value
-  );
+  const halfSize = [normal.width / 2, normal.height / 2] as const;
+  const pixelProjection = transformProjection(projection, halfSize, halfSize);
   return {
     pixels: { ...normal, data: new Uint8Array(encoded) },
     projection: mirrorPlane ? mirrorProjection(mirrorPlane, pixelProjection) : pixelProjection,

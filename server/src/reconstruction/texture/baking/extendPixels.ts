@@ -1,3 +1,4 @@
+import { clampValue } from '../../math/scalar.js';
 import type { ByteRaster } from '../../raster/raster.js';
 import { type Fragments, NO_TRIANGLE } from '../../rendering/rasterizeMesh.js';
 
@@ -9,30 +10,37 @@ const MAX_DISTANCE = 255;
  * It is a two-pass city-block distance transform.
  */
 export function extendPixels(
-  { width, height, data }: ByteRaster,
+  image: ByteRaster,
   isValid: Uint8Array,
   maxDistance = MAX_DISTANCE
 ): void {
-  const distances = new Uint8Array(width * height);
+  const distances = new Uint8Array(isValid.length);
   for (let pixel = 0; pixel < distances.length; pixel++) {
-    if (!isValid[pixel]) distances[pixel] = maxDistance;
+    distances[pixel] = isValid[pixel] ? 0 : maxDistance;
   }
-  const copyIfNearer = (pixel: number, neighbor: number): void => {
-    if (distances[neighbor] + 1 >= distances[pixel]) return;
-    distances[pixel] = distances[neighbor] + 1;
-    data[3 * pixel] = data[3 * neighbor];
-    data[3 * pixel + 1] = data[3 * neighbor + 1];
-    data[3 * pixel + 2] = data[3 * neighbor + 2];
-  };
-  for (const direction of [1, -1]) {
-    let pixel = direction > 0 ? 0 : distances.length - 1;
-    for (let row = 0; row < height; row++) {
-      for (let column = 0; column < width; column++, pixel += direction) {
-        if (distances[pixel] === 0) continue;
-        if (row > 0) copyIfNearer(pixel, pixel - direction * width);
-        if (column > 0) copyIfNearer(pixel, pixel - direction);
-      }
-    }
+  for (let row = 0; row < image.height; row++) extendRow(image, distances, row, 1);
+  for (let row = image.height - 1; row >= 0; row--) extendRow(image, distances, row, -1);
+}
+
+/** Each pixel takes the colour of the previous row's or column's, in `direction`, if that is nearer. */
+function extendRow(
+  { width, height, data }: ByteRaster,
+  distances: Uint8Array,
+  row: number,
+  direction: 1 | -1
+): void {
+  const previousRowOffset = (clampValue(row - direction, 0, height - 1) - row) * width;
+  let pixel = direction > 0 ? row * width : (row + 1) * width - 1;
+  for (let count = 0; count < width; count++, pixel += direction) {
+    if (distances[pixel] === 0) continue;
+    const vertical = pixel + previousRowOffset;
+    const horizontal = count > 0 ? pixel - direction : pixel;
+    const nearest = distances[horizontal] < distances[vertical] ? horizontal : vertical;
+    if (distances[nearest] + 1 >= distances[pixel]) continue;
+    distances[pixel] = distances[nearest] + 1;
+    data[3 * pixel] = data[3 * nearest];
+    data[3 * pixel + 1] = data[3 * nearest + 1];
+    data[3 * pixel + 2] = data[3 * nearest + 2];
   }
 }
 

@@ -1,6 +1,6 @@
 import { clampValue } from '../../math/scalar.js';
+import { openRaster } from '../../raster/openRaster.js';
 import type { ByteRaster } from '../../raster/raster.js';
-import { openRaster } from '../../rendering/openRaster.js';
 
 /** A joint is darker than the texels this far away on both of its sides. */
 const SIDE_DISTANCE_TEXELS = 2;

@@ -1,6 +1,6 @@
-import { projectPoint } from '../../math/projection.js';
+import { projectPoint, transformProjection } from '../../math/projection.js';
 import { crossVectors, getLength, readVector } from '../../math/vector.js';
-import { openRaster } from '../../rendering/openRaster.js';
+import { openRaster } from '../../raster/openRaster.js';
 import type { Layer } from './bakeLayers.js';
 
 /** Beyond this, bilinear samples skip pixels and thin joints break up into dashes. */
@@ -20,9 +20,12 @@ export async function prefilterPhoto(
   const width = Math.ceil(pixels.width * scale);
   const height = Math.ceil(pixels.height * scale);
   const data = await openRaster(pixels).resize(width, height, { fit: 'fill' }).raw().toBuffer();
-  const rowScales = [width / pixels.width, height / pixels.height, 1];
   return {
     pixels: { ...pixels, width, height, data },
-    projection: projection.map((value, index) => value * rowScales[Math.floor(index / 4)]),
+    projection: transformProjection(
+      projection,
+      [width / pixels.width, height / pixels.height],
+      [0, 0]
+    ),
   };
 }

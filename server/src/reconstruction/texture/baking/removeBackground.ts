@@ -1,7 +1,10 @@
 import type { CropMaps } from '../../buildGeometry.js';
 import { type Matrix3, multiplyMatrices, transposeMatrix } from '../../math/matrix.js';
-import type { Projection } from '../../math/projection.js';
+import { type Projection, transformProjection } from '../../math/projection.js';
+import { clampValue } from '../../math/scalar.js';
 import { crossVectors, readVector } from '../../math/vector.js';
+import { applyHomography } from '../../views/cropCamera.js';
+import { getOutline } from '../../views/mask.js';
 import type { Layer } from './bakeLayers.js';
 import { extendPixels } from './extendPixels.js';
 
@@ -39,9 +42,30 @@ function markBuildPixels({ pixels, projection }: Layer, crop: CropMaps): Uint8Ar
   return isBuild;
 }
 
-/** Returns the photo with the table around the build replaced by the build's nearest colours. */
+/** Returns the part of the photo that shows the build and the EXTENSION_PIXELS around it. */
+function cropToBuild({ pixels, projection }: Layer, crop: CropMaps): Layer {
+  const cropToPhoto = createHomography(crop.projection, projection);
+  const outline = getOutline(crop.mask).map((point) => applyHomography(cropToPhoto, point));
+  const [columns, rows] = [pixels.width, pixels.height].map((side, axis) => {
+    const coordinates = outline.map((point) => Math.round(point[axis]));
+    const start = clampValue(Math.min(...coordinates) - EXTENSION_PIXELS, 0, side - 1);
+    const end = clampValue(Math.max(...coordinates) + EXTENSION_PIXELS, start + 1, side);
+    return { start, count: end - start };
+  });
+  const data = new Uint8Array(3 * columns.count * rows.count);
+  for (let row = 0; row < rows.count; row++) {
+    const offset = 3 * ((rows.start + row) * pixels.width + columns.start);
+    data.set(pixels.data.subarray(offset, offset + 3 * columns.count), 3 * row * columns.count);
+  }
+  return {
+    pixels: { ...pixels, width: columns.count, height: rows.count, data },
+    projection: transformProjection(projection, [1, 1], [-columns.start, -rows.start]),
+  };
+}
+
+/** Returns the build's part of the photo, with the table replaced by the build's nearest colours. */
 export function removeBackground(photo: Layer, crop: CropMaps): Layer {
-  const pixels = { ...photo.pixels, data: new Uint8Array(photo.pixels.data) };
-  extendPixels(pixels, markBuildPixels(photo, crop), EXTENSION_PIXELS);
-  return { pixels, projection: photo.projection };
+  const layer = cropToBuild(photo, crop);
+  extendPixels(layer.pixels, markBuildPixels(layer, crop), EXTENSION_PIXELS);
+  return layer;
 }

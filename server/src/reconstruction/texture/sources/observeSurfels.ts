@@ -1,6 +1,6 @@
 import { projectPoint } from '../../math/projection.js';
 import { readVector } from '../../math/vector.js';
-import { sampleColor } from '../../rendering/sampleColor.js';
+import { sampleColor } from '../../raster/sampleColor.js';
 import type { PhotoAngle } from '../../types.js';
 import type { Surfels } from '../surfels/createSurfels.js';
 import { type PhotoVisibility, scorePoint } from './photoVisibility.js';

@@ -1,10 +1,10 @@
 import type { CalibratedPhoto } from '../../buildGeometry.js';
-import { projectPoint } from '../../math/projection.js';
+import { projectPoint, transformProjection } from '../../math/projection.js';
 import { computeRamp } from '../../math/scalar.js';
 import { dotVectors, normalizeVector, subtractVectors, type Vector3 } from '../../math/vector.js';
-import { transformMesh, type TriangleMesh } from '../../mesh/triangleMesh.js';
+import type { TriangleMesh } from '../../mesh/triangleMesh.js';
 import { type FloatRaster, sampleCropMap } from '../../raster/raster.js';
-import { rasterizeMesh } from '../../rendering/rasterizeMesh.js';
+import { rasterizeProjection } from '../../rendering/rasterizeMesh.js';
 
 // Distances are fractions of the model's longest side.
 /** A point further than this behind the mesh's visible surface is occluded. */
@@ -57,11 +57,10 @@ export function computeVisibility(
   modelSize: number
 ): PhotoVisibility {
   const { mask, projection } = photo.crop;
-  const projectedMesh = transformMesh(mesh, (point) => {
-    const [u, v, depth] = projectPoint(projection, point);
-    return [((u + 1) * mask.width) / 2, ((v + 1) * mask.height) / 2, depth];
-  });
-  const depths = rasterizeMesh(projectedMesh, mask.width).inverseDepths.map((value) => 1 / value);
+  const halfSize = [mask.width / 2, mask.height / 2] as const;
+  const pixelProjection = transformProjection(projection, halfSize, halfSize);
+  const { inverseDepths } = rasterizeProjection(mesh, pixelProjection, mask.width);
+  const depths = inverseDepths.map((value) => 1 / value);
   return {
     photo,
     modelSize,

@@ -1,6 +1,6 @@
 import sharp, { type Channels, type Sharp } from 'sharp';
 
-import type { ByteRaster } from '../raster/raster.js';
+import type { ByteRaster } from './raster.js';
 
 /** Starts a sharp pipeline on a raster of 1 to 4 channels. */
 export function openRaster({ width, height, channelCount, data }: ByteRaster): Sharp {

@@ -1,5 +1,5 @@
 import { clampValue } from '../math/scalar.js';
-import type { ByteRaster } from '../raster/raster.js';
+import type { ByteRaster } from './raster.js';
 
 /**
  * Writes a bilinear sample of a 3-channel image to `output`. `uv` spans the image from 0 to 1 and is
