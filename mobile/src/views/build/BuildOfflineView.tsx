@@ -13,10 +13,9 @@ import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { ScrollLayout } from '~/components/layout/ScrollLayout';
 import { SetThemeTag } from '~/components/setThemes/SetThemeTag';
 import { OfflineBanner } from '~/components/states/OfflineBanner';
-import { usePreviewHeight } from '~/components/viewer/ModelPreview';
 import { useSetThemes } from '~/hooks/useSetThemes';
 import type { LibraryBuild } from '~/store/library/libraryBuild';
-import { spacing } from '~/styles/theme';
+import { radii } from '~/styles/theme';
 import { formatNumber } from '~/utils/formatNumber';
 import { formatDate } from '~/utils/formatTime';
 
@@ -26,46 +25,40 @@ type BuildOfflineViewProps = { build: LibraryBuild };
 export function BuildOfflineView({ build }: BuildOfflineViewProps): ReactElement {
   const { t } = useTranslation('build');
   const navigation = useNavigation();
-  const heroHeight = usePreviewHeight();
   const { getSetTheme } = useSetThemes();
   const { pieceCount, setNumber, theme } = build;
 
   return (
-    <Screen edges={[]}>
-      <ScreenHeader isOverlay onBack={navigation.goBack} />
-      <ScrollLayout contentContainerStyle={{ paddingHorizontal: 0, paddingTop: 0 }}>
-        <BuildThumbnail
-          themeSlug={theme}
-          url={build.smallThumbnailUrl}
-          style={{ height: heroHeight }}
-        />
-        <Body $gap="lg">
-          <OfflineBanner message={t('offlineMessage')} />
-          <Column $gap="sm">
-            <AppText role="heading" variant="heading">
-              {build.title}
-            </AppText>
-            <Row $gap="sm">
-              <SetThemeTag setTheme={getSetTheme(theme)} />
-              <StatusBadge status={build.hidden ? 'hidden' : build.status} />
-            </Row>
-          </Column>
-          <Row $gap="xs">
-            {pieceCount !== null && (
-              <Stat
-                value={formatNumber(pieceCount)}
-                label={t('details.pieces', { count: pieceCount })}
-              />
-            )}
-            {setNumber !== null && <Stat value={setNumber} label={t('details.setNumberLabel')} />}
-            <Stat value={formatDate(build.createdAt)} label={t('details.added')} />
+    <Screen>
+      <ScreenHeader onBack={navigation.goBack} />
+      <ScrollLayout>
+        <OfflineBanner message={t('offlineMessage')} />
+        <Thumbnail themeSlug={theme} url={build.smallThumbnailUrl} />
+        <Column $gap="sm">
+          <AppText role="heading" variant="heading">
+            {build.title}
+          </AppText>
+          <Row $gap="sm">
+            <SetThemeTag setTheme={getSetTheme(theme)} />
+            <StatusBadge status={build.hidden ? 'hidden' : build.status} />
           </Row>
-        </Body>
+        </Column>
+        <Row $gap="xs">
+          {pieceCount !== null && (
+            <Stat
+              value={formatNumber(pieceCount)}
+              label={t('details.pieces', { count: pieceCount })}
+            />
+          )}
+          {setNumber !== null && <Stat value={setNumber} label={t('details.setNumberLabel')} />}
+          <Stat value={formatDate(build.createdAt)} label={t('details.added')} />
+        </Row>
       </ScrollLayout>
     </Screen>
   );
 }
 
-const Body = styled(Column)`
-  padding: 0 ${spacing.screen}px;
+const Thumbnail = styled(BuildThumbnail)`
+  aspect-ratio: 1.3;
+  border-radius: ${radii.card}px;
 `;
