@@ -126,6 +126,16 @@ export class AppDriver {
   private async emulatePhone({ viewport, insets }: Phone): Promise<void> {
     this.cdpSession ??= await this.page.context().newCDPSession(this.page);
     await this.cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    // The preview reads the insets when a CSS transition ends. An open sheet misplaces itself if
+    // that happens while it responds to the resize.
+    await this.page.evaluate(async () => {
+      const transitions = document
+        .getAnimations()
+        .filter((animation) => animation instanceof CSSTransition);
+      await Promise.allSettled(transitions.map(({ finished }) => finished));
+      await new Promise(requestAnimationFrame);
+      await new Promise(requestAnimationFrame);
+    });
     await this.page.setViewportSize(viewport);
   }
 
