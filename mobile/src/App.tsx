@@ -4,8 +4,8 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTheme } from 'styled-components/native';
 
 import { AppProviders } from '~/AppProviders';
-import { useDeviceEvents } from '~/hooks/useDeviceEvents';
-import { useNativeTheme } from '~/hooks/useNativeTheme';
+import { useDeviceEvents } from '~/hooks/app/useDeviceEvents';
+import { useNativeTheme } from '~/hooks/app/useNativeTheme';
 import { AppNavigationContainer } from '~/navigation/AppNavigationContainer';
 import { RootNavigator } from '~/navigation/RootNavigator';
 import type { Services } from '~/services/Services';

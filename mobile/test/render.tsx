@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { AppProviders } from '~/AppProviders';
 import { OverlayProvider } from '~/components/overlays/OverlayProvider';
-import { useDeviceEvents } from '~/hooks/useDeviceEvents';
+import { useDeviceEvents } from '~/hooks/app/useDeviceEvents';
 import type { RootStackParamList } from '~/navigation/routes';
 
 import { createFakeServices, type FakeServices } from './fakeServices';

@@ -1,7 +1,7 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
-import { useSessionStage } from '~/hooks/useSessionStage';
+import { useSessionStage } from '~/hooks/session/useSessionStage';
 import { TabNavigator } from '~/navigation/TabNavigator';
 import type { RootStackParamList } from '~/navigation/routes';
 import { ArScreen } from '~/screens/ArScreen';

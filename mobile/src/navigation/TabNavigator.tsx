@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { useOfflinePrefetch } from '~/hooks/app/useOfflinePrefetch';
 import { useEntitlementSync } from '~/hooks/billing/useEntitlementSync';
 import { useUploadQueue } from '~/hooks/drafts/useUploadQueue';
 import { useCompletionBanner } from '~/hooks/library/useCompletionBanner';
 import { useJobPolling } from '~/hooks/library/useJobPolling';
-import { useOfflinePrefetch } from '~/hooks/useOfflinePrefetch';
 import { TabBar } from '~/navigation/TabBar';
 import type { RootScreenProps, TabParamList } from '~/navigation/routes';
 import { usePendingDeepLink } from '~/navigation/usePendingDeepLink';

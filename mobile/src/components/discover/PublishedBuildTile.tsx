@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '~/atoms/Badge';
-import { StatusBadge } from '~/components/build/StatusBadge';
+import { StatusBadge } from '~/components/buildDetail/StatusBadge';
 import { BuildTile } from '~/components/builds/BuildTile';
 import { SetThemeMark } from '~/components/setThemes/SetThemeMark';
 import { useCommunityNavigation } from '~/hooks/discover/useCommunityNavigation';

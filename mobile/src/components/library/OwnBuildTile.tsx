@@ -2,7 +2,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '~/atoms/ProgressBar';
-import { StatusBadge } from '~/components/build/StatusBadge';
+import { StatusBadge } from '~/components/buildDetail/StatusBadge';
 import { BuildTile } from '~/components/builds/BuildTile';
 import { useEstimatedProgress } from '~/hooks/build/useEstimatedProgress';
 import { i18n } from '~/i18n';

@@ -8,7 +8,7 @@ import {
   type GestureType,
 } from 'react-native-gesture-handler';
 
-import { useIsAppActive } from '~/hooks/useIsAppActive';
+import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 import { useModelStage, type ModelStageProps } from '~/hooks/viewer/useModelStage';
 import type { OrbitController } from '~/viewer/OrbitController';
 

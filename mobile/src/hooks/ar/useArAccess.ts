@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '~/contexts/ServicesContext';
-import { useIsAppActive } from '~/hooks/useIsAppActive';
+import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 
 export type ArAccessStatus =
   'checking' | 'granted' | 'unsupported' | 'needs_install' | 'camera_denied' | 'failed';

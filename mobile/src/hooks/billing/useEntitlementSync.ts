@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '~/contexts/ServicesContext';
+import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 import { useUpgradeEffect } from '~/hooks/billing/useUpgradeEffect';
-import { useIsAppActive } from '~/hooks/useIsAppActive';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import { useToast } from '~/hooks/useToast';
 import { api } from '~/store/api';

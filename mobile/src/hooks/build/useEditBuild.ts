@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBuildDetailsForm, type BuildDetailsForm } from '~/hooks/capture/useBuildDetailsForm';
-import { useFormScreen, type FormScreen } from '~/hooks/useFormScreen';
+import { useFormScreen, type FormScreen } from '~/hooks/forms/useFormScreen';
 import { useUpdateBuildMutation, type Build } from '~/store/api';
 import { toBuildDetailsValues } from '~/utils/capture/buildDetails';
 

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { useServices } from '~/contexts/ServicesContext';
-import { useIsAppActive } from '~/hooks/useIsAppActive';
+import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 import type { CameraPermission } from '~/services/camera/CameraService';
 
 interface CameraPermissionState {

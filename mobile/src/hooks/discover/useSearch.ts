@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useDebouncedValue } from '~/hooks/useDebouncedValue';
+import { useDebouncedValue } from '~/hooks/forms/useDebouncedValue';
 import type { ThemeSlug } from '~/store/api';
 import { addRecentSearch } from '~/store/discover/recentSearchesSlice';
 import { useAppDispatch } from '~/store/hooks';

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 import { useDraftActions } from '~/hooks/drafts/useDraftActions';
-import { useIsAppActive } from '~/hooks/useIsAppActive';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import { useToast } from '~/hooks/useToast';
 import type { SubmittedDraft } from '~/store/drafts/Draft';

@@ -3,8 +3,8 @@ import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFormScreen, type FormScreen } from '~/hooks/forms/useFormScreen';
 import { useCollectionNameSchema } from '~/hooks/library/useCollectionNameSchema';
-import { useFormScreen, type FormScreen } from '~/hooks/useFormScreen';
 import {
   enumValues,
   useCreateCollectionMutation,

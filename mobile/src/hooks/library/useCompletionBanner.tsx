@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import { LONG_TOAST_DURATION_MS, type ToastOptions } from '~/contexts/ToastContext';
-import { useIsAppActive } from '~/hooks/useIsAppActive';
+import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 import { useToast } from '~/hooks/useToast';
 import { i18n } from '~/i18n';
 import type { RootScreenProps } from '~/navigation/routes';

@@ -1,4 +1,4 @@
-import { useDebouncedValue } from '~/hooks/useDebouncedValue';
+import { useDebouncedValue } from '~/hooks/forms/useDebouncedValue';
 import { type HandleAvailability, inputLimits, useCheckHandleQuery } from '~/store/api';
 import { isValidHandle } from '~/utils/profile/handles';
 

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useIsAppActive } from '~/hooks/useIsAppActive';
+import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 import { ModelStage, type GuideMidpoints } from '~/viewer/ModelStage';
 import type { OrbitController } from '~/viewer/OrbitController';
 import type { Viewport } from '~/viewer/orbitCamera';

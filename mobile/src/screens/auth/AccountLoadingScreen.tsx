@@ -7,7 +7,7 @@ import { Button } from '~/atoms/Button';
 import { Wordmark } from '~/atoms/brand/Wordmark';
 import { Screen } from '~/components/layout/Screen';
 import { ErrorState } from '~/components/states/ErrorState';
-import { useAccountRequest } from '~/hooks/useAccountRequest';
+import { useAccountRequest } from '~/hooks/session/useAccountRequest';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useAppDispatch } from '~/store/hooks';
 import { signOut } from '~/store/sessionThunks';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { SegmentedControl } from '~/atoms/SegmentedControl';
-import { HideBuildSheet } from '~/components/build/HideBuildSheet';
+import { HideBuildSheet } from '~/components/buildDetail/HideBuildSheet';
 import { PagedList } from '~/components/layout/PagedList';
 import { Screen } from '~/components/layout/Screen';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';

@@ -14,9 +14,9 @@ import { PatternField } from '~/components/profile/editor/PatternField';
 import { PinnedBuildsRow } from '~/components/profile/editor/PinnedBuildsRow';
 import { ProfilePreview } from '~/components/profile/editor/ProfilePreview';
 import { SaveNotice } from '~/components/profile/editor/SaveNotice';
+import { useFormScreen } from '~/hooks/forms/useFormScreen';
 import { useProfileForm } from '~/hooks/profile/useProfileForm';
 import { useOwnProfile } from '~/hooks/useAccount';
-import { useFormScreen } from '~/hooks/useFormScreen';
 import { useToast } from '~/hooks/useToast';
 import type { RootScreenProps } from '~/navigation/routes';
 

@@ -11,7 +11,7 @@ import { ScrollLayout } from '~/components/layout/ScrollLayout';
 import { AppearanceField } from '~/components/settings/AppearanceField';
 import { PlanCard } from '~/components/settings/PlanCard';
 import { StaleDataBanner } from '~/components/states/StaleDataBanner';
-import { useAccountRequest } from '~/hooks/useAccountRequest';
+import { useAccountRequest } from '~/hooks/session/useAccountRequest';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import type { RootScreenProps } from '~/navigation/routes';
 import { APP_VERSION } from '~/utils/appVersion';

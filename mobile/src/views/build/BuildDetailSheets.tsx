@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { HideBuildSheet } from '~/components/build/HideBuildSheet';
-import { BuildMenuSheet } from '~/components/build/sheets/BuildMenuSheet';
-import { DeleteBuildsSheet } from '~/components/build/sheets/DeleteBuildsSheet';
-import { MoveBuildsSheet } from '~/components/build/sheets/MoveBuildsSheet';
-import { PublishSheet } from '~/components/build/sheets/PublishSheet';
-import { ReportSheet } from '~/components/build/sheets/ReportSheet';
-import { UnpublishSheet } from '~/components/build/sheets/UnpublishSheet';
+import { HideBuildSheet } from '~/components/buildDetail/HideBuildSheet';
+import { BuildMenuSheet } from '~/components/buildDetail/sheets/BuildMenuSheet';
+import { DeleteBuildsSheet } from '~/components/buildDetail/sheets/DeleteBuildsSheet';
+import { MoveBuildsSheet } from '~/components/buildDetail/sheets/MoveBuildsSheet';
+import { PublishSheet } from '~/components/buildDetail/sheets/PublishSheet';
+import { ReportSheet } from '~/components/buildDetail/sheets/ReportSheet';
+import { UnpublishSheet } from '~/components/buildDetail/sheets/UnpublishSheet';
 import { BuildSizeSheet } from '~/components/viewer/BuildSizeSheet';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';
 import { useBuildDetailActions } from '~/hooks/build/useBuildDetailActions';

@@ -6,7 +6,7 @@ import { styled } from 'styled-components/native';
 import { AppText } from '~/atoms/AppText';
 import { Column, Row } from '~/atoms/Flex';
 import { Stat } from '~/atoms/Stat';
-import { StatusBadge } from '~/components/build/StatusBadge';
+import { StatusBadge } from '~/components/buildDetail/StatusBadge';
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import { Screen } from '~/components/layout/Screen';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';

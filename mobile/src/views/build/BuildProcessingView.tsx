@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/atoms/AppText';
-import { PhotoHero } from '~/components/build/PhotoHero';
-import { ProgressCard } from '~/components/build/ProgressCard';
-import { ScanLine } from '~/components/build/ScanLine';
+import { PhotoHero } from '~/components/buildDetail/PhotoHero';
+import { ProgressCard } from '~/components/buildDetail/ProgressCard';
+import { ScanLine } from '~/components/buildDetail/ScanLine';
 import { usePreviewHeight } from '~/components/viewer/ModelPreview';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';
 import { BuildDetailLayout } from '~/views/build/BuildDetailLayout';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
-import { BuildHeading } from '~/components/build/BuildHeading';
-import { BuildPhotos } from '~/components/build/BuildPhotos';
-import { BuildStats } from '~/components/build/BuildStats';
-import { VisibilityNotice } from '~/components/build/VisibilityNotice';
+import { BuildHeading } from '~/components/buildDetail/BuildHeading';
+import { BuildPhotos } from '~/components/buildDetail/BuildPhotos';
+import { BuildStats } from '~/components/buildDetail/BuildStats';
+import { VisibilityNotice } from '~/components/buildDetail/VisibilityNotice';
 import { BuildActions } from '~/components/sharing/BuildActions';
 import { ModelPreview, usePreviewHeight } from '~/components/viewer/ModelPreview';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';

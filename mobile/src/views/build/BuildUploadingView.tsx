@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
-import { BuildPhotos } from '~/components/build/BuildPhotos';
-import { ExplanationCard } from '~/components/build/ExplanationCard';
+import { BuildPhotos } from '~/components/buildDetail/BuildPhotos';
+import { ExplanationCard } from '~/components/buildDetail/ExplanationCard';
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import { usePreviewHeight } from '~/components/viewer/ModelPreview';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';

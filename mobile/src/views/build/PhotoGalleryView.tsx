@@ -13,7 +13,7 @@ import { styled } from 'styled-components/native';
 import { AppText } from '~/atoms/AppText';
 import { Fill } from '~/atoms/Flex';
 import { RemoteImage } from '~/atoms/RemoteImage';
-import { PhotoStrip } from '~/components/build/PhotoStrip';
+import { PhotoStrip } from '~/components/buildDetail/PhotoStrip';
 import { ScreenFooter } from '~/components/layout/ScreenFooter';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import type { BuildPhoto } from '~/store/api';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BuildMenuSheet } from '~/components/build/sheets/BuildMenuSheet';
-import { DeleteBuildsSheet } from '~/components/build/sheets/DeleteBuildsSheet';
-import { MoveBuildsSheet } from '~/components/build/sheets/MoveBuildsSheet';
+import { BuildMenuSheet } from '~/components/buildDetail/sheets/BuildMenuSheet';
+import { DeleteBuildsSheet } from '~/components/buildDetail/sheets/DeleteBuildsSheet';
+import { MoveBuildsSheet } from '~/components/buildDetail/sheets/MoveBuildsSheet';
 import { DraftMenuSheet } from '~/components/drafts/DraftMenuSheet';
 import { useOwnBuildActions } from '~/hooks/build/useOwnBuildActions';
 import type { MyBuildsProps } from '~/hooks/library/useMyBuilds';

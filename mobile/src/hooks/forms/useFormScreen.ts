@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useDiscardConfirmation } from '~/hooks/useDiscardConfirmation';
+import { useDiscardConfirmation } from '~/hooks/forms/useDiscardConfirmation';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
 import { useToast } from '~/hooks/useToast';
 

@@ -6,7 +6,7 @@ import { AppText } from '~/atoms/AppText';
 import { Avatar } from '~/atoms/Avatar';
 import { Row } from '~/atoms/Flex';
 import { PressableScale } from '~/atoms/PressableScale';
-import { StatusBadge } from '~/components/build/StatusBadge';
+import { StatusBadge } from '~/components/buildDetail/StatusBadge';
 import { SetThemeTag } from '~/components/setThemes/SetThemeTag';
 import { useCommunityNavigation } from '~/hooks/discover/useCommunityNavigation';
 import { useSetThemes } from '~/hooks/useSetThemes';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { PhotoStrip } from '~/components/build/PhotoStrip';
+import { PhotoStrip } from '~/components/buildDetail/PhotoStrip';
 import type { Build } from '~/store/api';
 
 type BuildPhotosProps = { build: Build; linkToken?: string };

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { Button } from '~/atoms/Button';
-import { ExplanationCard } from '~/components/build/ExplanationCard';
+import { ExplanationCard } from '~/components/buildDetail/ExplanationCard';
 import { Notice } from '~/components/states/Notice';
 import { useOpenServerPage } from '~/hooks/useOpenServerPage';
 import type { Build } from '~/store/api';

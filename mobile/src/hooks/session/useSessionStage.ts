@@ -1,4 +1,4 @@
-import { useAccountRequest } from '~/hooks/useAccountRequest';
+import { useAccountRequest } from '~/hooks/session/useAccountRequest';
 import { useAppSelector } from '~/store/hooks';
 import { selectAccount, selectSessionStatus } from '~/store/sessionSlice';
 

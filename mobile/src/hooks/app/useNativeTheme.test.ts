@@ -3,8 +3,8 @@ import { act } from '@testing-library/react-native';
 import { setAppearance } from '~/store/preferencesSlice';
 
 import { useNativeTheme } from './useNativeTheme';
-import { createFakeServices } from '../../test/fakeServices';
-import { renderHookWithProviders } from '../../test/render';
+import { createFakeServices } from '../../../test/fakeServices';
+import { renderHookWithProviders } from '../../../test/render';
 
 describe('useNativeTheme', () => {
   it('passes a changed appearance preference to the system', async () => {

@@ -7,7 +7,7 @@ import { Fill, Row } from '~/atoms/Flex';
 import { PressableScale } from '~/atoms/PressableScale';
 import { RemoteImage } from '~/atoms/RemoteImage';
 import { SelectionOutline } from '~/atoms/forms/SelectionOutline';
-import { StatusBadge } from '~/components/build/StatusBadge';
+import { StatusBadge } from '~/components/buildDetail/StatusBadge';
 import { enumValues, type Angle, type BuildPhoto } from '~/store/api';
 import { radii, spacing } from '~/styles/theme';
 

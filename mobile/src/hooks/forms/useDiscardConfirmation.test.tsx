@@ -7,8 +7,8 @@ import { DiscardChangesSheet } from '~/components/overlays/DiscardChangesSheet';
 import type { RootScreenProps, RootStackParamList } from '~/navigation/routes';
 
 import { useDiscardConfirmation } from './useDiscardConfirmation';
-import { pressControl } from '../../test/interactions';
-import { renderWithProviders } from '../../test/render';
+import { pressControl } from '../../../test/interactions';
+import { renderWithProviders } from '../../../test/render';
 
 jest.useFakeTimers();
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '~/atoms/forms/SwitchRow';
 import { ListGroup } from '~/atoms/lists/ListGroup';
-import { PublishPreview } from '~/components/build/sheets/PublishPreview';
+import { PublishPreview } from '~/components/buildDetail/sheets/PublishPreview';
 import { MutationSheet } from '~/components/overlays/MutationSheet';
 import { Notice } from '~/components/states/Notice';
 import { useAccount } from '~/hooks/useAccount';
