@@ -45,6 +45,17 @@ describe('the reconstruct command', () => {
     expect(await readdir(directory)).toEqual(['a.jpg', 'b.jpg']);
   });
 
+  it('names the option and exits with 1 when a photo file is missing', async () => {
+    await copyFile(SAMPLE_PATH, path.join(directory, 'a.jpg'));
+
+    const { status, stderr } = runCommand(
+      '--front a.jpg --back b.jpg --quality max --output model.glb'
+    );
+
+    expect(stderr).toContain('Cannot read the --back file: ENOENT');
+    expect(status).toBe(1);
+  });
+
   it('prints the usage and exits with 1 when the quality is unknown', () => {
     const { status, stderr } = runCommand(
       '--front a.jpg --back b.jpg --quality best --output model.glb'

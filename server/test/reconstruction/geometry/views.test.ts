@@ -52,6 +52,14 @@ describe('decodePhoto', () => {
     );
   });
 
+  it('rejects a JPEG whose pixel data is truncated', async () => {
+    const jpeg = await createImage('red').resize(800).jpeg().toBuffer();
+
+    await expect(
+      decodePhoto({ angle: 'back', image: jpeg.subarray(0, jpeg.length / 2) })
+    ).rejects.toMatchObject({ code: 'reconstruction_failed', angle: 'back' });
+  });
+
   it('names the angle of a file that is not an image', async () => {
     await expect(decodePhoto({ angle: 'left', image: Buffer.from('text') })).rejects.toMatchObject({
       code: 'reconstruction_failed',

@@ -6,6 +6,7 @@ import { NO_TRIANGLE } from '../../../src/reconstruction/rendering/rasterizeMesh
 import { fillGutters } from '../../../src/reconstruction/texture/baking/extendPixels.js';
 import { measureGrooves } from '../../../src/reconstruction/texture/baking/measureGrooves.js';
 import { prefilterPhoto } from '../../../src/reconstruction/texture/baking/prefilterPhoto.js';
+import { removeBackground } from '../../../src/reconstruction/texture/baking/removeBackground.js';
 import {
   BLUE,
   createCube,
@@ -62,5 +63,23 @@ describe('prefilterPhoto', () => {
 
     expect(pixels.width).toBe(90);
     expect(projectPoint(projection, [0, 0.05, 0])).toEqual(matchValues([45, 45, 0.4], 1e-6));
+  });
+});
+
+describe('removeBackground', () => {
+  // The red cube spans the central 64 of 256 pixels.
+  const photo = createPhoto(createCube(), [0, 0.05, 0.85]);
+
+  it('crops the photo to 40 pixels around the build together with its projection', () => {
+    const { pixels, projection } = removeBackground(photo, photo.crop);
+
+    expect([pixels.width, pixels.height]).toEqual([144, 144]);
+    expect(projectPoint(projection, [0, 0.05, 0])).toEqual(matchValues([72, 72, 0.85], 1e-6));
+  });
+
+  it("replaces the table beside the build with the build's colour", () => {
+    const { pixels } = removeBackground(photo, photo.crop);
+
+    expect(readVector(pixels.data, 72 * 144 + 10)).toEqual(RED);
   });
 });
