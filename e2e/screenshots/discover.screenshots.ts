@@ -14,11 +14,6 @@ test('Explore', async ({ app, backend, page }) => {
   await getFeedCard(page).first().waitFor();
   await app.saveScreenshots('explore/default');
 
-  await getFeedCard(page, LONGEST_TEXTS.title)
-    .first()
-    .evaluate((card) => card.scrollIntoView({ block: 'center' }));
-  await app.saveScreenshots('explore/longest-text');
-
   await getButton(page, 'Batman').click();
   await page.getByText('No builds yet').waitFor();
   await app.saveScreenshots('explore/empty');
@@ -37,6 +32,15 @@ test('Explore', async ({ app, backend, page }) => {
   await getSegment(page, 'Everyone').click();
   await app.setControls({ isOnline: false });
   await app.saveScreenshots('explore/offline');
+});
+
+test('Explore with the longest texts', async ({ app, backend, page }) => {
+  const { newcomer, maximiliane } = await createCommunity(backend, 'long');
+  await backend.sendRequest(newcomer, 'POST /follows', { userId: maximiliane.id });
+  await app.launch({ user: newcomer });
+  await getSegment(page, 'Following').click();
+  await getFeedCard(page, LONGEST_TEXTS.title).first().waitFor();
+  await app.saveScreenshots('explore/longest-text');
 });
 
 test('Search', async ({ app, backend, page }) => {

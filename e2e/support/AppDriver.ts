@@ -21,6 +21,7 @@ export interface LaunchOptions {
 
 /** Includes Metro's bundling time when the preview is not an export. */
 const LAUNCH_TIMEOUT_MS = 120_000;
+const LAYOUT_DURATION_MS = 50;
 const MAX_SCREENSHOT_ATTEMPTS = 4;
 const REFRESH_TOKEN_KEY = `${SECURE_KEY_PREFIX}refreshToken`;
 
@@ -128,14 +129,14 @@ export class AppDriver {
     await this.cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
     // The preview reads the insets when a CSS transition ends. An open sheet misplaces itself if
     // that happens while it responds to the resize.
-    await this.page.evaluate(async () => {
+    await this.page.evaluate(async (layoutDurationMs) => {
       const transitions = document
         .getAnimations()
         .filter((animation) => animation instanceof CSSTransition);
       await Promise.allSettled(transitions.map(({ finished }) => finished));
-      await new Promise(requestAnimationFrame);
-      await new Promise(requestAnimationFrame);
-    });
+      // An empty animation lets frames render even when a test has paused the page's timers.
+      await document.body.animate(null, layoutDurationMs).finished;
+    }, LAYOUT_DURATION_MS);
     await this.page.setViewportSize(viewport);
   }
 
