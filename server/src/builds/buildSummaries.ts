@@ -2,6 +2,7 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
 import type { Queryable } from '../shared/database/database.js';
+import type { PreparableQuery } from '../shared/database/preparedQuery.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { users } from '../shared/database/tables/users.js';
 import {
@@ -11,7 +12,7 @@ import {
   type Page,
 } from '../shared/http/pagination.js';
 import { USER_SUMMARY_COLUMNS } from '../users/users.mapper.js';
-import { mapBuildSummary, SUMMARY_COLUMNS } from './builds.mapper.js';
+import { type BuildSummaryRow, mapBuildSummary, SUMMARY_COLUMNS } from './builds.mapper.js';
 import type { BuildSummary } from './builds.schemas.js';
 import type { Viewer } from './buildVisibility.js';
 
@@ -22,7 +23,6 @@ interface BuildSummaryQuery {
   /** Must include a condition of `buildVisibility.ts` that matches only published builds. */
   where: SQL | undefined;
   cursor?: string;
-  pageSize?: number;
 }
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
@@ -34,19 +34,36 @@ export function selectBuildSummaries(database: Queryable) {
     .$dynamic();
 }
 
-/** Lists published builds by first publication, newest first. */
-export async function listBuildSummaries(
+/** Selects a page of published builds by first publication, newest first. */
+export function selectBuildSummaryPage(
+  database: Queryable,
+  where: BuildSummaryQuery['where']
+): Promise<BuildSummaryRow[]> & PreparableQuery<BuildSummaryRow[]> {
+  return selectBuildSummaries(database)
+    .where(where)
+    .orderBy(desc(builds.publishedAt), desc(builds.id))
+    .limit(DEFAULT_PAGE_SIZE + 1);
+}
+
+/** `rows` must come from `selectBuildSummaryPage`. */
+export function mapBuildSummaryPage(
   context: Context,
   viewer: Viewer,
-  { where, cursor, pageSize = DEFAULT_PAGE_SIZE }: BuildSummaryQuery
-): Promise<Page<BuildSummary>> {
-  const rows = await selectBuildSummaries(context.database)
-    .where(and(where, matchRowsAfterCursor(builds.publishedAt, builds.id, cursor)))
-    .orderBy(desc(builds.publishedAt), desc(builds.id))
-    .limit(pageSize + 1);
-  const { items, nextCursor } = createPage(rows, pageSize, ({ build }) => {
+  rows: BuildSummaryRow[]
+): Page<BuildSummary> {
+  const { items, nextCursor } = createPage(rows, DEFAULT_PAGE_SIZE, ({ build }) => {
     if (build.publishedAt === null) throw new Error(`where matched unpublished build ${build.id}`);
     return { time: build.publishedAt, id: build.id };
   });
   return { items: items.map((row) => mapBuildSummary(context, viewer, row)), nextCursor };
+}
+
+export async function listBuildSummaries(
+  context: Context,
+  viewer: Viewer,
+  { where, cursor }: BuildSummaryQuery
+): Promise<Page<BuildSummary>> {
+  const isAfterCursor = matchRowsAfterCursor(builds.publishedAt, builds.id, cursor);
+  const rows = await selectBuildSummaryPage(context.database, and(where, isAfterCursor));
+  return mapBuildSummaryPage(context, viewer, rows);
 }

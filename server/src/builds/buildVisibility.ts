@@ -1,4 +1,4 @@
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { eq, type Placeholder, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
 import { builds } from '../shared/database/tables/builds.js';
 import { blocks } from '../shared/database/tables/relationships.js';
@@ -15,24 +15,29 @@ export interface Viewer {
   linkToken?: string;
 }
 
+/** A viewer for the conditions whose SQL is the same for every `userId`. */
+export interface ViewerParameters {
+  userId: Viewer['userId'] | Placeholder;
+}
+
 /** Selects deleted accounts, and users whom the viewer blocks or is blocked by. */
-function selectExcludedUserIds({ userId }: Viewer): SQL {
+function selectExcludedUserIds({ userId }: ViewerParameters): SQL {
   return sql`(select id from ${users} where deleted_at is not null
     union all select blocked_id from ${blocks} where blocker_id = ${userId}
     union all select blocker_id from ${blocks} where blocked_id = ${userId})`;
 }
 
-export function matchVisibleUsers(userIdColumn: SQLWrapper, viewer: Viewer): SQL {
+export function matchVisibleUsers(userIdColumn: SQLWrapper, viewer: ViewerParameters): SQL {
   return sql`${userIdColumn} not in ${selectExcludedUserIds(viewer)}`;
 }
 
 /** The complement of `matchVisibleUsers` as an index condition, to subtract from stored totals. */
-export function matchExcludedUsers(userIdColumn: SQLWrapper, viewer: Viewer): SQL {
+export function matchExcludedUsers(userIdColumn: SQLWrapper, viewer: ViewerParameters): SQL {
   return sql`${userIdColumn} = any(array${selectExcludedUserIds(viewer)})`;
 }
 
 /** Matches the builds that appear in the viewer's feed, search results, themes and counts. */
-export function matchListedBuilds(viewer: Viewer): SQL {
+export function matchListedBuilds(viewer: ViewerParameters): SQL {
   return sql`(${builds.isPublished} and not ${builds.hidden} and ${matchVisibleUsers(builds.ownerId, viewer)})`;
 }
 

@@ -1,7 +1,7 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { BuildSummary } from '../builds/builds.schemas.js';
-import { listBuildSummaries } from '../builds/buildSummaries.js';
+import { mapBuildSummaryPage, selectBuildSummaryPage } from '../builds/buildSummaries.js';
 import { matchListedBuilds } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import {
@@ -9,29 +9,58 @@ import {
   matchPageCandidates,
   RECENT_ROW_COUNT,
 } from '../shared/database/pageCandidates.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { follows } from '../shared/database/tables/relationships.js';
-import { matchRowsAfterCursor, type Page } from '../shared/http/pagination.js';
+import {
+  type CursorParameters,
+  getCursorParameters,
+  matchRowsAfterPosition,
+  type Page,
+} from '../shared/http/pagination.js';
+import type { ThemeSlug } from '../themes/themeCatalog.js';
 import type { FeedQuery } from './feed.schemas.js';
 
-export function getFeed(
+interface FeedParameters extends CursorParameters {
+  userId: string;
+  theme?: ThemeSlug;
+}
+
+const queryFeed = defineQuery((database, placeholders: Placeholders<FeedParameters>) =>
+  selectBuildSummaryPage(database, matchFeedBuilds(placeholders))
+);
+
+const queryFollowingFeed = defineQuery((database, placeholders: Placeholders<FeedParameters>) =>
+  selectBuildSummaryPage(
+    database,
+    matchFolloweeBuilds(placeholders.userId, matchFeedBuilds(placeholders))
+  )
+);
+
+export async function getFeed(
   context: Context,
   userId: string,
   { cursor, following, theme }: FeedQuery
 ): Promise<Page<BuildSummary>> {
-  const viewer = { userId };
-  const isInFeed = and(matchListedBuilds(viewer), theme && eq(builds.theme, theme));
-  const where = following ? matchFolloweeBuilds(userId, isInFeed, cursor) : isInFeed;
-  return listBuildSummaries(context, viewer, { where, cursor });
+  const queryRows = following ? queryFollowingFeed : queryFeed;
+  const rows = await queryRows(context.database, { userId, theme, ...getCursorParameters(cursor) });
+  return mapBuildSummaryPage(context, { userId }, rows);
 }
 
-/** Matches the next page of the builds that satisfy `isInFeed` and belong to a followee. */
-function matchFolloweeBuilds(
-  followerId: string,
-  isInFeed: SQL | undefined,
-  cursor: string | undefined
-): SQL {
-  const isCandidate = and(isInFeed, matchRowsAfterCursor(builds.publishedAt, builds.id, cursor));
+function matchFeedBuilds({
+  userId,
+  theme,
+  ...position
+}: Placeholders<FeedParameters>): SQL | undefined {
+  return and(
+    matchListedBuilds({ userId }),
+    theme && eq(builds.theme, theme),
+    matchRowsAfterPosition(builds.publishedAt, builds.id, position)
+  );
+}
+
+/** Matches the next page of the builds that satisfy `isCandidate` and belong to a followee. */
+function matchFolloweeBuilds(followerId: Placeholder, isCandidate: SQL | undefined): SQL {
   const newestFirst = sql`order by published_at desc, id desc`;
   const newestRowsQuery = sql`
     select id from (

@@ -1,19 +1,38 @@
 import { desc } from 'drizzle-orm';
 
 import type { BuildSummary } from '../builds/builds.schemas.js';
-import { listBuildSummaries } from '../builds/buildSummaries.js';
+import { mapBuildSummaryPage, selectBuildSummaryPage } from '../builds/buildSummaries.js';
 import type { Viewer } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import { getFeed } from '../feed/feed.service.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { users } from '../shared/database/tables/users.js';
 import { createPage, DEFAULT_PAGE_SIZE, type Page } from '../shared/http/pagination.js';
 import { getBuilderColumns, mapBuilder } from '../users/builders.mapper.js';
 import { type Builder, handleSchema } from '../users/users.schemas.js';
 import { matchVisibleHandle } from '../users/users.service.js';
 import type { SearchQuery, SearchResults } from './search.schemas.js';
-import { matchFoundBuilds, matchFoundUsers, type SearchCriteria } from './searchDocuments.js';
+import {
+  getSearchParameters,
+  matchFoundBuilds,
+  matchFoundUsers,
+  type SearchCriteria,
+  type SearchParameters,
+} from './searchDocuments.js';
 
 const EMPTY_PAGE: Page<never> = { items: [], nextCursor: null };
+
+const queryFoundBuilds = defineQuery((database, placeholders: Placeholders<SearchParameters>) =>
+  selectBuildSummaryPage(database, matchFoundBuilds(placeholders))
+);
+
+const queryFoundUsers = defineQuery((database, placeholders: Placeholders<SearchParameters>) =>
+  database
+    .select({ ...getBuilderColumns(placeholders), createdAt: users.createdAt })
+    .from(users)
+    .where(matchFoundUsers(placeholders))
+    .orderBy(desc(users.createdAt), desc(users.id))
+);
 
 export async function getSearchResults(
   context: Context,
@@ -45,7 +64,8 @@ async function searchBuilds(
   const { words, theme, cursor } = criteria;
   if (words.length === 0) return theme ? getFeed(context, userId, { theme, cursor }) : EMPTY_PAGE;
   const viewer = { userId };
-  return listBuildSummaries(context, viewer, { where: matchFoundBuilds(viewer, criteria) });
+  const rows = await queryFoundBuilds(context.database, getSearchParameters(viewer, criteria));
+  return mapBuildSummaryPage(context, viewer, rows);
 }
 
 /** Lists the builder with exactly the typed handle first, then the newest accounts. */
@@ -56,16 +76,15 @@ async function searchBuilders(
 ): Promise<Page<Builder>> {
   if (criteria.words.length === 0) return EMPTY_PAGE;
   const typedHandle = handleSchema.safeParse(criteria.words.join(' ')).data;
-  const columns = { ...getBuilderColumns(viewer), createdAt: users.createdAt };
+  const { database } = context;
   const [exactRows, foundRows] = await Promise.all([
     typedHandle && !criteria.cursor
-      ? context.database.select(columns).from(users).where(matchVisibleHandle(typedHandle, viewer))
+      ? database
+          .select(getBuilderColumns(viewer))
+          .from(users)
+          .where(matchVisibleHandle(typedHandle, viewer))
       : [],
-    context.database
-      .select(columns)
-      .from(users)
-      .where(matchFoundUsers(viewer, criteria))
-      .orderBy(desc(users.createdAt), desc(users.id)),
+    queryFoundUsers(database, getSearchParameters(viewer, criteria)),
   ]);
   const page = createPage(foundRows, DEFAULT_PAGE_SIZE, ({ createdAt, id }) => ({
     time: createdAt,

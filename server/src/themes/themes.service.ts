@@ -10,6 +10,7 @@ import {
   type Viewer,
 } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { builderThemeCounts, themeCounts } from '../shared/database/tables/derived.js';
 import { users } from '../shared/database/tables/users.js';
@@ -20,7 +21,13 @@ import type { ThemeDetail, ThemeSummary } from './themes.schemas.js';
 
 const TOP_BUILDER_COUNT = 10;
 
-type ThemeCounts = Pick<ThemeSummary, 'slug' | 'buildCount' | 'builderCount'>;
+interface CountParameters {
+  userId: Viewer['userId'];
+}
+
+interface CoverParameters extends CountParameters {
+  slugs: ThemeSlug[];
+}
 
 export async function listThemes(
   context: Context,
@@ -28,7 +35,7 @@ export async function listThemes(
   slugs: ThemeSlug[] = themeSlugSchema.options
 ): Promise<ThemeSummary[]> {
   const [counts, covers] = await Promise.all([
-    listThemeCounts(context, viewer),
+    queryThemeCounts(context.database, { userId: viewer.userId }),
     listThemeCovers(context, viewer, slugs),
   ]);
   return slugs.map((slug) => {
@@ -51,7 +58,7 @@ export async function getTheme(
 }
 
 /** Subtracts the few users whom the viewer cannot see from the stored totals. */
-function listThemeCounts({ database }: Context, viewer: Viewer): Promise<ThemeCounts[]> {
+const queryThemeCounts = defineQuery((database, viewer: Placeholders<CountParameters>) => {
   const excluded = database
     .select({
       theme: builderThemeCounts.theme,
@@ -73,19 +80,23 @@ function listThemeCounts({ database }: Context, viewer: Viewer): Promise<ThemeCo
     })
     .from(themeCounts)
     .leftJoin(excluded, eq(excluded.theme, themeCounts.theme));
-}
+});
 
 /** A theme's cover is its newest build. */
+const queryThemeCovers = defineQuery((database, { userId, slugs }: Placeholders<CoverParameters>) =>
+  selectBuildSummaries(database).where(sql`${builds.id} = any(array(
+    select (
+      select id from ${builds} where theme = slug and ${matchListedBuilds({ userId })}
+      order by published_at desc, id desc limit 1
+    ) from unnest(array[${sql.join(slugs, sql`, `)}]::theme[]) as slug))`)
+);
+
 async function listThemeCovers(
   context: Context,
   viewer: Viewer,
   slugs: ThemeSlug[]
 ): Promise<BuildSummary[]> {
-  const rows = await selectBuildSummaries(context.database).where(sql`${builds.id} = any(array(
-    select (
-      select id from ${builds} where theme = slug and ${matchListedBuilds(viewer)}
-      order by published_at desc, id desc limit 1
-    ) from unnest(${sql.param(slugs)}::theme[]) as slug))`);
+  const rows = await queryThemeCovers(context.database, { userId: viewer.userId, slugs });
   return rows.map((row) => mapBuildSummary(context, viewer, row));
 }
 

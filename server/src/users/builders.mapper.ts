@@ -1,6 +1,6 @@
 import { eq, type SQL, sql } from 'drizzle-orm';
 
-import type { Viewer } from '../builds/buildVisibility.js';
+import type { Viewer, ViewerParameters } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import { builderThemeCounts } from '../shared/database/tables/derived.js';
 import { follows } from '../shared/database/tables/relationships.js';
@@ -16,13 +16,13 @@ type BuilderColumns = typeof USER_SUMMARY_COLUMNS & {
 type BuilderRow = UserSummaryRow & Pick<Builder, 'buildCount' | 'isFollowing'>;
 
 /** Matches the rows of `users` that the viewer follows. */
-export function matchFollowedUsers({ userId }: Viewer): SQL<boolean> {
+export function matchFollowedUsers({ userId }: ViewerParameters): SQL<boolean> {
   return sql`exists (select from ${follows}
     where follower_id = ${userId} and ${eq(follows.followeeId, users.id)})`;
 }
 
 /** The columns of a row in a list of builders, for a query on `users`. */
-export function getBuilderColumns(viewer: Viewer): BuilderColumns {
+export function getBuilderColumns(viewer: ViewerParameters): BuilderColumns {
   return {
     ...USER_SUMMARY_COLUMNS,
     buildCount: sql`(select coalesce(sum(build_count), 0)::integer from ${builderThemeCounts}

@@ -1,6 +1,7 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
+import type { Placeholders } from '../database/preparedQuery.js';
 import { ApiError } from '../errors/ApiError.js';
 
 export const DEFAULT_PAGE_SIZE = 20;
@@ -9,6 +10,12 @@ export const DEFAULT_PAGE_SIZE = 20;
 export interface CursorPosition {
   time: Date;
   id: string;
+}
+
+/** A decoded cursor as query parameters. Both are absent for the first page. */
+export interface CursorParameters {
+  cursorTime?: string;
+  cursorId?: string;
 }
 
 export interface Page<Item> {
@@ -39,15 +46,28 @@ export function decodeCursor(cursor: string): CursorPosition {
   return { time: new Date(Number(epochMs)), id };
 }
 
-/** Matches the rows after `cursor`; an absent or empty cursor means the first page. */
+/** An absent or empty `cursor` means the first page. */
+export function getCursorParameters(cursor: string | undefined): CursorParameters {
+  if (!cursor) return {};
+  const { time, id } = decodeCursor(cursor);
+  return { cursorTime: time.toISOString(), cursorId: id };
+}
+
+export function matchRowsAfterPosition(
+  timeColumn: SQLWrapper,
+  idColumn: SQLWrapper,
+  { cursorTime, cursorId }: CursorParameters | Placeholders<CursorParameters>
+): SQL | undefined {
+  if (!cursorTime) return undefined;
+  return sql`(${timeColumn}, ${idColumn}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`;
+}
+
 export function matchRowsAfterCursor(
   timeColumn: SQLWrapper,
   idColumn: SQLWrapper,
   cursor: string | undefined
 ): SQL | undefined {
-  if (!cursor) return undefined;
-  const { time, id } = decodeCursor(cursor);
-  return sql`(${timeColumn}, ${idColumn}) < (${time.toISOString()}::timestamptz, ${id}::uuid)`;
+  return matchRowsAfterPosition(timeColumn, idColumn, getCursorParameters(cursor));
 }
 
 /** `rows` must come from a query with limit `pageSize + 1`: the extra row signals a next page. */
