@@ -26,7 +26,7 @@ import {
   type Viewer,
 } from './buildVisibility.js';
 
-/** Each row signs three media URLs, so a larger page delays other requests. */
+/** Each row signs two media grants, so a larger page delays other requests. */
 const OWN_BUILD_PAGE_SIZE = 30;
 
 interface OwnBuildParameters extends CursorParameters {

@@ -1,6 +1,6 @@
 import type { Context } from '../context.js';
 import type { JobStatus } from '../jobs/jobProgress.js';
-import { createMediaUrl } from '../media/mediaUrls.js';
+import { createMediaUrl, createThumbnailUrls } from '../media/mediaUrls.js';
 import { mapPhotos } from '../photos/photos.mapper.js';
 import { type BuildRow, builds } from '../shared/database/tables/builds.js';
 import type { CollectionRow } from '../shared/database/tables/collections.js';
@@ -60,14 +60,15 @@ function mapSummaryFields(
   build: BuildSummaryRow['build'],
   owner: UserSummary
 ): BuildSummary {
+  const { thumbnailUrl, smallThumbnailUrl } = createThumbnailUrls(context, viewer, build);
   return {
     id: build.id,
     title: build.title,
     theme: build.theme,
     setNumber: build.setNumber,
     pieceCount: build.pieceCount,
-    thumbnailUrl: createMediaUrl(context, viewer, build.thumbnailKey),
-    smallThumbnailUrl: createMediaUrl(context, viewer, build.smallThumbnailKey),
+    thumbnailUrl,
+    smallThumbnailUrl,
     owner,
     publishedAt: build.publishedAt?.toISOString() ?? null,
     hidden: build.hidden,

@@ -90,6 +90,17 @@ describe('a media URL', () => {
     expect((await fetchBuild(server, viewer, build)).modelUrl).toBe(build.modelUrl);
   });
 
+  it.each(['thumbnailUrl', 'smallThumbnailUrl'])('returns 200 for %s', async (fieldName) => {
+    expect((await requestMedia(server, build[fieldName])).statusCode).toBe(200);
+  });
+
+  it("returns 404 for a thumbnail with the grant of another build's thumbnail", async () => {
+    const otherBuild = await fetchBuild(server, viewer, await createPublishedBuild(server, owner));
+    const url = build.thumbnailUrl.split('?')[0] + new URL(otherBuild.thumbnailUrl).search;
+
+    expect((await requestMedia(server, url)).statusCode).toBe(404);
+  });
+
   it.each([
     ['has no grant', () => build.modelUrl.split('?')[0]],
     [
