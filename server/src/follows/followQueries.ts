@@ -2,6 +2,7 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 
 import { matchExcludedUsers, matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { followerCounts } from '../shared/database/tables/derived.js';
 import { follows } from '../shared/database/tables/relationships.js';
 import { users } from '../shared/database/tables/users.js';
@@ -21,6 +22,11 @@ interface FollowSummary {
   isFollowing: boolean;
 }
 
+interface FollowSummaryParameters {
+  userId: string;
+  viewerId: Viewer['userId'];
+}
+
 const COLUMNS_BY_DIRECTION = {
   followers: { profileColumn: follows.followeeId, listedColumn: follows.followerId },
   following: { profileColumn: follows.followerId, listedColumn: follows.followeeId },
@@ -32,30 +38,37 @@ interface FollowListOptions {
   cursor?: string;
 }
 
+const queryFollowSummary = defineQuery(
+  (database, { userId, viewerId }: Placeholders<FollowSummaryParameters>) => {
+    const viewer = { userId: viewerId };
+    // Compared with `users.id` instead of the value `userId`, PostgreSQL would assume an average
+    // number of followers and read every follower of a popular builder.
+    const excludedFollowerCount = database.$count(
+      follows,
+      and(eq(follows.followeeId, userId), matchExcludedUsers(follows.followerId, viewer))
+    );
+    return database
+      .select({
+        followerCount: sql<number>`coalesce(${followerCounts.followerCount}, 0) - ${excludedFollowerCount}::integer`,
+        followingCount: database.$count(
+          follows,
+          and(eq(follows.followerId, userId), matchVisibleUsers(follows.followeeId, viewer))
+        ),
+        isFollowing: matchFollowedUsers(viewer),
+      })
+      .from(users)
+      .leftJoin(followerCounts, eq(followerCounts.userId, users.id))
+      .where(eq(users.id, userId));
+  }
+);
+
 /** The counts equal the lengths of the two lists as this viewer sees them. */
 export async function getFollowSummary(
   { database }: Context,
   viewer: Viewer,
   userId: string
 ): Promise<FollowSummary> {
-  // Compared with `users.id` instead of the value `userId`, PostgreSQL would assume an average
-  // number of followers and read every follower of a popular builder.
-  const excludedFollowerCount = database.$count(
-    follows,
-    and(eq(follows.followeeId, userId), matchExcludedUsers(follows.followerId, viewer))
-  );
-  const [summary] = await database
-    .select({
-      followerCount: sql<number>`coalesce(${followerCounts.followerCount}, 0) - ${excludedFollowerCount}::integer`,
-      followingCount: database.$count(
-        follows,
-        and(eq(follows.followerId, userId), matchVisibleUsers(follows.followeeId, viewer))
-      ),
-      isFollowing: matchFollowedUsers(viewer),
-    })
-    .from(users)
-    .leftJoin(followerCounts, eq(followerCounts.userId, users.id))
-    .where(eq(users.id, userId));
+  const [summary] = await queryFollowSummary(database, { userId, viewerId: viewer.userId });
   return summary;
 }
 

@@ -1,17 +1,36 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type Placeholder, type SQL } from 'drizzle-orm';
 
-import { matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
+import {
+  matchVisibleUsers,
+  type Viewer,
+  type ViewerParameters,
+} from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { handleSchema } from './users.schemas.js';
 
-/** Matches nobody for a malformed, unknown, deleted or blocked `handle`. */
-export function matchVisibleHandle(handle: string, viewer: Viewer): SQL | undefined {
-  const parsedHandle = handleSchema.safeParse(handle);
-  if (!parsedHandle.success) return sql`false`;
-  return and(eq(users.handle, parsedHandle.data), matchVisibleUsers(users.id, viewer));
+interface HandleParameters {
+  handle: string;
+  viewerId: Viewer['userId'];
 }
+
+/** `handle` must be normalized. Matches nobody if it is unknown, deleted or blocked. */
+export function matchVisibleHandle(
+  handle: string | Placeholder,
+  viewer: ViewerParameters
+): SQL | undefined {
+  return and(eq(users.handle, handle), matchVisibleUsers(users.id, viewer));
+}
+
+const queryVisibleUser = defineQuery(
+  (database, { handle, viewerId }: Placeholders<HandleParameters>) =>
+    database
+      .select()
+      .from(users)
+      .where(matchVisibleHandle(handle, { userId: viewerId }))
+);
 
 export function createUserNotFoundError(): ApiError {
   return new ApiError('not_found', 'No visible user has this handle or id');
@@ -22,7 +41,12 @@ export async function getVisibleUser(
   viewer: Viewer,
   handle: string
 ): Promise<UserRow> {
-  const [user] = await database.select().from(users).where(matchVisibleHandle(handle, viewer));
+  const parsedHandle = handleSchema.safeParse(handle);
+  if (!parsedHandle.success) throw createUserNotFoundError();
+  const [user] = await queryVisibleUser(database, {
+    handle: parsedHandle.data,
+    viewerId: viewer.userId,
+  });
   if (!user) throw createUserNotFoundError();
   return user;
 }
