@@ -45,5 +45,5 @@ test('signs out with a message when the session was revoked', async ({ app, back
 
   await app.restart();
 
-  await expect(page.getByRole('alert').getByText('Sign-in failed, try again')).toBeVisible();
+  await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
 });

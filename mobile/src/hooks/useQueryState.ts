@@ -38,7 +38,9 @@ export function useQueryState<Data>(result: QueryResult<Data>): QueryState<Data>
 
   const lastError = result.error ? toApiError(result.error) : undefined;
   const isNotFound = lastError?.code === 'not_found';
-  const isLoading = isFetching && data === undefined && !isNotFound;
-  const error = isLoading ? undefined : lastError;
+  // A screen still renders while Sign-in replaces it, and only Sign-in reports why.
+  const hasSessionEnded = lastError?.code === 'session_ended';
+  const isLoading = (isFetching || hasSessionEnded) && data === undefined && !isNotFound;
+  const error = isLoading || hasSessionEnded ? undefined : lastError;
   return { data, isLoading, error, isNotFound, isRefreshing, refresh };
 }

@@ -3,6 +3,7 @@ export const errors = {
   api: {
     network_error: "Couldn't connect. Check your connection and try again.",
     request_timeout: 'That took too long. Try again.',
+    session_ended: "That didn't go through, because you were signed out.",
     unknown_error: 'Something went wrong. Try again.',
     internal_error: 'Something went wrong on our side. Try again.',
     service_unavailable: "Brickorbit isn't available right now. Try again in a moment.",

@@ -5,7 +5,8 @@ import { SessionExpiredError } from '~/services/api/ApiClient';
 import type { ErrorCode, ErrorResponse } from './generated/endpoints';
 
 /** The server's codes, and the app's own for a request that got no usable response. */
-export type ApiErrorCode = ErrorCode | 'network_error' | 'request_timeout' | 'unknown_error';
+export type ApiErrorCode =
+  ErrorCode | 'network_error' | 'request_timeout' | 'session_ended' | 'unknown_error';
 
 /** The error of every query and mutation. A plain object, because the store holds it. */
 export interface ApiError extends Pick<ErrorResponse, 'fields' | 'receivedBytes'> {
@@ -53,7 +54,7 @@ export function toApiError(error: unknown): ApiError {
     return convertAxiosError(error);
   }
   if (error instanceof SessionExpiredError) {
-    return { status: 401, code: 'unauthorized' };
+    return { status: 401, code: 'session_ended' };
   }
   return isApiError(error) ? error : { status: null, code: 'unknown_error' };
 }

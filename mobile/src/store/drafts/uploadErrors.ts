@@ -6,6 +6,7 @@ const TRANSIENT_CODES: ApiErrorCode[] = [
   'photos_incomplete',
   'rate_limited',
   'request_timeout',
+  'session_ended',
   'unauthorized',
   'upload_closed',
 ];
