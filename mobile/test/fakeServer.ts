@@ -27,6 +27,11 @@ export function createFailure(status: number, code: ErrorCode, details?: Partial
   return new FakeFailure(status, { code, message: code, ...details });
 }
 
+/** A stub for a request whose response never arrives. */
+export function dropResponse(): never {
+  throw new AxiosError('The connection was closed', AxiosError.ERR_NETWORK);
+}
+
 function parseRequest({ method, url, params, data, headers }: InternalAxiosRequestConfig) {
   const definedParams = Object.entries(params ?? {}).filter(
     ([, value]) => value !== undefined && value !== null

@@ -8,7 +8,7 @@ import { createModelCache } from '~/services/files/modelCache';
 import type { Account } from '~/store/api';
 
 import { createAccount } from './factories';
-import { createFakeServer } from './fakeServer';
+import { createFailure, createFakeServer } from './fakeServer';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { createMockAr } from './mockAr';
@@ -77,4 +77,10 @@ export function createFakeServices({
   } satisfies Services;
 
   return { ...services, server, secureStorage };
+}
+
+/** Makes the next `GET /me` end the session. */
+export function revokeSession(server: FakeServices['server']) {
+  server.stubRoute('GET /me', createFailure(401, 'unauthorized'));
+  server.stubRoute('POST /auth/refresh', createFailure(401, 'unauthorized'));
 }

@@ -41,6 +41,9 @@ export function createRootReducer(services: Services): Reducer<RootState> {
     }),
     preferences: persistSlice(preferencesSlice, services, { version: 1 }),
     recentSearches: persistSlice(recentSearchesSlice, services, { version: 1 }),
-    session: persistSlice(sessionSlice, services, { version: 1, whitelist: ['account'] }),
+    session: persistSlice(sessionSlice, services, {
+      version: 1,
+      whitelist: ['account', 'mayAccountBeDeleted'],
+    }),
   });
 }

@@ -1,12 +1,16 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { api } from './api';
+import { purchasePlan } from './billing/billingThunks';
 import { selectAppearance, setAppearance } from './preferencesSlice';
+import { selectAccount } from './sessionSlice';
 import { signOut } from './sessionThunks';
 import { setPreviewControls } from '../../dev/previewControls';
-import { createBuild } from '../../test/factories';
+import { createBillingServices } from '../../test/billingFactories';
+import { createDeferredResponse } from '../../test/communityFactories';
+import { createAccount, createBuild } from '../../test/factories';
 import { createFailure } from '../../test/fakeServer';
-import { createFakeServices } from '../../test/fakeServices';
+import { createFakeServices, revokeSession } from '../../test/fakeServices';
 import { startStore, waitUntilPersisted } from '../../test/startStore';
 
 const DRAFT_PHOTO_URI = 'file:///documents/accounts/user-1/front.jpg';
@@ -54,8 +58,7 @@ describe('the session', () => {
 
   it('deletes models but keeps drafts when the session expires', async () => {
     const { services, store, listFileUris } = await startSignedInStore();
-    services.server.stubRoute('GET /me', createFailure(401, 'unauthorized'));
-    services.server.stubRoute('POST /auth/refresh', createFailure(401, 'unauthorized'));
+    revokeSession(services.server);
 
     await store.dispatch(api.endpoints.getAccount.initiate(undefined, { forceRefetch: true }));
 
@@ -81,6 +84,23 @@ describe('the session', () => {
     await store.dispatch(api.endpoints.createJob.initiate({ id: 'build-1' }, { track: false }));
 
     expect(store.getState().library.buildsById).toEqual({});
+  });
+
+  it('keeps a purchased plan when an earlier account request answers last', async () => {
+    const services = createBillingServices('free');
+    const store = await startStore(services);
+    const earlyResponse = createDeferredResponse();
+    services.server.stubRoute('GET /me', earlyResponse.handleRequest);
+    const earlyRequest = store.dispatch(
+      api.endpoints.getAccount.initiate(undefined, { forceRefetch: true })
+    );
+    await store.dispatch(purchasePlan('builder'));
+    services.server.stubRoute('GET /me', createFailure(503, 'service_unavailable'));
+
+    earlyResponse.sendResponse(createAccount());
+    await earlyRequest;
+
+    expect(selectAccount(store.getState()).plan.id).toBe('builder');
   });
 
   it('gives crash reporting the user id only while signed in', async () => {

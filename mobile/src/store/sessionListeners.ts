@@ -19,7 +19,7 @@ export function addSessionListeners(startListening: AppStartListening): void {
       // This also aborts the running requests, so that no response reaches the next account.
       dispatch(api.util.resetApiState());
       const deletions = [modelCache.deleteAllModels(), files.clearImageCache()];
-      if (reason === 'signedOut' && accountId) {
+      if (reason !== 'expired' && accountId) {
         deletions.push(files.documents.deleteDirectory(getAccountDirectory(accountId)));
       }
       await Promise.all(deletions);

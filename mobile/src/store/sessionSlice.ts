@@ -2,20 +2,53 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { type Account, api } from './api';
 
-export interface SessionState {
+/** `failed` follows both a failed attempt and an expired session. */
+export type SignInNotice = 'failed' | 'accountDeleted';
+
+interface SessionState {
   status: 'restoring' | 'signedOut' | 'signedIn';
   /** The last account received. It is persisted, so that the app opens offline. */
   account: Account | null;
-  hasSignInFailed: boolean;
+  /** The running `getAccount` began before a mutation and is ignored. Its tags start another. */
+  isAccountRequestStale: boolean;
+  /** `deleteAccount` was sent, and the account has not been received since. It is persisted. */
+  mayAccountBeDeleted: boolean;
+  signInNotice: SignInNotice | null;
 }
 
-export interface SessionEnd {
+interface SessionEnd {
   accountId: string | null;
   /** After `expired` the user did not choose to leave, so the account's drafts must be kept. */
-  reason: 'signedOut' | 'expired';
+  reason: 'signedOut' | 'expired' | 'accountDeleted';
 }
 
-const initialState: SessionState = { status: 'restoring', account: null, hasSignInFailed: false };
+const initialState: SessionState = {
+  status: 'restoring',
+  account: null,
+  isAccountRequestStale: false,
+  mayAccountBeDeleted: false,
+  signInNotice: null,
+};
+
+const NOTICES_BY_REASON: Record<SessionEnd['reason'], SignInNotice | null> = {
+  signedOut: null,
+  expired: 'failed',
+  accountDeleted: 'accountDeleted',
+};
+
+const { endpoints } = api;
+
+const isChangedAccountResponse = isAnyOf(
+  endpoints.saveProfile.matchFulfilled,
+  endpoints.uploadAvatar.matchFulfilled,
+  endpoints.deleteAvatar.matchFulfilled,
+  endpoints.submitPurchase.matchFulfilled
+);
+
+const isUnconfirmedDeletion = isAnyOf(
+  endpoints.deleteAccount.matchPending,
+  endpoints.deleteAccount.matchRejected
+);
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -23,42 +56,58 @@ export const sessionSlice = createSlice({
   reducers: {
     sessionStarted(state) {
       state.status = 'signedIn';
-      state.hasSignInFailed = false;
+      state.signInNotice = null;
     },
     sessionEnded: (_state, { payload }: PayloadAction<SessionEnd>): SessionState => ({
+      ...initialState,
       status: 'signedOut',
-      account: null,
-      hasSignInFailed: payload.reason === 'expired',
+      signInNotice: NOTICES_BY_REASON[payload.reason],
     }),
     signInStarted(state) {
-      state.hasSignInFailed = false;
+      state.signInNotice = null;
     },
     signInFailed(state) {
-      state.hasSignInFailed = true;
+      state.signInNotice = 'failed';
     },
   },
   extraReducers: (builder) => {
-    const isAccountResponse = isAnyOf(
-      api.endpoints.getAccount.matchFulfilled,
-      api.endpoints.saveProfile.matchFulfilled,
-      api.endpoints.uploadAvatar.matchFulfilled,
-      api.endpoints.deleteAvatar.matchFulfilled,
-      api.endpoints.submitPurchase.matchFulfilled
-    );
-    builder.addMatcher(isAccountResponse, (state, { payload }) => {
-      if (state.status === 'signedIn') {
-        state.account = payload;
-      }
-    });
+    builder
+      .addMatcher(endpoints.getAccount.matchPending, (state) => {
+        state.isAccountRequestStale = false;
+      })
+      .addMatcher(endpoints.getAccount.matchFulfilled, (state, { payload }) => {
+        if (state.status === 'signedIn' && !state.isAccountRequestStale) {
+          state.account = payload;
+          state.mayAccountBeDeleted = false;
+        }
+      })
+      .addMatcher(isChangedAccountResponse, (state, { payload }) => {
+        if (state.status === 'signedIn') {
+          state.account = payload;
+          state.isAccountRequestStale = true;
+        }
+      })
+      .addMatcher(isUnconfirmedDeletion, (state) => {
+        if (state.status === 'signedIn') {
+          state.mayAccountBeDeleted = true;
+          state.isAccountRequestStale = true;
+        }
+      });
   },
   selectors: {
     selectSessionStatus: (state) => state.status,
     selectAccount: (state) => state.account,
     selectAccountId: (state) => state.account?.id ?? null,
-    selectHasSignInFailed: (state) => state.hasSignInFailed,
+    selectMayAccountBeDeleted: (state) => state.mayAccountBeDeleted,
+    selectSignInNotice: (state) => state.signInNotice,
   },
 });
 
 export const { sessionStarted, sessionEnded, signInStarted, signInFailed } = sessionSlice.actions;
-export const { selectSessionStatus, selectAccount, selectAccountId, selectHasSignInFailed } =
-  sessionSlice.selectors;
+export const {
+  selectSessionStatus,
+  selectAccount,
+  selectAccountId,
+  selectMayAccountBeDeleted,
+  selectSignInNotice,
+} = sessionSlice.selectors;

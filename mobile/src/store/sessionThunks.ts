@@ -1,6 +1,7 @@
-import { toApiError } from './api';
+import { type Account, api, toApiError } from './api';
 import {
   selectAccountId,
+  selectMayAccountBeDeleted,
   selectSessionStatus,
   sessionEnded,
   sessionStarted,
@@ -52,9 +53,25 @@ export const signOut =
     await api.endSession().catch(crashReporting.reportError);
   };
 
+/** Bypasses the query cache. The response also updates the stored account. */
+export const fetchAccount = (): AppThunk<Promise<Account>> => (dispatch) =>
+  dispatch(
+    api.endpoints.getAccount.initiate(undefined, { forceRefetch: true, subscribe: false })
+  ).unwrap();
+
+/**
+ * The deletion revokes the session. If its response is lost, that revocation is the only evidence
+ * of it, so the session is first shown to be valid.
+ */
+export const deleteAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
+  await dispatch(fetchAccount());
+  await dispatch(api.endpoints.deleteAccount.initiate(undefined, { track: false })).unwrap();
+};
+
 export const expireSession = (): AppThunk => (dispatch, getState) => {
   // A request that was in flight during a sign-out also finds no refresh token.
   if (selectSessionStatus(getState()) === 'signedIn') {
-    dispatch(sessionEnded({ accountId: selectAccountId(getState()), reason: 'expired' }));
+    const reason = selectMayAccountBeDeleted(getState()) ? 'accountDeleted' : 'expired';
+    dispatch(sessionEnded({ accountId: selectAccountId(getState()), reason }));
   }
 };

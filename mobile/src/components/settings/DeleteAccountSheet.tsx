@@ -7,9 +7,8 @@ import { MutationSheet } from '~/components/overlays/MutationSheet';
 import { Notice } from '~/components/states/Notice';
 import { useManageSubscription } from '~/hooks/billing/useManageSubscription';
 import { useAccount } from '~/hooks/useAccount';
-import { useDeleteAccountMutation } from '~/store/api';
 import { useAppDispatch } from '~/store/hooks';
-import { signOut } from '~/store/sessionThunks';
+import { deleteAccount, signOut } from '~/store/sessionThunks';
 
 type DeleteAccountSheetProps = { onClose: () => void };
 
@@ -18,7 +17,6 @@ export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps): ReactE
   const { plan } = useAccount();
   const dispatch = useAppDispatch();
   const manageSubscription = useManageSubscription();
-  const [deleteAccount] = useDeleteAccountMutation();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   return (
@@ -30,7 +28,7 @@ export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps): ReactE
       confirmIcon="trash-can-outline"
       isConfirmDisabled={!isAcknowledged}
       successMessage={t('done')}
-      onSubmit={() => deleteAccount().unwrap()}
+      onSubmit={() => dispatch(deleteAccount())}
       onSuccess={() => dispatch(signOut())}
       onClose={onClose}>
       {/* A Free account can have a subscription whose renewal the store is still retrying. */}

@@ -1,19 +1,18 @@
 import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '~/store/hooks';
-import { selectHasSignInFailed } from '~/store/sessionSlice';
+import { selectSignInNotice, type SignInNotice } from '~/store/sessionSlice';
 import { signIn } from '~/store/sessionThunks';
 
 interface SignInState {
   isSigningIn: boolean;
-  /** The last attempt failed, or the previous session expired. */
-  hasFailed: boolean;
+  notice: SignInNotice | null;
   startSignIn: () => Promise<void>;
 }
 
 export function useSignIn(): SignInState {
   const dispatch = useAppDispatch();
-  const hasFailed = useAppSelector(selectHasSignInFailed);
+  const notice = useAppSelector(selectSignInNotice);
   const [isSigningIn, setIsSigningIn] = useState(false);
 
   async function startSignIn(): Promise<void> {
@@ -22,5 +21,5 @@ export function useSignIn(): SignInState {
     setIsSigningIn(false);
   }
 
-  return { isSigningIn, hasFailed, startSignIn };
+  return { isSigningIn, notice, startSignIn };
 }

@@ -15,8 +15,8 @@ import { LegalNote } from '~/views/auth/LegalNote';
 import { SignInArtwork } from '~/views/auth/SignInArtwork';
 
 export function SignInScreen(): ReactElement {
-  const { t } = useTranslation(['auth', 'common', 'errors']);
-  const { isSigningIn, hasFailed, startSignIn } = useSignIn();
+  const { t } = useTranslation(['auth', 'common', 'errors', 'settings']);
+  const { isSigningIn, notice, startSignIn } = useSignIn();
   const isOnline = useIsOnline();
 
   return (
@@ -40,7 +40,14 @@ export function SignInScreen(): ReactElement {
               message={t('signIn.offline')}
             />
           )}
-          {isOnline && hasFailed && (
+          {notice === 'accountDeleted' && (
+            <Notice
+              tone="success"
+              icon="check-circle-outline"
+              message={t('settings:deleteAccount.done')}
+            />
+          )}
+          {isOnline && notice === 'failed' && (
             <Notice
               tone="danger"
               icon="alert-circle-outline"

@@ -63,6 +63,8 @@ export const api = pagedApi.enhanceEndpoints({
     deleteCollection: { invalidatesTags: BUILD_TAGS },
     followUser: { invalidatesTags: ['Builder', 'FollowingFeed'] },
     unfollowUser: { invalidatesTags: ['Builder', 'FollowingFeed'] },
+    // After a lost response, the next account request shows whether the deletion happened.
+    deleteAccount: { invalidatesTags: (_result, error) => (error ? ['Account'] : []) },
     createReport: { invalidatesTags: ['Report'] },
     dismissReports: { invalidatesTags: ['Report'] },
     hideBuild: { invalidatesTags: [...BUILD_TAGS, 'Report'] },

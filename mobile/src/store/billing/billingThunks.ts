@@ -4,6 +4,7 @@ import { isHigherPlan } from '~/utils/billing/isHigherPlan';
 import { recordStoreFailure } from './recordStoreFailure';
 import { api, type PlanId, toApiError } from '../api';
 import { selectAccount } from '../sessionSlice';
+import { fetchAccount } from '../sessionThunks';
 import type { AppThunk } from '../types';
 
 /**
@@ -85,9 +86,7 @@ export const restorePurchases =
         return await dispatch(submitEntitlement(entitlement));
       }
       // The account can have a plan that was bought with another store account.
-      const { plan } = await dispatch(
-        api.endpoints.getAccount.initiate(undefined, { forceRefetch: true, subscribe: false })
-      ).unwrap();
+      const { plan } = await dispatch(fetchAccount());
       return plan.id === 'free' ? 'notFound' : 'active';
     } catch (error) {
       recordStoreFailure(crashReporting, 'restore', error);

@@ -127,7 +127,7 @@ export const draftsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(sessionEnded, (state, { payload }) => {
-      if (payload.reason === 'signedOut') {
+      if (payload.reason !== 'expired') {
         const isOfOtherAccount = ({ accountId }: Draft | QueuedDeletion): boolean =>
           accountId !== payload.accountId;
         state.items = state.items.filter(isOfOtherAccount);
