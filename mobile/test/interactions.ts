@@ -7,6 +7,15 @@ export async function pressControl(name: string, role = 'button') {
   await act(async () => {});
 }
 
+/** Both presses arrive before the next render, as those of a double tap can. */
+export async function pressTwice(name: string) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
 export function typeText(label: string, text: string) {
   return act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 }

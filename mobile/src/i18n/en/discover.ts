@@ -4,6 +4,9 @@ export const discover = {
     everyone: 'Everyone',
     following: 'Following',
     suggestedBuilders: 'Builders to follow',
+    feedReadyTitle: 'Your feed is ready',
+    feedReadyMessage: 'Follow more builders, or see what they have built.',
+    showFeed: 'See their builds',
   },
   card: {
     label: '{{title}}, by @{{handle}}',

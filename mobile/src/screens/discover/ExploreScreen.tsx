@@ -42,7 +42,8 @@ export function ExploreScreen(): ReactElement {
         />
       </Filters>
       <QueryBanner queries={[feed.list]} />
-      <FeedView feed={feed} />
+      {/* Each filter starts at the top. */}
+      <FeedView key={`${feed.audience}:${feed.themeSlug}`} feed={feed} />
     </Screen>
   );
 }

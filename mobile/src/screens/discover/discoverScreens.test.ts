@@ -9,7 +9,7 @@ import {
 } from '../../../test/communityFactories';
 import { createBuildSummary, createPage } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
-import { advanceTime, pressControl } from '../../../test/interactions';
+import { advanceTime, pressControl, pressTwice } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 const CARD_LABEL = 'Small Cottage, by @mira_builds';
@@ -48,12 +48,8 @@ describe('Explore', () => {
 
   it('opens a build once when its card is pressed twice', async () => {
     const { navigation } = await renderFeed();
-    const card = await screen.findByLabelText(CARD_LABEL);
 
-    await act(async () => {
-      fireEvent.press(card);
-      fireEvent.press(card);
-    });
+    await pressTwice(CARD_LABEL);
 
     expect(navigation.getRootState().routes.map(({ name }) => name)).toEqual([
       'Tabs',
@@ -69,6 +65,37 @@ describe('Explore', () => {
 
     expect(await screen.findByRole('button', { name: 'Follow @tomek' })).toBeEnabled();
     expect(screen.getByText('No builds yet')).toBeOnTheScreen();
+  });
+
+  async function followSuggestedBuilder() {
+    const { services } = await renderApp(createCommunityServices());
+    const otherBuilder = createBuilder({ id: 'user-3', handle: 'noor' });
+    services.server.stubRoute('GET /builders/suggested', {
+      items: [createBuilder(), otherBuilder],
+    });
+    await pressControl('Following', 'tab');
+    await screen.findByText('Builders to follow');
+    services.server.stubRoute('POST /follows', null);
+    services.server.stubRoute('GET /builders/suggested', { items: [otherBuilder] });
+    services.server.stubRoute('GET /feed', createPage([createBuildSummary()]));
+    await pressControl('Follow @tomek');
+    await advanceTime(100);
+  }
+
+  it('keeps every suggestion after one builder is followed', async () => {
+    await followSuggestedBuilder();
+
+    expect(screen.getByLabelText('Following @tomek')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Follow @noor')).toBeOnTheScreen();
+  });
+
+  it('replaces the suggestions with the feed on "See their builds"', async () => {
+    await followSuggestedBuilder();
+
+    await pressControl('See their builds');
+
+    expect(await screen.findByLabelText(CARD_LABEL)).toBeOnTheScreen();
+    expect(screen.queryByText('Builders to follow')).toBeNull();
   });
 
   it('loads the feed on Retry after a server error', async () => {

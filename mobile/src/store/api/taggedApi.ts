@@ -10,6 +10,7 @@ const ALL_TAGS = [
   'Builder',
   'FollowingFeed',
   'Report',
+  'SuggestedBuilders',
 ] as const;
 
 type Tag = (typeof ALL_TAGS)[number];
@@ -45,7 +46,8 @@ export const api = pagedApi.enhanceEndpoints({
     getProfile: { providesTags: ['Builder'] },
     listFollowersPages: { providesTags: ['Builder'] },
     listFollowingPages: { providesTags: ['Builder'] },
-    listSuggestedBuilders: { providesTags: ['Builder'] },
+    // Not `Builder`: a refetch after each follow would drop that row and move the others.
+    listSuggestedBuilders: { providesTags: ['SuggestedBuilders'] },
     listBlockedUsers: { providesTags: ['Builder'] },
     listReportsPages: { providesTags: ['Report'] },
 

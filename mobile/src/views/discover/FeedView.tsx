@@ -6,9 +6,10 @@ import { NoBuildsState } from '~/components/discover/NoBuildsState';
 import { PagedList } from '~/components/layout/PagedList';
 import { ListPlaceholder } from '~/components/states/ListPlaceholder';
 import type { Feed } from '~/hooks/discover/useFeed';
+import { useFollowSuggestions } from '~/hooks/discover/useFollowSuggestions';
 import { useTabListRef } from '~/hooks/discover/useTabListRef';
 import type { BuildSummary } from '~/store/api';
-import { FollowingEmptyView } from '~/views/discover/FollowingEmptyView';
+import { FollowSuggestionsView } from '~/views/discover/FollowSuggestionsView';
 
 function renderCard({ item }: ListRenderItemInfo<BuildSummary>): ReactElement {
   return <FeedCard build={item} />;
@@ -18,21 +19,26 @@ type FeedViewProps = { feed: Feed };
 
 export function FeedView({ feed }: FeedViewProps): ReactElement {
   const listRef = useTabListRef<BuildSummary>();
-  const { list, audience, themeSlug } = feed;
+  const suggestions = useFollowSuggestions(feed);
+  const { list, themeSlug } = feed;
+
+  function refreshFeed(): void {
+    suggestions.closeSuggestions();
+    list.refresh();
+  }
 
   return (
     <PagedList
-      // Each filter starts at the top.
-      key={`${audience}:${themeSlug}`}
       ref={listRef}
       {...list.listProps}
-      data={list.items}
+      onRefresh={refreshFeed}
+      data={suggestions.areShown ? [] : list.items}
       keyExtractor={({ id }) => id}
       renderItem={renderCard}
       ListEmptyComponent={
         <ListPlaceholder list={list} skeleton={<FeedSkeleton />}>
-          {audience === 'following' ? (
-            <FollowingEmptyView feed={feed} />
+          {suggestions.areShown ? (
+            <FollowSuggestionsView feed={feed} suggestions={suggestions} />
           ) : (
             <NoBuildsState themeSlug={themeSlug} />
           )}
