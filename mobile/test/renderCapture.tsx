@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { act } from '@testing-library/react-native';
 
+import { addFocusGuard } from '~/navigation/addFocusGuard';
 import type { RootStackParamList } from '~/navigation/routes';
 import { BuildDetailsFormScreen } from '~/screens/capture/BuildDetailsFormScreen';
 import { CameraScreen } from '~/screens/capture/CameraScreen';
@@ -47,7 +48,9 @@ export async function renderCapture({
   services.server.stubRoute('GET /themes', { items: [] });
   stubUploadRoutes(services);
   const { navigation, store } = await renderWithProviders(
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: 'none' }}
+      UNSTABLE_router={addFocusGuard}>
       <Stack.Screen name="Tabs" component={CaptureScreen} />
       <Stack.Screen name="Camera" component={CameraScreen} />
       <Stack.Screen name="BuildDetailsForm" component={BuildDetailsFormScreen} />

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { act } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 
+import { addFocusGuard } from '~/navigation/addFocusGuard';
 import type { RootStackParamList } from '~/navigation/routes';
 
 import type { FakeServices } from './fakeServices';
@@ -20,7 +21,9 @@ export async function renderRoute<Name extends keyof RootStackParamList>(
   services: FakeServices
 ) {
   const result = await renderWithProviders(
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, animation: 'none' }}
+      UNSTABLE_router={addFocusGuard}>
       {[...new Set([...ROUTE_NAMES, name])].map((routeName) => (
         <Stack.Screen
           key={routeName}

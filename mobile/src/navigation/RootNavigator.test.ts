@@ -1,12 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createElement } from 'react';
+import { Linking, View } from 'react-native';
 
+import { RootNavigator } from '~/navigation/RootNavigator';
 import { api } from '~/store/api';
 import { deepLinkReceived } from '~/store/deepLinkSlice';
 
+import { createCommunityServices } from '../../test/communityFactories';
 import { createAccount } from '../../test/factories';
-import { createFailure } from '../../test/fakeServer';
-import { createFakeServices } from '../../test/fakeServices';
-import { pressControl } from '../../test/interactions';
+import { createFailure, dropResponse } from '../../test/fakeServer';
+import { createFakeServices, revokeSession } from '../../test/fakeServices';
+import { advanceTime, pressControl, pressTwice } from '../../test/interactions';
+import { renderWithProviders } from '../../test/render';
 import { renderApp } from '../../test/renderApp';
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
@@ -60,6 +65,60 @@ describe('RootNavigator', () => {
     await renderApp(services);
 
     expect(await screen.findByText('Sign-in failed, try again')).toBeOnTheScreen();
+  });
+
+  it('does not repeat the failure on the screen that closes after a revoked session', async () => {
+    const { services, store } = await renderApp(createCommunityServices());
+    revokeSession(services.server);
+
+    await act(async () => store.dispatch(api.util.invalidateTags(['Account'])));
+    await advanceTime(0);
+
+    expect(
+      screen.getAllByText('Sign-in failed, try again', { includeHiddenElements: true })
+    ).toHaveLength(1);
+    expect(screen.queryByText("That didn't load", { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('confirms on Sign-in an account deletion whose response was lost', async () => {
+    const { services, store } = await renderApp(createCommunityServices());
+    services.server.stubRoute('DELETE /me', dropResponse);
+    revokeSession(services.server);
+
+    await act(async () => store.dispatch(api.endpoints.deleteAccount.initiate()));
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+    expect(screen.queryByText('Sign-in failed, try again')).toBeNull();
+  });
+
+  it('closes one screen when Back is pressed twice', async () => {
+    const app = await renderApp();
+    await act(async () => app.navigation.navigate('Settings'));
+    await act(async () => app.navigation.navigate('About'));
+
+    await pressTwice('Back');
+
+    await waitForRoutes(app, ['Tabs', 'Settings']);
+  });
+
+  it('opens a launch link that arrived during the splash screen', async () => {
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('brickorbit://u/tomek');
+    const app = await renderWithProviders(createElement(View), createCommunityServices());
+
+    app.rerender(createElement(RootNavigator));
+
+    await waitForRoutes(app, ['Tabs', 'Profile']);
+  });
+
+  it('opens a link above an open screen', async () => {
+    const app = await renderApp(createCommunityServices());
+    await act(async () => app.navigation.navigate('About'));
+
+    await act(async () =>
+      app.store.dispatch(deepLinkReceived({ type: 'profile', handle: 'tomek' }))
+    );
+
+    await waitForRoutes(app, ['Tabs', 'About', 'Profile']);
   });
 
   it('opens the tabs after a failed account request is retried', async () => {

@@ -3,7 +3,9 @@ import type { ReactElement } from 'react';
 
 import { useSessionStage } from '~/hooks/session/useSessionStage';
 import { TabNavigator } from '~/navigation/TabNavigator';
+import { addFocusGuard } from '~/navigation/addFocusGuard';
 import type { RootStackParamList } from '~/navigation/routes';
+import { usePendingDeepLink } from '~/navigation/usePendingDeepLink';
 import { ArScreen } from '~/screens/ArScreen';
 import { SharedLinkScreen } from '~/screens/SharedLinkScreen';
 import { ViewerScreen } from '~/screens/ViewerScreen';
@@ -43,9 +45,10 @@ const FULL_SCREEN_OPTIONS: StackNavigationOptions = { animation: 'fade', gesture
 /** Only the routes of the current session stage exist, so a stage change also navigates. */
 export function RootNavigator(): ReactElement {
   const stage = useSessionStage();
+  usePendingDeepLink(stage === 'ready');
 
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS} UNSTABLE_router={addFocusGuard}>
       <Stack.Group screenOptions={STAGE_OPTIONS}>
         {stage === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {stage === 'loadingAccount' && (

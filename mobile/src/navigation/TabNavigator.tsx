@@ -7,8 +7,7 @@ import { useUploadQueue } from '~/hooks/drafts/useUploadQueue';
 import { useCompletionBanner } from '~/hooks/library/useCompletionBanner';
 import { useJobPolling } from '~/hooks/library/useJobPolling';
 import { TabBar } from '~/navigation/TabBar';
-import type { RootScreenProps, TabParamList } from '~/navigation/routes';
-import { usePendingDeepLink } from '~/navigation/usePendingDeepLink';
+import type { TabParamList } from '~/navigation/routes';
 import { CaptureScreen } from '~/screens/capture/CaptureScreen';
 import { ExploreScreen } from '~/screens/discover/ExploreScreen';
 import { SearchScreen } from '~/screens/discover/SearchScreen';
@@ -18,13 +17,12 @@ import { OwnProfileScreen } from '~/screens/profile/OwnProfileScreen';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 /** Stays mounted for as long as a user with a profile is signed in. */
-export function TabNavigator({ navigation }: RootScreenProps<'Tabs'>): ReactElement {
-  usePendingDeepLink(navigation);
+export function TabNavigator(): ReactElement {
   useOfflinePrefetch();
   useEntitlementSync();
   useUploadQueue();
   useJobPolling();
-  useCompletionBanner(navigation);
+  useCompletionBanner();
 
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>

@@ -46,11 +46,7 @@ export function usePaywall(): Paywall {
   const selectedPlanId = chosenPlanId ?? (currentPlanId === 'free' ? 'builder' : 'master');
   const purchase = usePurchase();
 
-  useUpgradeEffect(() => {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  });
+  useUpgradeEffect(() => navigation.goBack());
 
   return {
     ...purchase,

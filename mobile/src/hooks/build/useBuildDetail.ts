@@ -46,9 +46,7 @@ export function useBuildDetail(params: BuildParams): BuildDetail {
     closeSheet: () => setOpenSheetName(null),
     closeDeletedBuild() {
       setQueryAtDeletion(query);
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      navigation.goBack();
     },
   };
 }

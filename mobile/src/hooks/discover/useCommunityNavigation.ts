@@ -18,20 +18,13 @@ interface CommunityNavigation {
 export function useCommunityNavigation(): CommunityNavigation {
   const navigation = useNavigation<StackNavigationProp<RootStackParamList>>();
 
-  // The second press of a double tap arrives after the screen has lost focus.
-  const pushScreen: typeof navigation.push = (...pushArguments) => {
-    if (navigation.isFocused()) {
-      navigation.push(...pushArguments);
-    }
-  };
-
   return {
-    openBuild: (buildId) => pushScreen('BuildDetail', { buildId }),
+    openBuild: (buildId) => navigation.push('BuildDetail', { buildId }),
     openViewer: (buildId) => navigation.navigate('Viewer', { buildId }),
-    openProfile: (handle) => pushScreen('Profile', { handle }),
-    openFollowList: (params) => pushScreen('FollowList', params),
-    openCollection: (collectionId) => pushScreen('Collection', { collectionId }),
-    openSetTheme: (slug) => pushScreen('SetTheme', { slug }),
+    openProfile: (handle) => navigation.push('Profile', { handle }),
+    openFollowList: (params) => navigation.push('FollowList', params),
+    openCollection: (collectionId) => navigation.push('Collection', { collectionId }),
+    openSetTheme: (slug) => navigation.push('SetTheme', { slug }),
     openTab: (screen) => navigation.popTo('Tabs', { screen }),
   };
 }

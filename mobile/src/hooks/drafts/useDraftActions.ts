@@ -1,6 +1,6 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
+import { useRootNavigation } from '~/hooks/app/useRootNavigation';
 import type { Build } from '~/store/api';
 import { openDraft, startRetake } from '~/store/drafts/draftThunks';
 import { draftDeleted, draftMoved } from '~/store/drafts/draftsSlice';
@@ -18,24 +18,22 @@ interface DraftActions {
 
 export function useDraftActions(): DraftActions {
   const dispatch = useAppDispatch();
-  const navigation = useNavigation();
+  const { openTab } = useRootNavigation();
 
-  return useMemo(() => {
-    const openCapture = (): void =>
-      navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Capture' }));
-
-    return {
+  return useMemo(
+    () => ({
       continueDraft(draftId) {
         dispatch(openDraft(draftId));
-        openCapture();
+        openTab('Capture');
       },
       retakePhotos(failedBuild) {
         dispatch(startRetake(failedBuild));
-        openCapture();
+        openTab('Capture');
       },
       deleteDraft: (draftId) => dispatch(draftDeleted({ draftId })),
       moveDrafts: (draftIds, collectionId) =>
         draftIds.forEach((draftId) => dispatch(draftMoved({ draftId, collectionId }))),
-    };
-  }, [dispatch, navigation]);
+    }),
+    [dispatch, openTab]
+  );
 }

@@ -18,10 +18,10 @@ beforeEach(() => {
   jest.useFakeTimers();
 });
 
-function SessionHooks({ navigation }) {
+function SessionHooks() {
   useSyncLibraryQuery();
   useJobPolling();
-  useCompletionBanner(navigation);
+  useCompletionBanner();
   return null;
 }
 

@@ -4,16 +4,14 @@ import { useEffect, useRef } from 'react';
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import { LONG_TOAST_DURATION_MS, type ToastOptions } from '~/contexts/ToastContext';
 import { useIsAppActive } from '~/hooks/app/useIsAppActive';
+import { type RootNavigation, useRootNavigation } from '~/hooks/app/useRootNavigation';
 import { useToast } from '~/hooks/useToast';
 import { i18n } from '~/i18n';
-import type { RootScreenProps } from '~/navigation/routes';
 import { useAppDispatch, useAppSelector } from '~/store/hooks';
 import type { LibraryBuild } from '~/store/library/libraryBuild';
 import { completionsAnnounced, selectUnannouncedBuilds } from '~/store/library/librarySlice';
 import { sizes, spacing } from '~/styles/theme';
 import { formatCompletionMessage } from '~/utils/library/formatCompletionMessage';
-
-type RootNavigation = RootScreenProps<'Tabs'>['navigation'];
 
 const THUMBNAIL_STYLE = {
   width: sizes.target,
@@ -24,7 +22,7 @@ const THUMBNAIL_STYLE = {
 };
 
 function isBuildOpen(navigation: RootNavigation, buildId: string): boolean {
-  const params = navigation.getState().routes.at(-1)?.params;
+  const params = navigation.getCurrentParams();
   return params !== undefined && 'buildId' in params && params.buildId === buildId;
 }
 
@@ -34,10 +32,10 @@ function createBanner(builds: LibraryBuild[], navigation: RootNavigation): Toast
   const label = i18n.t('completion.view', { ns: 'build' });
   const [build] = builds;
   if (!build || builds.length > 1) {
-    const onPress = (): void => navigation.popTo('Tabs', { screen: 'MyBuilds' });
+    const onPress = (): void => navigation.openTab('MyBuilds');
     return { message, tone, action: { label, onPress } };
   }
-  const onPress = (): void => navigation.push('BuildDetail', { buildId: build.id });
+  const onPress = (): void => navigation.pushScreen('BuildDetail', { buildId: build.id });
   return {
     message,
     tone,
@@ -53,7 +51,8 @@ function createBanner(builds: LibraryBuild[], navigation: RootNavigation): Toast
 }
 
 /** Announces each finished job once. Jobs that end while a banner is showing share the next one. */
-export function useCompletionBanner(navigation: RootNavigation): void {
+export function useCompletionBanner(): void {
+  const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
   const isAppActive = useIsAppActive();

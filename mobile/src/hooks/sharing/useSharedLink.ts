@@ -34,7 +34,7 @@ export function useSharedLink(params: RootStackParamList['SharedLink']): QuerySt
       return;
     }
     if (hasAr) {
-      navigation.push('Ar', { buildId, linkToken, scalePercent });
+      navigation.navigate('Ar', { buildId, linkToken, scalePercent });
     } else {
       const action = { label: t('ar:locked.action'), onPress: openPaywall };
       showToast({ tone: 'info', message: t('link.arLocked'), action });

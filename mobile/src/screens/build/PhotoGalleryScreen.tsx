@@ -18,13 +18,6 @@ export function PhotoGalleryScreen({
   const query = useBuild(params);
   const photos = query.data?.photos;
 
-  // The closing gesture calls this on every frame.
-  function closeGallery(): void {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   return (
     <AppThemeProvider appearance="dark">
       <ThemedStatusBar />
@@ -33,7 +26,7 @@ export function PhotoGalleryScreen({
           <PhotoGalleryView
             photos={photos}
             initialIndex={params.initialIndex}
-            onClose={closeGallery}
+            onClose={navigation.goBack}
           />
         </Screen>
       ) : (

@@ -5,7 +5,7 @@ import { ModerationQueueScreen } from '~/screens/moderation/ModerationQueueScree
 import { createAccount, createBuildSummary, createPage } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
 import { createFakeServices } from '../../../test/fakeServices';
-import { pressControl } from '../../../test/interactions';
+import { pressControl, pressTwice } from '../../../test/interactions';
 import { renderRoute } from '../../../test/renderRoute';
 
 beforeEach(() => {
@@ -40,6 +40,14 @@ test('opens Build detail to inspect a reported build', async () => {
   await pressControl('Small Cottage, @mira_builds, 2 reports, Spam');
 
   expect(getRoutes().at(-1)).toEqual({ name: 'BuildDetail', buildId: 'build-1' });
+});
+
+test('opens a reported build once after a double tap', async () => {
+  const { getRoutes } = await renderQueue();
+
+  await pressTwice('Small Cottage, @mira_builds, 2 reports, Spam');
+
+  expect(getRoutes().map(({ name }) => name)).toEqual(['ModerationQueue', 'BuildDetail']);
 });
 
 test.each([
