@@ -6,6 +6,7 @@ import { createResponseCache } from '~/services/storage/responseCache';
 
 import { api } from './api';
 import { addDraftListeners } from './drafts/draftListeners';
+import { draftWriteEnded } from './drafts/draftsSlice';
 import { addLibraryListeners } from './library/libraryListeners';
 import { addOfflineCacheListeners } from './offlineCacheListeners';
 import { createRootReducer } from './rootReducer';
@@ -27,8 +28,8 @@ export function createAppStore(services: Services): AppStore {
   addLibraryListeners(startListening);
   addOfflineCacheListeners(startListening, createResponseCache(services.storage));
 
-  const store = configureStore({
-    reducer: createRootReducer(services),
+  const store: AppStore = configureStore({
+    reducer: createRootReducer(services, (result) => store.dispatch(draftWriteEnded(result))),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

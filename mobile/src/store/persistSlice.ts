@@ -3,6 +3,8 @@ import { createMigrate, type MigrationManifest, persistReducer } from 'redux-per
 
 import type { Services } from '~/services/Services';
 
+export type WriteListener = (result: { hasFailed: boolean }) => void;
+
 interface PersistOptions<State> {
   /**
    * Increment it, and add a migration, when a stored field changes its name or type. A new
@@ -13,20 +15,31 @@ interface PersistOptions<State> {
   migrations?: MigrationManifest;
   /** The top-level fields to store. Defaults to all. */
   whitelist?: (keyof State & string)[];
+  onWriteEnd?: WriteListener;
 }
 
 /** Stores the slice under a key of its own, so that its size and version are independent. */
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
   { crashReporting, storage }: Services,
-  { migrations = {}, ...options }: PersistOptions<State>
+  { migrations = {}, onWriteEnd, ...options }: PersistOptions<State>
 ): Reducer<State> {
+  // redux-persist has a callback for a failed write, but none for a successful one.
+  async function setItem(key: string, value: string): Promise<void> {
+    try {
+      await storage.setItem(key, value);
+      onWriteEnd?.({ hasFailed: false });
+    } catch (error) {
+      crashReporting.reportError(error);
+      onWriteEnd?.({ hasFailed: true });
+    }
+  }
+
   const reducer = persistReducer(
     {
       ...options,
       key: slice.name,
-      storage,
-      writeFailHandler: crashReporting.reportError,
+      storage: { ...storage, setItem },
       migrate: createMigrate(migrations),
       // After a timeout redux-persist would overwrite the stored state with the initial state.
       timeout: 0,

@@ -10,7 +10,7 @@ import { uploadQueueSlice } from './drafts/uploadQueueSlice';
 import { libraryFiltersSlice } from './library/libraryFiltersSlice';
 import { librarySlice } from './library/librarySlice';
 import { networkSlice } from './networkSlice';
-import { persistSlice } from './persistSlice';
+import { persistSlice, type WriteListener } from './persistSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { pendingFollowsSlice } from './profile/pendingFollowsSlice';
 import { sessionSlice } from './sessionSlice';
@@ -31,10 +31,17 @@ const reducers = {
 
 export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof reducers)[Name]> };
 
-export function createRootReducer(services: Services): Reducer<RootState> {
+export function createRootReducer(
+  services: Services,
+  onDraftWriteEnd: WriteListener
+): Reducer<RootState> {
   return combineReducers({
     ...reducers,
-    drafts: persistSlice(draftsSlice, services, { version: 1 }),
+    drafts: persistSlice(draftsSlice, services, {
+      version: 1,
+      whitelist: ['items', 'activeDraftId', 'deletions'],
+      onWriteEnd: onDraftWriteEnd,
+    }),
     library: persistSlice(librarySlice, services, {
       version: 1,
       whitelist: ['buildsById', 'hasSynced', 'unannouncedIds'],

@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '~/contexts/ServicesContext';
 import { deepLinkReceived } from '~/store/deepLinkSlice';
+import { draftWriteRetryRequested } from '~/store/drafts/draftsSlice';
 import { useAppDispatch } from '~/store/hooks';
 import { connectivityChanged } from '~/store/networkSlice';
 import { parseDeepLink } from '~/utils/parseDeepLink';
@@ -26,9 +27,10 @@ export function useDeviceEvents(): void {
             dispatch(isOnline ? onOnline() : onOffline());
           }
         });
-        const appStateSubscription = AppState.addEventListener('change', (appState) =>
-          dispatch(appState === 'active' ? onFocus() : onFocusLost())
-        );
+        const appStateSubscription = AppState.addEventListener('change', (appState) => {
+          dispatch(appState === 'active' ? onFocus() : onFocusLost());
+          dispatch(draftWriteRetryRequested());
+        });
         return () => {
           unsubscribeNetwork();
           appStateSubscription.remove();

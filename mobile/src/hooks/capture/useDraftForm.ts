@@ -11,9 +11,10 @@ import { useToast } from '~/hooks/useToast';
 import type { RootScreenProps } from '~/navigation/routes';
 import { api, toApiError } from '~/store/api';
 import type { Draft } from '~/store/drafts/Draft';
+import { selectHasUnsavedDrafts } from '~/store/drafts/draftSelectors';
 import { activeDraftChanged, draftValuesChanged } from '~/store/drafts/draftsSlice';
 import { submitDraft } from '~/store/drafts/uploadQueue';
-import { useAppDispatch } from '~/store/hooks';
+import { useAppDispatch, useAppSelector } from '~/store/hooks';
 import type { BuildDetails } from '~/utils/capture/buildDetails';
 
 type PlanLimit = 'quota_exceeded' | 'too_many_photos';
@@ -38,6 +39,7 @@ export function useDraftForm(
   const { crashReporting } = useServices();
   const { showToast } = useToast();
   const { plan } = useAccount();
+  const hasUnsavedDrafts = useAppSelector(selectHasUnsavedDrafts);
   const getErrorMessage = useErrorMessage();
   const openPaywall = useOpenPaywall('quota');
   const { control, formState, handleSubmit, subscribe } = useBuildDetailsForm(draft.values);
@@ -54,11 +56,7 @@ export function useDraftForm(
     [dispatch, draftId, subscribe]
   );
 
-  function openMyBuilds(): void {
-    if (navigation.isFocused()) {
-      navigation.popTo('Tabs', { screen: 'MyBuilds' });
-    }
-  }
+  const openMyBuilds = (): void => navigation.popTo('Tabs', { screen: 'MyBuilds' });
 
   function handleRejection(error: unknown): void {
     const { code } = toApiError(error);
@@ -94,7 +92,9 @@ export function useDraftForm(
     generateModel: handleSubmit(submitDetails),
     saveForLater() {
       dispatch(activeDraftChanged(null));
-      showToast({ message: t('form.savedForLater') });
+      if (!hasUnsavedDrafts) {
+        showToast({ message: t('form.savedForLater') });
+      }
       openMyBuilds();
     },
   };

@@ -161,6 +161,7 @@ export const capture = {
     title: 'Drafts',
     message: 'Drafts stay on this phone until you generate them.',
     untitled: 'Untitled build',
+    unsavedTitle: "Your draft isn't saved.",
     startNew: 'Start a new build',
     photoCount_zero: 'No photos yet',
     photoCount_one: '{{count}} photo',

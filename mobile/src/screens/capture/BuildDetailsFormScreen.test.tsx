@@ -4,7 +4,7 @@ import { setPreviewControls } from '../../../dev/previewControls';
 import { createDraft } from '../../../test/draftFactories';
 import { createCollection } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
-import { pressControl, typeText } from '../../../test/interactions';
+import { advanceTime, pressControl, setAppState, typeText } from '../../../test/interactions';
 import { createPaidAccount, renderCapture } from '../../../test/renderCapture';
 
 jest.useFakeTimers();
@@ -21,6 +21,47 @@ test('saves typed text to the draft, also when it is invalid', async () => {
   await typeText('Piece count (optional)', 'lots');
 
   expect(getDraft().values.pieceCount).toBe('lots');
+});
+
+describe('when the draft cannot be written', () => {
+  const FAILURE_TEXT = "Your draft isn't saved.";
+
+  async function typeUnsavedTitle() {
+    const { services } = await openForm();
+    const setItem = jest.spyOn(services.storage, 'setItem');
+    setItem.mockRejectedValue(new Error('SQLITE_FULL'));
+    await typeText('Title', 'Crane');
+    await advanceTime(100);
+    return { storage: services.storage, allowWrites: () => setItem.mockRestore() };
+  }
+
+  test('says so', async () => {
+    await typeUnsavedTitle();
+
+    expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();
+  });
+
+  test('does not confirm Save for later', async () => {
+    await typeUnsavedTitle();
+
+    await pressControl('Save for later');
+
+    expect(screen.queryByText('Saved as a draft')).toBeNull();
+  });
+
+  test.each([
+    ['Retry', () => pressControl('Retry')],
+    ['a return to the app', () => setAppState('active')],
+  ])('writes it on %s', async (_name, requestRetry) => {
+    const { allowWrites, storage } = await typeUnsavedTitle();
+    allowWrites();
+
+    await requestRetry();
+    await advanceTime(100);
+
+    expect(await storage.getItem('persist:drafts')).toContain('Crane');
+    expect(screen.queryByText(FAILURE_TEXT)).toBeNull();
+  });
 });
 
 test('queues the validated details and opens My Builds', async () => {

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftWriteNotice } from '~/components/drafts/DraftWriteNotice';
 import { Screen } from '~/components/layout/Screen';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
 import { NotFoundState } from '~/components/states/NotFoundState';
@@ -22,6 +23,7 @@ export function BuildDetailsFormScreen({
   return (
     <Screen>
       <ScreenHeader title={t('form.heading')} onBack={navigation.goBack} />
+      <DraftWriteNotice />
       {draft ? (
         <DraftFormView draft={draft} navigation={navigation} />
       ) : (

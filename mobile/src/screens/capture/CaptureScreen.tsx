@@ -6,6 +6,7 @@ import { KeepPhotosSheet } from '~/components/capture/KeepPhotosSheet';
 import { SlotSheet } from '~/components/capture/SlotSheet';
 import { TipsSheet } from '~/components/capture/tips/TipsSheet';
 import { DraftListSheet } from '~/components/drafts/DraftListSheet';
+import { DraftWriteNotice } from '~/components/drafts/DraftWriteNotice';
 import { LargeHeader } from '~/components/layout/LargeHeader';
 import { Screen } from '~/components/layout/Screen';
 import { useCaptureScreen } from '~/hooks/capture/useCaptureScreen';
@@ -38,6 +39,7 @@ export function CaptureScreen(): ReactElement {
           </>
         }
       />
+      <DraftWriteNotice />
       <CaptureView capture={capture} />
       {tips.isOpen && <TipsSheet onFinish={tips.finishTips} onClose={tips.closeTips} />}
       {sheet?.kind === 'slot' && (

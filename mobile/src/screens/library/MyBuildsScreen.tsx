@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DraftWriteNotice } from '~/components/drafts/DraftWriteNotice';
 import { Screen } from '~/components/layout/Screen';
 import { CollectionChips, CollectionChipsSkeleton } from '~/components/library/CollectionChips';
 import { StaleDataBanner } from '~/components/states/StaleDataBanner';
@@ -19,6 +20,7 @@ export function MyBuildsScreen({ navigation }: TabScreenProps<'MyBuilds'>): Reac
   return (
     <Screen>
       <LibraryHeader myBuilds={myBuilds} />
+      <DraftWriteNotice />
       {(hasSynced || items.length > 0) && (
         <StaleDataBanner
           isOffline={!isOnline}

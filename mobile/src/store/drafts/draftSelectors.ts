@@ -38,3 +38,7 @@ export const selectDiscardedBuildIds = createSelector([selectQueuedDeletions], (
 export function selectHasQueuedWork(state: RootState): boolean {
   return selectDrafts(state).some(isDraftSubmitted) || selectQueuedDeletions(state).length > 0;
 }
+
+export function selectHasUnsavedDrafts(state: RootState): boolean {
+  return state.drafts.hasWriteFailed && selectDraftCount(state) > 0;
+}

@@ -19,9 +19,16 @@ interface DraftsState {
   /** The draft that the Capture tab shows. */
   activeDraftId: string | null;
   deletions: QueuedDeletion[];
+  /** The fields above differ from their stored copy, and a restart would lose the changes. */
+  hasWriteFailed: boolean;
 }
 
-const initialState: DraftsState = { items: [], activeDraftId: null, deletions: [] };
+const initialState: DraftsState = {
+  items: [],
+  activeDraftId: null,
+  deletions: [],
+  hasWriteFailed: false,
+};
 
 type DraftAction<Payload> = PayloadAction<{ draftId: string } & Payload>;
 
@@ -124,6 +131,15 @@ export const draftsSlice = createSlice({
     deletionFinished(state, { payload: buildId }: PayloadAction<string>) {
       state.deletions = state.deletions.filter((deletion) => deletion.buildId !== buildId);
     },
+    draftWriteEnded(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
+      state.hasWriteFailed = payload.hasFailed;
+    },
+    draftWriteRetryRequested(state) {
+      if (state.hasWriteFailed) {
+        // redux-persist writes the whole slice when any stored field has a new identity.
+        state.items = [...state.items];
+      }
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(sessionEnded, (state, { payload }) => {
@@ -146,6 +162,8 @@ export const {
   draftMoved,
   draftSubmitted,
   draftValuesChanged,
+  draftWriteEnded,
+  draftWriteRetryRequested,
   photoAdded,
   photosRemoved,
   photosSwapped,
