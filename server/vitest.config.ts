@@ -10,7 +10,11 @@ export default defineConfig({
     isolate: false,
     // Each worker opens up to 10 of PostgreSQL's default 100 connections.
     maxWorkers: Math.min(availableParallelism(), 4),
-    env: { PGOPTIONS: '-c synchronous_commit=off' },
+    env: {
+      // For the child processes that the server starts from its TypeScript source.
+      NODE_OPTIONS: `--import ${import.meta.resolve('tsx')}`,
+      PGOPTIONS: '-c synchronous_commit=off',
+    },
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -4,7 +4,6 @@ import { getActivePlan } from '../billing/plans.js';
 import type { Context } from '../context.js';
 import { readMedia, storeMedia } from '../media/media.service.js';
 import { createMediaUrl } from '../media/mediaUrls.js';
-import { resizeModel } from '../reconstruction/modelFiles/resizeModel.js';
 import type { ReconstructionResult } from '../reconstruction/types.js';
 import { type BuildRow, builds } from '../shared/database/tables/builds.js';
 import type { UserRow } from '../shared/database/tables/users.js';
@@ -12,6 +11,7 @@ import { ApiError } from '../shared/errors/ApiError.js';
 import { getOwnedBuild, getViewableBuild } from './buildQueries.js';
 import type { BuildAr, BuildExport, BuildSize } from './builds.schemas.js';
 import { createExportFileName } from './exportFileName.js';
+import { resizeInChildProcess } from './resizing/resizeInChildProcess.js';
 
 const CM_PER_METER = 100;
 
@@ -108,7 +108,10 @@ export async function resizeBuild(
   assertBuildReady(build);
   const sideColumn = `${axis}Cm` as const;
   const scaleFactor = centimeters / build[sideColumn];
-  const { glb, usdz } = await resizeModel(await readMedia(context, build.modelKey), scaleFactor);
+  const { glb, usdz } = await resizeInChildProcess({
+    glb: await readMedia(context, build.modelKey),
+    scaleFactor,
+  });
   const resizedModel = {
     modelKey: await storeMedia(context, 'model', buildId, glb),
     usdzKey: await storeMedia(context, 'usdz', buildId, usdz),

@@ -1,7 +1,9 @@
 import { getBounds, NodeIO } from '@gltf-transform/core';
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { getFakeModel } from '../../dev/fakeModel.js';
 import { createExportFileName } from '../../src/builds/exportFileName.js';
+import { resizeInChildProcess } from '../../src/builds/resizing/resizeInChildProcess.js';
 import { createPublishedBuild, createReadyBuild } from '../support/buildFactories.js';
 import { createUser } from '../support/factories.js';
 import { listMediaKindsAfterCleanup, requestMedia } from '../support/media.js';
@@ -139,5 +141,20 @@ describe('PUT /builds/:id/size', () => {
     const response = await sendSize(owner, build, { axis: 'width', centimeters });
 
     expect(response.statusCode).toBe(400);
+  });
+});
+
+describe('resizeInChildProcess', () => {
+  it("rejects a call with the child's error and still runs the next one", async () => {
+    const { glb } = await getFakeModel();
+
+    const results = await Promise.allSettled(
+      [0, 1].map((scaleFactor) => resizeInChildProcess({ glb, scaleFactor }))
+    );
+
+    expect(results).toEqual([
+      { status: 'rejected', reason: expect.any(RangeError) },
+      { status: 'fulfilled', value: { glb, usdz: expect.any(Buffer) } },
+    ]);
   });
 });

@@ -1,29 +1,28 @@
 import { ReconstructionError } from '../../reconstruction/ReconstructionError.js';
 import { reconstructModel } from '../../reconstruction/reconstructModel.js';
-import type { ProcessMessage, ProcessRequest } from './processMessages.js';
+import type {
+  ReconstructionInput,
+  ReconstructionResult,
+  ReconstructionStage,
+} from '../../reconstruction/types.js';
+import { handleParentCall } from '../../shared/childProcess.js';
 
 // The entry point of the child process that `reconstructInChildProcess` starts for one attempt.
 
-function sendMessage(message: ProcessMessage): void {
-  process.send?.(message);
-}
+/** A structured clone drops the class and the fields of a `ReconstructionError`. */
+export type ReconstructionOutcome =
+  { result: ReconstructionResult } | Pick<ReconstructionError, 'code' | 'angle' | 'message'>;
 
-function describeError(error: unknown): ProcessMessage {
-  if (!(error instanceof ReconstructionError)) return { type: 'internalError', error };
-  return { type: 'photoError', code: error.code, angle: error.angle, message: error.message };
-}
-
-// The channel closes when the worker dies.
-process.once('disconnect', () => process.exit(1));
-
-process.once('message', async (request: ProcessRequest) => {
+async function runReconstruction(
+  input: ReconstructionInput,
+  onStage: (stage: ReconstructionStage) => void
+): Promise<ReconstructionOutcome> {
   try {
-    const result = await reconstructModel({
-      ...request,
-      onStage: (stage) => sendMessage({ type: 'stage', stage }),
-    });
-    sendMessage({ type: 'result', result });
+    return { result: await reconstructModel({ ...input, onStage }) };
   } catch (error) {
-    sendMessage(describeError(error));
+    if (!(error instanceof ReconstructionError)) throw error;
+    return { code: error.code, angle: error.angle, message: error.message };
   }
-});
+}
+
+handleParentCall(runReconstruction);
