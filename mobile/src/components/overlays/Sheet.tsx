@@ -18,14 +18,12 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled, ThemeProvider, useTheme } from 'styled-components/native';
 
 import { SheetContent } from '~/components/overlays/SheetContent';
 import { useSheetStack } from '~/components/overlays/SheetProvider';
-import { getSheetTheme, radii, spacing } from '~/styles/theme';
-
-const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+import { useSheetBounds } from '~/components/overlays/useSheetBounds';
+import { getSheetTheme, radii } from '~/styles/theme';
 
 export type SheetProps = PropsWithChildren<{
   isOpen: boolean;
@@ -55,13 +53,14 @@ function OpenSheet({
 }: Omit<SheetProps, 'isOpen'>): ReactElement {
   const { t } = useTranslation();
   const theme = useTheme();
-  const insets = useSafeAreaInsets();
+  const { topInset, maxHeight } = useSheetBounds();
   const navigation = useNavigation();
   const sheetId = useId();
   const { registerSheet } = useSheetStack();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
   const sheetTheme = useMemo(() => getSheetTheme(theme), [theme]);
+  const fullHeightSnapPoints = useMemo(() => [maxHeight], [maxHeight]);
 
   const requestClose = useEffectEvent(() => onClose());
 
@@ -127,9 +126,10 @@ function OpenSheet({
     <BottomSheetModal
       ref={modalRef}
       stackBehavior="push"
-      topInset={insets.top + spacing.xxl}
+      topInset={topInset}
       enableDynamicSizing={!isFullHeight}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+      maxDynamicContentSize={maxHeight}
+      snapPoints={isFullHeight ? fullHeightSnapPoints : undefined}
       enablePanDownToClose={!isLocked}
       enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
