@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { LONGEST_TEXTS } from './longestTexts';
 import { expect, test } from '../support/fixtures';
 import { createCollection, getTile, launchMyBuilds } from '../support/library';
 import { getButton } from '../support/locators';
 import { waitForModel } from '../support/viewer';
 
 const SAMPLE = { sample: 'cement-mixer' };
-const LONGEST_TITLE = 'The enormous yellow mining truck that we built over the week';
 
 test('own build', async ({ app, backend, page }) => {
   const user = await backend.createUser({
@@ -43,6 +43,9 @@ test('menu, editor and gallery', async ({ app, backend, page }) => {
   await app.saveScreenshots('build/menu');
   await getButton(page, 'Edit details').click();
   await app.saveScreenshots('build/edit');
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('build/edit-offline');
+  await app.setControls({ isOnline: true });
   await getButton(page, 'Back').click();
 
   await getButton(page, 'Front photo').click();
@@ -96,7 +99,7 @@ test("another builder's build", async ({ app, backend, page }) => {
 
   const { id } = await backend.createReadyBuild(owner, {
     sample: 'mining-truck',
-    title: LONGEST_TITLE,
+    title: LONGEST_TEXTS.title,
   });
   const link = await backend.sendRequest<{ url: string }>(owner, `POST /builds/${id}/share-link`);
   await app.restart(new URL(link.url).pathname);

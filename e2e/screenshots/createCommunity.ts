@@ -1,16 +1,9 @@
 import type { Collection } from '~/store/api';
 
+import { LONGEST_TEXTS } from './longestTexts';
 import type { Backend, NewBuild, TestUser } from '../support/Backend';
 
 const MS_PER_HOUR = 3_600_000;
-
-/** Every text has the maximum length. */
-export const LONGEST_TEXTS = {
-  displayName: 'Maximiliane Wolkenstein-Oberhausen Mombo',
-  bio: 'I build enormous mining machines, working funfair rides and whole mountain railways with my three children, mostly on weekends and always without instructions!!',
-  title: 'Motorised Mountain Mining Truck with Working Tipper Mark Two',
-  collectionName: 'Mountain machines we made over Whitsun 2',
-};
 
 interface Community {
   mira: TestUser;

@@ -1,4 +1,5 @@
-import { createCommunity, LONGEST_TEXTS } from './createCommunity';
+import { createCommunity } from './createCommunity';
+import { LONGEST_TEXTS } from './longestTexts';
 import { getFeedCard, getSegment } from '../support/community';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
@@ -32,6 +33,11 @@ test('Explore', async ({ app, backend, page }) => {
   await getSegment(page, 'Everyone').click();
   await app.setControls({ isOnline: false });
   await app.saveScreenshots('explore/offline');
+
+  await app.failRequests('/feed');
+  await app.setControls({ isOnline: true });
+  await page.getByText("Couldn't refresh").waitFor();
+  await app.saveScreenshots('explore/refresh-failed');
 });
 
 test('Explore with the longest texts', async ({ app, backend, page }) => {
@@ -69,6 +75,18 @@ test('Search', async ({ app, backend, page }) => {
   await page.getByText('No matches').waitFor();
   await app.saveScreenshots('search/no-matches');
 
+  await getSegment(page, 'Builders').click();
+  await searchBox.fill(LONGEST_TEXTS.searchText);
+  await searchBox.press('Enter');
+  await page.getByText(`“${LONGEST_TEXTS.searchText}”`).waitFor();
+  await app.saveScreenshots('search/longest-text');
+
+  await app.failRequests('/search');
+  await getSegment(page, 'Builds').click();
+  await searchBox.fill('castle');
+  await getButton(page, 'Retry').waitFor();
+  await app.saveScreenshots('search/error');
+
   await app.stallRequests('/search');
   await searchBox.fill('truck');
   await page.getByRole('progressbar').waitFor();
@@ -83,6 +101,18 @@ test('Search', async ({ app, backend, page }) => {
   await app.saveScreenshots('search/offline');
 });
 
+test('Search without themes', async ({ app, backend, page }) => {
+  await app.failRequests('/themes');
+  await app.launch({ user: await backend.createUser() });
+  await app.openTab('Search');
+  await getButton(page, 'Retry').waitFor();
+  await app.saveScreenshots('search/browse-error');
+
+  await app.stallRequests('/themes');
+  await getButton(page, 'Retry').click();
+  await app.saveScreenshots('search/browse-loading');
+});
+
 test('Theme page', async ({ app, backend, page }) => {
   const { mira } = await createCommunity(backend, 'stud');
   const openTheme = (name: string) =>
@@ -95,6 +125,10 @@ test('Theme page', async ({ app, backend, page }) => {
     .first()
     .hover();
   await app.saveScreenshots('theme/default');
+
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('theme/offline');
+  await app.setControls({ isOnline: true });
 
   await page.mouse.wheel(0, 400);
   await app.saveScreenshots('theme/scrolled');

@@ -1,3 +1,7 @@
+import type { Page } from '@playwright/test';
+
+import { LONG_TOAST_DURATION_MS } from '~/contexts/ToastContext';
+
 import type { Backend, TestUser } from '../support/Backend';
 import { expect, test } from '../support/fixtures';
 import { createCollection, getTile, launchMyBuilds } from '../support/library';
@@ -20,6 +24,16 @@ async function createCollector(backend: Backend): Promise<TestUser> {
     builds.map((build, index) => ({ ...build, createdAt: `2026-12-${20 - index}T12:00:00Z` }))
   );
   return user;
+}
+
+/** Drops the banner's timeout. A paused clock would also stop the grid's layout after a resize. */
+async function disableBannerTimeout(page: Page): Promise<void> {
+  await page.evaluate((bannerDurationMs) => {
+    window.setTimeout = new Proxy(window.setTimeout, {
+      apply: (target, thisArg, args) =>
+        args[1] === bannerDurationMs ? 0 : Reflect.apply(target, thisArg, args),
+    });
+  }, LONG_TOAST_DURATION_MS);
 }
 
 test('My Builds', async ({ app, backend, page }) => {
@@ -68,6 +82,12 @@ test('collections', async ({ app, backend, page }) => {
   await app.saveScreenshots('library/collection');
   await getButton(page, 'Edit collection').click();
   await app.saveScreenshots('library/collection-editor');
+  await getButton(page, 'Delete collection').click();
+  await app.saveScreenshots('library/collection-delete');
+  await getButton(page, 'Cancel').click();
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('library/collection-editor-offline');
+  await app.setControls({ isOnline: true });
   await getButton(page, 'Close').click();
 
   await getButton(page, 'New collection').click();
@@ -99,12 +119,11 @@ test('completion banner', async ({ app, backend, page }) => {
   const user = await createCollector(backend);
   await backend.setGenerator(user, { mode: 'hold' });
   await backend.createQueuedBuild(user, { title: 'Red Brick' });
-  await page.clock.install();
   await launchMyBuilds(app, user);
+  await disableBannerTimeout(page);
   await expect(getTile(page, 'Red Brick, Processing')).toBeVisible();
   await backend.setGenerator(user, { mode: 'fake' });
   await expect(page.getByText('Red Brick is ready')).toBeVisible();
-  // Stops the banner's timeout.
-  await page.clock.pauseAt(Date.now() + 2000);
+  await expect(getTile(page, 'Red Brick, Ready')).toBeVisible();
   await app.saveScreenshots('library/banner');
 });

@@ -1,5 +1,6 @@
 import type { ReportReason } from '~/store/api';
 
+import { LONGEST_TEXTS } from './longestTexts';
 import type { NewBuild } from '../support/Backend';
 import { getSegment } from '../support/community';
 import { expect, test } from '../support/fixtures';
@@ -7,9 +8,11 @@ import { getButton } from '../support/locators';
 import { launchSettings, openModerationQueue } from '../support/settings';
 import { waitForModel } from '../support/viewer';
 
-const LONG_TITLE = 'The enormous rainbow house that we built over winter holiday';
 const REPORTED_BUILDS: [NewBuild, ReportReason[]][] = [
-  [{ sample: 'rainbow-house', title: LONG_TITLE }, ['spam', 'inappropriate', 'not_a_brick_build']],
+  [
+    { sample: 'mining-truck', title: LONGEST_TEXTS.title },
+    ['spam', 'inappropriate', 'not_a_brick_build'],
+  ],
   [{ sample: 'rocket-ride', title: 'Rocket Ride' }, ['not_a_brick_build']],
 ];
 
@@ -27,23 +30,27 @@ test('Moderation queue', async ({ app, backend, page }) => {
   await app.saveScreenshots('settings/plan-master');
   await openModerationQueue(page);
   await app.saveScreenshots('moderation/open');
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('moderation/offline');
+  await app.setControls({ isOnline: true });
 
   await getButton(page, 'Hide build, Rocket Ride').click();
   await app.saveScreenshots('moderation/hide');
   await getButton(page, 'Hide build').click();
-  await getButton(page, `Dismiss, ${LONG_TITLE}`).click();
+  await getButton(page, `Dismiss, ${LONGEST_TEXTS.title}`).click();
   await app.saveScreenshots('moderation/dismiss');
   await getButton(page, 'Dismiss').click();
   await expect(page.getByText('All clear')).toBeVisible();
   await app.saveScreenshots('moderation/empty');
 
-  await app.stallRequests('/moderation');
+  await app.failRequests('/moderation');
   await getSegment(page, 'Hidden').click();
-  await app.saveScreenshots('moderation/loading');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await app.saveScreenshots('moderation/error');
-  await app.restoreRequests();
+  await app.stallRequests('/moderation');
   await getButton(page, 'Retry').click();
+  await app.saveScreenshots('moderation/loading');
+  await app.restoreRequests();
   await expect(getButton(page, 'Unhide, Rocket Ride')).toBeVisible();
   await app.saveScreenshots('moderation/hidden');
   await getButton(page, 'Unhide, Rocket Ride').click();

@@ -1,4 +1,5 @@
-import { createCommunity, LONGEST_TEXTS } from './createCommunity';
+import { createCommunity } from './createCommunity';
+import { LONGEST_TEXTS } from './longestTexts';
 import { getSegment, pickAvatar } from '../support/community';
 import { test } from '../support/fixtures';
 import { getButton } from '../support/locators';
@@ -17,6 +18,10 @@ test('Own profile, followers and collections', async ({ app, backend, page }) =>
   await getButton(page, '2 followers').click();
   await page.getByRole('button', { name: /^Following @/ }).waitFor();
   await app.saveScreenshots('profile/followers');
+
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('profile/followers-offline');
+  await app.setControls({ isOnline: true });
 
   await getButton(page, 'Back').click();
   await getSegment(page, 'Collections').click();
@@ -81,20 +86,34 @@ test('Profile without content', async ({ app, backend, page }) => {
   await getButton(page, 'Open My Builds').waitFor();
   await app.saveScreenshots('profile/empty');
 
+  await getSegment(page, 'Collections').click();
+  await page.getByText('No public collections').waitFor();
+  await app.saveScreenshots('profile/collections-empty');
+
   await getButton(page, '0 following').click();
   await page.getByText('Not following anyone').waitFor();
   await app.saveScreenshots('profile/following-empty');
 
-  await app.stallRequests('/users');
+  await app.failRequests('/users');
   await getSegment(page, 'Followers').click();
+  await getButton(page, 'Retry').waitFor();
+  await app.saveScreenshots('profile/followers-error');
+
+  await app.stallRequests('/users');
+  await getButton(page, 'Retry').click();
   await app.saveScreenshots('profile/followers-loading');
 });
 
 test('Public collection', async ({ app, backend, page }) => {
   const { mira, tomek, collection } = await createCommunity(backend, 'sets');
   const path = `/c/${collection.id}`;
-  await app.stallRequests('/collections/');
+  await app.failRequests('/collections/');
   await app.launch({ user: tomek, path });
+  await getButton(page, 'Retry').waitFor();
+  await app.saveScreenshots('collection/error');
+
+  await app.stallRequests('/collections/');
+  await getButton(page, 'Retry').click();
   await app.saveScreenshots('collection/loading');
 
   await app.restoreRequests();
@@ -104,6 +123,10 @@ test('Public collection', async ({ app, backend, page }) => {
     .first()
     .waitFor();
   await app.saveScreenshots('collection/default');
+
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('collection/offline');
+  await app.setControls({ isOnline: true });
 
   await backend.sendRequest(mira, `PATCH /collections/${collection.id}`, { visibility: 'private' });
   await app.restart(path);
@@ -140,6 +163,24 @@ test('Profile editor', async ({ app, backend, page }) => {
   await getButton(page, 'Save').click();
   await page.getByText('Not saved.').waitFor();
   await app.saveScreenshots('profile-editor/save-failed');
+
+  await page.getByRole('textbox', { name: 'Display name' }).fill(LONGEST_TEXTS.displayName);
+  await page.getByRole('textbox', { name: 'Bio' }).fill(LONGEST_TEXTS.bio);
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('profile-editor/offline');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Keep editing').hover();
+  await app.saveScreenshots('profile-editor/discard');
+});
+
+test('Profile editor without published builds', async ({ app, backend, page }) => {
+  const user = await backend.createUser();
+  await app.launch({ user, path: `/u/${user.handle}` });
+  await getButton(page, 'Edit profile').click();
+  await getButton(page, 'Pinned builds, None').click();
+  await page.getByText('Nothing to pin yet.').waitFor();
+  await app.saveScreenshots('profile-editor/pinned-builds-empty');
 });
 
 test('Profile setup', async ({ app, backend, page }) => {

@@ -1,3 +1,4 @@
+import { LONGEST_TEXTS } from './longestTexts';
 import { AppDriver } from '../support/AppDriver';
 import { takeSamplePhotos } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -41,8 +42,8 @@ test('Blocked builders', async ({ app, backend, page }) => {
   const blockedUsers = [
     await backend.createUser({ displayName: 'Brick Deals Daily', profileColor: 'orange' }),
     await backend.createUser({
-      handle: 'wolfgang_wunderwerke',
-      displayName: 'Wolfgang Maximilian Wunderlich',
+      handle: 'maximiliane_workshop',
+      displayName: LONGEST_TEXTS.displayName,
       profileColor: 'teal',
     }),
   ] as const;
@@ -51,15 +52,19 @@ test('Blocked builders', async ({ app, backend, page }) => {
   }
   await launchSettings(app, { user });
 
-  await app.stallRequests('/blocks');
+  await app.failRequests('/blocks');
   await getButton(page, 'Blocked builders').click();
-  await app.saveScreenshots('settings/blocked-loading');
   await expect(getButton(page, 'Retry')).toBeVisible();
   await app.saveScreenshots('settings/blocked-error');
-  await app.restoreRequests();
+  await app.stallRequests('/blocks');
   await getButton(page, 'Retry').click();
+  await app.saveScreenshots('settings/blocked-loading');
+  await app.restoreRequests();
   await expect(page.getByText('Brick Deals Daily')).toBeVisible();
   await app.saveScreenshots('settings/blocked');
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('settings/blocked-offline');
+  await app.setControls({ isOnline: true });
 
   await getButton(page, `Unblock @${blockedUsers[1].handle}`).click();
   await app.saveScreenshots('settings/unblock');

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { getButton } from '../support/locators';
 
 test('Sign-in', async ({ app }) => {
   await app.launch();
@@ -21,4 +22,8 @@ test('Account that does not load', async ({ app, backend, page }) => {
   await app.launch({ user: await backend.createUser() });
   await expect(page.getByText("Your account didn't load")).toBeVisible();
   await app.saveScreenshots('sign-in/account-error');
+
+  await app.stallRequests('/me');
+  await getButton(page, 'Retry').click();
+  await app.saveScreenshots('sign-in/account-loading');
 });

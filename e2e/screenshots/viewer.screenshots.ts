@@ -1,5 +1,3 @@
-import type { Route } from '@playwright/test';
-
 import type { ShareLink } from '~/store/api';
 
 import type { AppDriver, LaunchOptions } from '../support/AppDriver';
@@ -141,14 +139,10 @@ test('sharing', async ({ app, backend, page }) => {
   await app.failRequests(`/builds/${buildId}/share-link`);
   await getButton(page, 'Share link').click();
   await saveState(app, 'sharing/error', 'Something went wrong');
-  // Four screenshots can take longer than the app's request timeout.
-  await page.evaluate(() => {
-    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined });
-  });
-  const stalledRoute = new Promise<Route>((resolve) => page.route('**/share-link', resolve));
+  await app.stallRequests(`/builds/${buildId}/share-link`);
   await getButton(page, 'Retry').click();
   await app.saveScreenshots('sharing/loading');
-  await (await stalledRoute).continue();
+  await app.restoreRequests();
   await saveState(app, 'sharing/link', 'Turn off this link');
   await getButton(page, 'Turn off this link').click();
   await saveState(app, 'sharing/revoke', 'Keep link');

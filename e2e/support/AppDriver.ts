@@ -1,9 +1,8 @@
-import { type CDPSession, expect, type Locator, type Page, type Route } from '@playwright/test';
-import path from 'node:path';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
 import type { TestUser } from './Backend';
-import { LARGE_PHONE, type Phone, SMALL_PHONE } from './phones';
-import { REPOSITORY_DIRECTORY } from './servers';
+import { emulatePhone, LARGE_PHONE } from './phones';
+import { saveVariants } from './screenshots';
 import { PREVIEW_CONTROLS_KEY, SECURE_KEY_PREFIX } from '../../mobile/dev/preview/storageKeys';
 import type { PreviewControls } from '../../mobile/dev/previewControls';
 
@@ -21,14 +20,16 @@ export interface LaunchOptions {
 
 /** Includes Metro's bundling time when the preview is not an export. */
 const LAUNCH_TIMEOUT_MS = 120_000;
-const LAYOUT_DURATION_MS = 50;
-const MAX_SCREENSHOT_ATTEMPTS = 4;
 const REFRESH_TOKEN_KEY = `${SECURE_KEY_PREFIX}refreshToken`;
+
+/** Runs in the page. */
+function disableRequestTimeout(): void {
+  Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set: () => undefined });
+}
 
 /** Operates the app in the browser preview, as one phone. */
 export class AppDriver {
-  /** Chromium keeps an emulation only while the session that set it is attached. */
-  private cdpSession?: CDPSession;
+  private readonly stalledRoutes: Route[] = [];
   private user?: TestUser;
 
   constructor(
@@ -52,7 +53,7 @@ export class AppDriver {
       });
     }
     this.user = user;
-    await this.emulatePhone(LARGE_PHONE);
+    await emulatePhone(this.page, LARGE_PHONE);
     await this.restart(linkPath);
   }
 
@@ -77,13 +78,16 @@ export class AppDriver {
     await this.interceptRequests(pathPrefix, (route) => route.fulfill({ status: 500, json }));
   }
 
-  /** Never answers API requests whose path starts with `pathPrefix`. The app times out in 15 s. */
+  /** Leaves API requests whose path starts with `pathPrefix` pending, without a timeout. */
   async stallRequests(pathPrefix: string): Promise<void> {
-    await this.interceptRequests(pathPrefix, () => {});
+    await this.page.addInitScript(disableRequestTimeout);
+    await this.page.evaluate(disableRequestTimeout);
+    await this.interceptRequests(pathPrefix, (route) => this.stalledRoutes.push(route));
   }
 
-  /** Undoes `failRequests` and `stallRequests`. */
+  /** Undoes `failRequests` and `stallRequests`, and sends the stalled requests to the server. */
   async restoreRequests(): Promise<void> {
+    await Promise.all(this.stalledRoutes.splice(0).map((route) => route.continue()));
     await this.page.unrouteAll({ behavior: 'ignoreErrors' });
   }
 
@@ -94,15 +98,7 @@ export class AppDriver {
 
   /** Writes the current state to `screenshots/<name>.<scheme>.<size>.png`, four files in all. */
   async saveScreenshots(name: string): Promise<void> {
-    // The loops end on the default phone and scheme.
-    for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
-      await this.emulatePhone(phone);
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await this.page.emulateMedia({ colorScheme });
-        const size = `${phone.viewport.width}x${phone.viewport.height}`;
-        await this.saveStableScreenshot(`${name}.${colorScheme}.${size}.png`);
-      }
-    }
+    await saveVariants(this.page, name);
   }
 
   private async interceptRequests(
@@ -122,34 +118,5 @@ export class AppDriver {
       localStorage.clear();
       await Promise.all((await caches.keys()).map((name) => caches.delete(name)));
     });
-  }
-
-  private async emulatePhone({ viewport, insets }: Phone): Promise<void> {
-    this.cdpSession ??= await this.page.context().newCDPSession(this.page);
-    await this.cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
-    // The preview reads the insets when a CSS transition ends. An open sheet misplaces itself if
-    // that happens while it responds to the resize.
-    await this.page.evaluate(async (layoutDurationMs) => {
-      const transitions = document
-        .getAnimations()
-        .filter((animation) => animation instanceof CSSTransition);
-      await Promise.allSettled(transitions.map(({ finished }) => finished));
-      // An empty animation lets frames render even when a test has paused the page's timers.
-      await document.body.animate(null, layoutDurationMs).finished;
-    }, LAYOUT_DURATION_MS);
-    await this.page.setViewportSize(viewport);
-  }
-
-  /** Repeats until two screenshots are equal. A running animation gets the last attempt. */
-  private async saveStableScreenshot(fileName: string): Promise<void> {
-    const options = { path: path.join(REPOSITORY_DIRECTORY, 'screenshots', fileName) };
-    let previousImage: Buffer | undefined;
-    for (let attempt = 0; attempt < MAX_SCREENSHOT_ATTEMPTS; attempt++) {
-      const image = await this.page.screenshot(options);
-      if (previousImage?.equals(image)) {
-        return;
-      }
-      previousImage = image;
-    }
   }
 }
