@@ -10,7 +10,7 @@ const [handle = ''] = process.argv.slice(2);
 const context = createDevContext();
 const [user] = await context.database.select().from(users).where(eq(users.handle, handle));
 if (user) {
-  console.log(await signAccessToken(context, user.authSubject));
+  console.log(signAccessToken(context, user.authSubject));
 } else {
   const testHandles = TEST_LOGINS.map((login) => login.handle).join(', ');
   console.error(`No user has the handle "${handle}". The test logins are ${testHandles}.`);

@@ -1,5 +1,5 @@
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAuthentication } from './auth/authentication.js';
 import { registerRateLimits } from './auth/rateLimits.js';
@@ -7,6 +7,7 @@ import type { Context } from './context.js';
 import { pageRoutes } from './pages/pages.routes.js';
 import { ROUTE_PLUGINS } from './routes.js';
 import { handleError } from './shared/errors/handleError.js';
+import { compileSerializer } from './shared/http/compileSerializer.js';
 import { registerOpenApi } from './shared/http/registerOpenApi.js';
 import { registerSecurityHeaders } from './shared/http/registerSecurityHeaders.js';
 import { MS_PER_MINUTE } from './shared/time.js';
@@ -23,7 +24,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     trustProxy: context.config.TRUSTED_PROXIES,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.addContentTypeParser(
     'application/octet-stream',
@@ -33,7 +34,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
 
   await registerSecurityHeaders(app, context.config);
   await registerOpenApi(app);
-  await registerAuthentication(app, context);
+  registerAuthentication(app, context);
   registerRateLimits(app, context);
   for (const plugin of ROUTE_PLUGINS) await app.register(plugin, { context });
   await app.register(pageRoutes, { context });

@@ -1,10 +1,11 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 
 import type { Context } from '../context.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
-import { importVerificationKey, verifyAccessToken } from './accessTokens.js';
+import { createAccessTokenVerifier } from './accessTokens.js';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -18,16 +19,20 @@ declare module 'fastify' {
   }
 }
 
-/** Returns a prepared query for the undeleted user with an `authSubject`. Every request runs it. */
-export function prepareUserLookup({
-  database,
-}: Context): (authSubject: string) => Promise<UserRow | undefined> {
-  const query = database
-    .select()
-    .from(users)
-    .where(and(eq(users.authSubject, sql.placeholder('authSubject')), isNull(users.deletedAt)))
-    .prepare('find_user_by_subject');
-  return async (authSubject) => (await query.execute({ authSubject })).at(0);
+const queryActiveUser = defineQuery(
+  (database, { authSubject }: Placeholders<{ authSubject: string }>) =>
+    database
+      .select()
+      .from(users)
+      .where(and(eq(users.authSubject, authSubject), isNull(users.deletedAt)))
+);
+
+/** Returns undefined when `authSubject` is unknown or its account is deleted. */
+export async function findActiveUser(
+  { database }: Context,
+  authSubject: string
+): Promise<UserRow | undefined> {
+  return (await queryActiveUser(database, { authSubject })).at(0);
 }
 
 function parseBearerToken(authorization = ''): string {
@@ -38,19 +43,15 @@ function parseBearerToken(authorization = ''): string {
 }
 
 /** Requires a bearer token on every route whose `config.access` is not `public`. */
-export async function registerAuthentication(
-  app: FastifyInstance,
-  context: Context
-): Promise<void> {
-  const verificationKey = await importVerificationKey(context);
-  const findUser = prepareUserLookup(context);
+export function registerAuthentication(app: FastifyInstance, context: Context): void {
+  const verifyAccessToken = createAccessTokenVerifier(context);
 
   app.decorateRequest('user');
   app.addHook('onRequest', async (request) => {
     const { access = 'profile' } = request.routeOptions.config;
     if (access === 'public' || request.is404) return;
     const accessToken = parseBearerToken(request.headers.authorization);
-    const user = await findUser(await verifyAccessToken(context, accessToken, verificationKey));
+    const user = await findActiveUser(context, verifyAccessToken(accessToken));
     if (!user) throw new ApiError('unauthorized', 'The subject of the access token has no account');
     request.user = user;
     if (access === 'profile' && request.user.handle === null) {

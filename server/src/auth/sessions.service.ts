@@ -48,7 +48,7 @@ export async function issueSession(
       expiresAt: getSessionExpiry(context),
     });
   });
-  return { accessToken: await signAccessToken(context, authSubject), refreshToken };
+  return { accessToken: signAccessToken(context, authSubject), refreshToken };
 }
 
 /**
@@ -83,7 +83,7 @@ export async function refreshSession(
     await revokeSession(context, refreshToken);
     throw new ApiError('unauthorized', 'refreshToken is expired, superseded or revoked');
   }
-  return { accessToken: await signAccessToken(context, user.authSubject), refreshToken: nextToken };
+  return { accessToken: signAccessToken(context, user.authSubject), refreshToken: nextToken };
 }
 
 /** Accepts any token of the session, superseded ones included. */

@@ -1,16 +1,11 @@
-import { and, desc, eq, type SQL } from 'drizzle-orm';
+import { desc, eq, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
 import type { Queryable } from '../shared/database/database.js';
 import type { PreparableQuery } from '../shared/database/preparedQuery.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { users } from '../shared/database/tables/users.js';
-import {
-  createPage,
-  DEFAULT_PAGE_SIZE,
-  matchRowsAfterCursor,
-  type Page,
-} from '../shared/http/pagination.js';
+import { createPage, DEFAULT_PAGE_SIZE, type Page, PAGE_LIMIT } from '../shared/http/pagination.js';
 import { USER_SUMMARY_COLUMNS } from '../users/users.mapper.js';
 import { type BuildSummaryRow, mapBuildSummary, SUMMARY_COLUMNS } from './builds.mapper.js';
 import type { BuildSummary } from './builds.schemas.js';
@@ -18,12 +13,6 @@ import type { Viewer } from './buildVisibility.js';
 
 /** The selection that `mapBuildSummary` needs, from `builds` joined with their owners in `users`. */
 export const BUILD_SUMMARY_COLUMNS = { build: SUMMARY_COLUMNS, owner: USER_SUMMARY_COLUMNS };
-
-interface BuildSummaryQuery {
-  /** Must include a condition of `buildVisibility.ts` that matches only published builds. */
-  where: SQL | undefined;
-  cursor?: string;
-}
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle infers it.
 export function selectBuildSummaries(database: Queryable) {
@@ -34,15 +23,18 @@ export function selectBuildSummaries(database: Queryable) {
     .$dynamic();
 }
 
-/** Selects a page of published builds by first publication, newest first. */
+/**
+ * Selects a page of builds by first publication, newest first. `where` must include a condition of
+ * `buildVisibility.ts` that matches only published builds.
+ */
 export function selectBuildSummaryPage(
   database: Queryable,
-  where: BuildSummaryQuery['where']
-): Promise<BuildSummaryRow[]> & PreparableQuery<BuildSummaryRow[]> {
+  where: SQL | undefined
+): PreparableQuery<BuildSummaryRow[]> {
   return selectBuildSummaries(database)
     .where(where)
     .orderBy(desc(builds.publishedAt), desc(builds.id))
-    .limit(DEFAULT_PAGE_SIZE + 1);
+    .limit(PAGE_LIMIT);
 }
 
 /** `rows` must come from `selectBuildSummaryPage`. */
@@ -56,14 +48,4 @@ export function mapBuildSummaryPage(
     return { time: build.publishedAt, id: build.id };
   });
   return { items: items.map((row) => mapBuildSummary(context, viewer, row)), nextCursor };
-}
-
-export async function listBuildSummaries(
-  context: Context,
-  viewer: Viewer,
-  { where, cursor }: BuildSummaryQuery
-): Promise<Page<BuildSummary>> {
-  const isAfterCursor = matchRowsAfterCursor(builds.publishedAt, builds.id, cursor);
-  const rows = await selectBuildSummaryPage(context.database, and(where, isAfterCursor));
-  return mapBuildSummaryPage(context, viewer, rows);
 }

@@ -1,88 +1,39 @@
-import { and, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { BuildSummary } from '../builds/builds.schemas.js';
-import { listBuildSummaries } from '../builds/buildSummaries.js';
-import { matchProfileBuilds, matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
+import { matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import type { Queryable } from '../shared/database/database.js';
-import { builds } from '../shared/database/tables/builds.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { type CollectionRow, collections } from '../shared/database/tables/collections.js';
 import { users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import type { Page } from '../shared/http/pagination.js';
+import { listProfileBuilds } from '../users/profileBuilds.service.js';
 import {
   mapUserSummary,
   USER_SUMMARY_COLUMNS,
   type UserSummaryRow,
 } from '../users/users.mapper.js';
 import { getVisibleUser } from '../users/users.service.js';
-import { type CoverRow, mapCollection } from './collections.mapper.js';
 import type { Collection, CollectionDetail } from './collections.schemas.js';
-
-const COVER_COUNT = 3;
+import { summarizeCollections } from './collectionSummaries.js';
 
 export function createCollectionNotFoundError(collectionId: string): ApiError {
   return new ApiError('not_found', `Collection ${collectionId} was not found`);
 }
 
-/** Returns the newest builds of each collection, those with a thumbnail first. */
-function listCoverRows(database: Queryable, buildCondition: SQL | undefined): Promise<CoverRow[]> {
-  const rankedBuilds = database
-    .select({
-      id: builds.id,
-      collectionId: builds.collectionId,
-      theme: builds.theme,
-      smallThumbnailKey: builds.smallThumbnailKey,
-      buildCount: sql<number>`count(*) over (partition by ${builds.collectionId})::int`.as(
-        'build_count'
-      ),
-      rank: sql`row_number() over (partition by ${builds.collectionId}
-        order by ${builds.smallThumbnailKey} is null, ${builds.createdAt} desc, ${builds.id})`.as(
-        'rank'
-      ),
-    })
-    .from(builds)
-    .where(buildCondition)
-    .as('ranked_builds');
-  return database
-    .select()
-    .from(rankedBuilds)
-    .where(lte(rankedBuilds.rank, COVER_COUNT))
-    .orderBy(rankedBuilds.rank);
-}
-
-/** Adds counts and covers, from the builds that match `buildCondition` or else from all. */
-export async function summarizeCollections(
-  context: Context,
-  viewer: Viewer,
-  rows: CollectionRow[],
-  buildCondition?: SQL
-): Promise<Collection[]> {
-  const collectionIds = rows.map(({ id }) => id);
-  const coverRows = await listCoverRows(
-    context.database,
-    and(inArray(builds.collectionId, collectionIds), buildCondition)
-  );
-  return rows.map((row) => {
-    const ownCoverRows = coverRows.filter(({ collectionId }) => collectionId === row.id);
-    return mapCollection(context, viewer, row, ownCoverRows);
-  });
-}
-
-function listCollectionRows(database: Queryable, ownerId: string): Promise<CollectionRow[]> {
-  return database
+const queryCollections = defineQuery((database, { ownerId }: Placeholders<{ ownerId: string }>) =>
+  database
     .select()
     .from(collections)
     .where(eq(collections.ownerId, ownerId))
-    .orderBy(collections.createdAt, collections.id);
-}
+    .orderBy(collections.createdAt, collections.id)
+);
 
 export async function listOwnCollections(context: Context, userId: string): Promise<Collection[]> {
-  return summarizeCollections(
-    context,
-    { userId },
-    await listCollectionRows(context.database, userId)
-  );
+  const rows = await queryCollections(context.database, { ownerId: userId });
+  return summarizeCollections(context, { userId }, rows, 'library');
 }
 
 /** Lists the public collections on a profile, with their published builds only. */
@@ -92,9 +43,9 @@ export async function listUserCollections(
   handle: string
 ): Promise<Collection[]> {
   const owner = await getVisibleUser(context, viewer, handle);
-  const rows = await listCollectionRows(context.database, owner.id);
+  const rows = await queryCollections(context.database, { ownerId: owner.id });
   const publicRows = rows.filter(({ visibility }) => visibility === 'public');
-  return summarizeCollections(context, viewer, publicRows, matchProfileBuilds(owner.id, viewer));
+  return summarizeCollections(context, viewer, publicRows, 'profile');
 }
 
 async function getViewableCollection(
@@ -119,12 +70,7 @@ export async function getCollection(
   collectionId: string
 ): Promise<CollectionDetail> {
   const { collection, owner } = await getViewableCollection(context.database, viewer, collectionId);
-  const [summary] = await summarizeCollections(
-    context,
-    viewer,
-    [collection],
-    matchProfileBuilds(owner.id, viewer)
-  );
+  const [summary] = await summarizeCollections(context, viewer, [collection], 'profile');
   return {
     ...summary,
     owner: mapUserSummary(context, viewer, owner),
@@ -141,6 +87,5 @@ export async function listCollectionBuilds(
   cursor?: string
 ): Promise<Page<BuildSummary>> {
   const { owner } = await getViewableCollection(context.database, viewer, collectionId);
-  const where = and(eq(builds.collectionId, collectionId), matchProfileBuilds(owner.id, viewer));
-  return listBuildSummaries(context, viewer, { where, cursor });
+  return listProfileBuilds(context, viewer, owner.id, { collectionId, cursor });
 }

@@ -5,9 +5,10 @@ import type { Queryable } from '../shared/database/database.js';
 import { collections } from '../shared/database/tables/collections.js';
 import { runUserTransaction } from '../shared/database/transaction.js';
 import { ApiError } from '../shared/errors/ApiError.js';
-import { createCollectionNotFoundError, summarizeCollections } from './collectionQueries.js';
+import { createCollectionNotFoundError } from './collectionQueries.js';
 import { mapCollection } from './collections.mapper.js';
 import type { Collection, CreateCollectionInput } from './collections.schemas.js';
+import { summarizeCollections } from './collectionSummaries.js';
 
 const MAX_COLLECTION_COUNT = 100;
 
@@ -60,7 +61,7 @@ export async function updateCollection(
     .where(matchOwnedCollection(userId, collectionId))
     .returning();
   if (rows.length === 0) throw createCollectionNotFoundError(collectionId);
-  const [collection] = await summarizeCollections(context, { userId }, rows);
+  const [collection] = await summarizeCollections(context, { userId }, rows, 'library');
   return collection;
 }
 

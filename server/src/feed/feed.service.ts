@@ -4,12 +4,8 @@ import type { BuildSummary } from '../builds/builds.schemas.js';
 import { mapBuildSummaryPage, selectBuildSummaryPage } from '../builds/buildSummaries.js';
 import { matchListedBuilds } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
-import {
-  CANDIDATE_COUNT,
-  matchPageCandidates,
-  RECENT_ROW_COUNT,
-} from '../shared/database/pageCandidates.js';
-import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
+import { matchPageCandidates, RECENT_ROW_COUNT } from '../shared/database/pageCandidates.js';
+import { defineQuery, inlineNumber, type Placeholders } from '../shared/database/preparedQuery.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { follows } from '../shared/database/tables/relationships.js';
 import {
@@ -17,9 +13,13 @@ import {
   getCursorParameters,
   matchRowsAfterPosition,
   type Page,
+  PAGE_LIMIT,
 } from '../shared/http/pagination.js';
 import type { ThemeSlug } from '../themes/themeCatalog.js';
 import type { FeedQuery } from './feed.schemas.js';
+
+/** The builds of fewer followees seldom fill a page from the newest rows. */
+export const MANY_FOLLOWEES_THRESHOLD = 500;
 
 interface FeedParameters extends CursorParameters {
   userId: string;
@@ -62,19 +62,21 @@ function matchFeedBuilds({
 /** Matches the next page of the builds that satisfy `isCandidate` and belong to a followee. */
 function matchFolloweeBuilds(followerId: Placeholder, isCandidate: SQL | undefined): SQL {
   const newestFirst = sql`order by published_at desc, id desc`;
-  const newestRowsQuery = sql`
+  const followeeIds = sql`select followee_id from ${follows} where follower_id = ${followerId}`;
+  const hasManyFollowees = sql`exists (${followeeIds} offset ${inlineNumber(MANY_FOLLOWEES_THRESHOLD)})`;
+  const recentQuery = sql`
     select id from (
       select id, published_at, owner_id from ${builds}
-      where ${isCandidate} ${newestFirst} limit ${RECENT_ROW_COUNT}
+      where ${isCandidate} ${newestFirst} limit ${inlineNumber(RECENT_ROW_COUNT)}
     ) as recent_builds
-    where owner_id in (select followee_id from ${follows} where follower_id = ${followerId})
+    where ${hasManyFollowees} and owner_id in (${followeeIds})
     ${newestFirst}`;
   const completeQuery = sql`
     select id from ${follows}, lateral (
       select id, published_at from ${builds}
-      where owner_id = followee_id and ${isCandidate} ${newestFirst} limit ${CANDIDATE_COUNT}
+      where owner_id = followee_id and ${isCandidate} ${newestFirst} limit ${PAGE_LIMIT}
     ) as followee_builds
     where follower_id = ${followerId}
     ${newestFirst}`;
-  return matchPageCandidates(builds.id, { recentQueries: [newestRowsQuery], completeQuery });
+  return matchPageCandidates(builds.id, { recentQuery, completeQuery });
 }

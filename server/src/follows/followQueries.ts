@@ -1,6 +1,10 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 
-import { matchExcludedUsers, matchVisibleUsers, type Viewer } from '../builds/buildVisibility.js';
+import {
+  matchVisibleUsers,
+  selectExcludedUserIds,
+  type Viewer,
+} from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { followerCounts } from '../shared/database/tables/derived.js';
@@ -8,9 +12,12 @@ import { follows } from '../shared/database/tables/relationships.js';
 import { users } from '../shared/database/tables/users.js';
 import {
   createPage,
+  type CursorParameters,
   DEFAULT_PAGE_SIZE,
-  matchRowsAfterCursor,
+  getCursorParameters,
+  matchRowsAfterPosition,
   type Page,
+  PAGE_LIMIT,
 } from '../shared/http/pagination.js';
 import { getBuilderColumns, mapBuilder, matchFollowedUsers } from '../users/builders.mapper.js';
 import type { Builder } from '../users/users.schemas.js';
@@ -27,26 +34,25 @@ interface FollowSummaryParameters {
   viewerId: Viewer['userId'];
 }
 
-const COLUMNS_BY_DIRECTION = {
-  followers: { profileColumn: follows.followeeId, listedColumn: follows.followerId },
-  following: { profileColumn: follows.followerId, listedColumn: follows.followeeId },
-};
+interface FollowListParameters extends FollowSummaryParameters, CursorParameters {
+  isFollowerList: boolean;
+}
 
 interface FollowListOptions {
   handle: string;
-  direction: keyof typeof COLUMNS_BY_DIRECTION;
+  direction: 'followers' | 'following';
   cursor?: string;
 }
 
 const queryFollowSummary = defineQuery(
   (database, { userId, viewerId }: Placeholders<FollowSummaryParameters>) => {
     const viewer = { userId: viewerId };
-    // Compared with `users.id` instead of the value `userId`, PostgreSQL would assume an average
-    // number of followers and read every follower of a popular builder.
-    const excludedFollowerCount = database.$count(
-      follows,
-      and(eq(follows.followeeId, userId), matchExcludedUsers(follows.followerId, viewer))
-    );
+    // One lookup per excluded user. For a join, PostgreSQL would assume an average number of
+    // followers and read every follower of a popular builder.
+    const excludedFollowerCount = sql`(
+      select count(distinct (
+        select follower_id from ${follows} where follower_id = excluded.id and followee_id = ${userId}
+      )) from ${selectExcludedUserIds(viewer)} as excluded)`;
     return database
       .select({
         followerCount: sql<number>`coalesce(${followerCounts.followerCount}, 0) - ${excludedFollowerCount}::integer`,
@@ -72,27 +78,46 @@ export async function getFollowSummary(
   return summary;
 }
 
+const queryFollows = defineQuery(
+  (
+    database,
+    { userId, viewerId, isFollowerList, ...position }: Placeholders<FollowListParameters>
+  ) => {
+    const viewer = { userId: viewerId };
+    const [profileColumn, listedColumn] = isFollowerList
+      ? [follows.followeeId, follows.followerId]
+      : [follows.followerId, follows.followeeId];
+    return database
+      .select({ ...getBuilderColumns(viewer), followedAt: follows.createdAt })
+      .from(follows)
+      .innerJoin(users, eq(users.id, listedColumn))
+      .where(
+        and(
+          eq(profileColumn, userId),
+          matchVisibleUsers(listedColumn, viewer),
+          matchRowsAfterPosition(follows.createdAt, listedColumn, position)
+        )
+      )
+      .orderBy(desc(follows.createdAt), desc(listedColumn))
+      .limit(PAGE_LIMIT);
+  },
+  // A plan for an average builder may sort all the followers of a popular one.
+  { isPlannedPerCall: true }
+);
+
 /** Lists the most recent follow first. */
 export async function listFollows(
   context: Context,
   viewer: Viewer,
   { handle, direction, cursor }: FollowListOptions
 ): Promise<Page<Builder>> {
-  const { profileColumn, listedColumn } = COLUMNS_BY_DIRECTION[direction];
   const user = await getVisibleUser(context, viewer, handle);
-  const rows = await context.database
-    .select({ ...getBuilderColumns(viewer), followedAt: follows.createdAt })
-    .from(follows)
-    .innerJoin(users, eq(users.id, listedColumn))
-    .where(
-      and(
-        eq(profileColumn, user.id),
-        matchVisibleUsers(listedColumn, viewer),
-        matchRowsAfterCursor(follows.createdAt, listedColumn, cursor)
-      )
-    )
-    .orderBy(desc(follows.createdAt), desc(listedColumn))
-    .limit(DEFAULT_PAGE_SIZE + 1);
+  const rows = await queryFollows(context.database, {
+    userId: user.id,
+    viewerId: viewer.userId,
+    isFollowerList: direction === 'followers',
+    ...getCursorParameters(cursor),
+  });
   const page = createPage(rows, DEFAULT_PAGE_SIZE, (row) => ({ time: row.followedAt, id: row.id }));
   return { ...page, items: page.items.map((row) => mapBuilder(context, viewer, row)) };
 }

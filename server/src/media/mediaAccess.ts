@@ -6,27 +6,45 @@ import {
   matchVisibleUsers,
   type Viewer,
 } from '../builds/buildVisibility.js';
-import type { Queryable } from '../shared/database/database.js';
+import type { Database } from '../shared/database/database.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { users } from '../shared/database/tables/users.js';
-import type { MediaFile, MediaKind } from './mediaKeys.js';
-import { isMediaReferenced } from './mediaReferences.js';
+import type { MediaFile } from './mediaKeys.js';
+import {
+  type FileParameters,
+  getFileParameters,
+  selectReferencingRecord,
+} from './mediaReferences.js';
+
+type AccessParameters = FileParameters & Viewer;
 
 /** A grant outlives its holder's tokens, so the holder's account is checked here. */
-function matchActiveViewer({ userId }: Viewer): SQL | undefined {
-  if (userId === null) return undefined;
-  return sql`exists (select from ${users} where id = ${userId} and deleted_at is null)`;
+function matchActiveViewer({ userId }: Placeholders<Viewer>): SQL {
+  return sql`(${userId}::uuid is null
+    or exists (select from ${users} where id = ${userId} and deleted_at is null))`;
 }
 
-function matchViewableRecords(viewer: Viewer, kind: MediaKind): SQL {
-  if (kind === 'avatar') return matchVisibleUsers(users.id, viewer);
-  return kind === 'photo' ? matchBuildsWithViewablePhotos(viewer) : matchViewableBuilds(viewer);
+function matchViewableRecords({
+  isAvatar,
+  isPhoto,
+  ...viewer
+}: Placeholders<AccessParameters>): SQL {
+  if (isAvatar) return matchVisibleUsers(users.id, viewer);
+  return isPhoto ? matchBuildsWithViewablePhotos(viewer) : matchViewableBuilds(viewer);
 }
 
-export function canViewMedia(
-  database: Queryable,
+const queryViewableRecord = defineQuery(
+  (database, placeholders: Placeholders<AccessParameters>) => {
+    const isViewable = and(matchActiveViewer(placeholders), matchViewableRecords(placeholders));
+    return selectReferencingRecord(database, placeholders, isViewable);
+  }
+);
+
+export async function canViewMedia(
+  database: Database,
   viewer: Viewer,
   file: MediaFile
 ): Promise<boolean> {
-  const isViewable = and(matchActiveViewer(viewer), matchViewableRecords(viewer, file.kind));
-  return isMediaReferenced(database, file, isViewable);
+  const rows = await queryViewableRecord(database, { ...viewer, ...getFileParameters(file) });
+  return rows.length > 0;
 }

@@ -10,7 +10,7 @@ import { users } from '../shared/database/tables/users.js';
 import { createPage, DEFAULT_PAGE_SIZE, type Page } from '../shared/http/pagination.js';
 import { getBuilderColumns, mapBuilder } from '../users/builders.mapper.js';
 import { type Builder, handleSchema } from '../users/users.schemas.js';
-import { matchVisibleHandle } from '../users/users.service.js';
+import { type HandleParameters, matchVisibleHandle } from '../users/users.service.js';
 import type { SearchQuery, SearchResults } from './search.schemas.js';
 import {
   getSearchParameters,
@@ -32,6 +32,14 @@ const queryFoundUsers = defineQuery((database, placeholders: Placeholders<Search
     .from(users)
     .where(matchFoundUsers(placeholders))
     .orderBy(desc(users.createdAt), desc(users.id))
+);
+
+const queryBuilderByHandle = defineQuery(
+  (database, { handle, viewerId }: Placeholders<HandleParameters>) =>
+    database
+      .select(getBuilderColumns({ userId: viewerId }))
+      .from(users)
+      .where(matchVisibleHandle(handle, { userId: viewerId }))
 );
 
 export async function getSearchResults(
@@ -79,10 +87,7 @@ async function searchBuilders(
   const { database } = context;
   const [exactRows, foundRows] = await Promise.all([
     typedHandle && !criteria.cursor
-      ? database
-          .select(getBuilderColumns(viewer))
-          .from(users)
-          .where(matchVisibleHandle(typedHandle, viewer))
+      ? queryBuilderByHandle(database, { handle: typedHandle, viewerId: viewer.userId })
       : [],
     queryFoundUsers(database, getSearchParameters(viewer, criteria)),
   ]);

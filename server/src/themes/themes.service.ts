@@ -4,13 +4,13 @@ import { mapBuildSummary } from '../builds/builds.mapper.js';
 import type { BuildSummary } from '../builds/builds.schemas.js';
 import { selectBuildSummaries } from '../builds/buildSummaries.js';
 import {
-  matchExcludedUsers,
   matchListedBuilds,
   matchVisibleUsers,
+  selectExcludedUserIds,
   type Viewer,
 } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
-import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
+import { defineQuery, inlineNumber, type Placeholders } from '../shared/database/preparedQuery.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { builderThemeCounts, themeCounts } from '../shared/database/tables/derived.js';
 import { users } from '../shared/database/tables/users.js';
@@ -27,6 +27,10 @@ interface CountParameters {
 
 interface CoverParameters extends CountParameters {
   slugs: ThemeSlug[];
+}
+
+interface TopBuilderParameters extends CountParameters {
+  slug: ThemeSlug;
 }
 
 export async function listThemes(
@@ -66,7 +70,7 @@ const queryThemeCounts = defineQuery((database, viewer: Placeholders<CountParame
       builderCount: count().as('excluded_builder_count'),
     })
     .from(builderThemeCounts)
-    .where(matchExcludedUsers(builderThemeCounts.ownerId, viewer))
+    .where(sql`${builderThemeCounts.ownerId} = any(array${selectExcludedUserIds(viewer)})`)
     .groupBy(builderThemeCounts.theme)
     .as('excluded');
   return database
@@ -88,7 +92,7 @@ const queryThemeCovers = defineQuery((database, { userId, slugs }: Placeholders<
     select (
       select id from ${builds} where theme = slug and ${matchListedBuilds({ userId })}
       order by published_at desc, id desc limit 1
-    ) from unnest(array[${sql.join(slugs, sql`, `)}]::theme[]) as slug))`)
+    ) from unnest(${slugs}::theme[]) as slug))`)
 );
 
 async function listThemeCovers(
@@ -101,19 +105,27 @@ async function listThemeCovers(
 }
 
 /** Ranks builders by their number of builds in the theme. */
+const queryTopBuilders = defineQuery(
+  (database, { userId, slug }: Placeholders<TopBuilderParameters>) =>
+    database
+      .select(USER_SUMMARY_COLUMNS)
+      .from(builderThemeCounts)
+      .innerJoin(users, eq(users.id, builderThemeCounts.ownerId))
+      .where(
+        and(
+          eq(builderThemeCounts.theme, slug),
+          matchVisibleUsers(builderThemeCounts.ownerId, { userId })
+        )
+      )
+      .orderBy(desc(builderThemeCounts.buildCount), desc(builderThemeCounts.ownerId))
+      .limit(inlineNumber(TOP_BUILDER_COUNT))
+);
+
 async function listTopBuilders(
   context: Context,
   viewer: Viewer,
   slug: ThemeSlug
 ): Promise<UserSummary[]> {
-  const rows = await context.database
-    .select(USER_SUMMARY_COLUMNS)
-    .from(builderThemeCounts)
-    .innerJoin(users, eq(users.id, builderThemeCounts.ownerId))
-    .where(
-      and(eq(builderThemeCounts.theme, slug), matchVisibleUsers(builderThemeCounts.ownerId, viewer))
-    )
-    .orderBy(desc(builderThemeCounts.buildCount), desc(builderThemeCounts.ownerId))
-    .limit(TOP_BUILDER_COUNT);
+  const rows = await queryTopBuilders(context.database, { userId: viewer.userId, slug });
   return rows.map((row) => mapUserSummary(context, viewer, row));
 }

@@ -1,7 +1,7 @@
 import { and, DrizzleQueryError, eq, inArray } from 'drizzle-orm';
 import pg from 'pg';
 
-import { matchProfileBuilds } from '../builds/buildVisibility.js';
+import { getProfileParameters, matchProfileBuilds } from '../builds/buildVisibility.js';
 import type { Context } from '../context.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
@@ -75,10 +75,11 @@ async function filterPinnableBuildIds(
   buildIds: string[]
 ): Promise<string[]> {
   if (buildIds.length === 0) return [];
+  const ownProfile = getProfileParameters(ownerId, { userId: ownerId });
   const rows = await database
     .select({ id: builds.id })
     .from(builds)
-    .where(and(inArray(builds.id, buildIds), matchProfileBuilds(ownerId, { userId: ownerId })));
+    .where(and(inArray(builds.id, buildIds), matchProfileBuilds(ownProfile)));
   return [...new Set(buildIds)].filter((buildId) => rows.some((row) => row.id === buildId));
 }
 

@@ -11,16 +11,13 @@ import { type UserRow, users } from '../shared/database/tables/users.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { handleSchema } from './users.schemas.js';
 
-interface HandleParameters {
+export interface HandleParameters {
   handle: string;
   viewerId: Viewer['userId'];
 }
 
 /** `handle` must be normalized. Matches nobody if it is unknown, deleted or blocked. */
-export function matchVisibleHandle(
-  handle: string | Placeholder,
-  viewer: ViewerParameters
-): SQL | undefined {
+export function matchVisibleHandle(handle: Placeholder, viewer: ViewerParameters): SQL | undefined {
   return and(eq(users.handle, handle), matchVisibleUsers(users.id, viewer));
 }
 

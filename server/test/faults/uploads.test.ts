@@ -33,7 +33,7 @@ async function sendInterruptedChunk(user, draft, offset) {
   const request = createRequest(`${origin}/builds/${draft.id}/photos?${query}`, {
     method: 'POST',
     headers: {
-      authorization: `Bearer ${await signAccessToken(server.context, user.authSubject)}`,
+      authorization: `Bearer ${signAccessToken(server.context, user.authSubject)}`,
       'content-type': 'application/octet-stream',
       'content-length': PHOTO.length - offset,
     },

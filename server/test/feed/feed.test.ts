@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import { beforeEach, describe, expect, it } from 'vitest';
 
+import { MANY_FOLLOWEES_THRESHOLD } from '../../src/feed/feed.service.js';
+import { follows } from '../../src/shared/database/tables/relationships.js';
+import { users } from '../../src/shared/database/tables/users.js';
 import {
   createListedBuild,
   createListedBuilds,
@@ -80,7 +85,18 @@ describe('GET /feed', () => {
   });
 });
 
-describe('GET /feed?following=true', () => {
+describe.each([1, MANY_FOLLOWEES_THRESHOLD])('Following with %i more followees', (userCount) => {
+  beforeEach(async () => {
+    const { database } = server.context;
+    const followees = await database
+      .insert(users)
+      .values(Array.from({ length: userCount }, () => ({ authSubject: randomUUID() })))
+      .returning();
+    await database
+      .insert(follows)
+      .values(followees.map(({ id }) => ({ followerId: viewer.id, followeeId: id })));
+  });
+
   it("lists only the followees' builds", async () => {
     const builds = await createListedBuilds(server, followee, 25);
     await createListedBuild(server, otherBuilder);

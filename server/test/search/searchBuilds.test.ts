@@ -49,6 +49,8 @@ describe('matching of titles', () => {
     ['poe’s', "Poe's Fighter"],
     ['"big"', 'The “Big” One'],
     ['100%', '100% Original'],
+    ['ac\\d', 'AC\\DC Stage'],
+    ['1:8', 'Racer 1:8'],
     ['cafe', 'Café Corner'],
     ['CAFÉ', 'Cafe Corner'],
     ['cafe\u0301', 'Café Corner'],
@@ -227,6 +229,8 @@ describe('paging', () => {
       });
     const groups = [
       await createMatches(25, '2024-03-01'),
+      await createMatches(2, '2025-12-31T23:59:59.999Z'),
+      await createMatches(2, '2026-01-01'),
       await createMatches(25, '2026-05-31'),
       await createMatches(1, '2026-06-20'),
     ];

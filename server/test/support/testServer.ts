@@ -50,7 +50,7 @@ export function setUpTestServer(settings = {}) {
     async sendRequest(user, method, url, payload = undefined) {
       const headers = {};
       if (user)
-        headers.authorization = `Bearer ${await signAccessToken(server.context, user.authSubject)}`;
+        headers.authorization = `Bearer ${signAccessToken(server.context, user.authSubject)}`;
       if (Buffer.isBuffer(payload)) headers['content-type'] = 'application/octet-stream';
       return server.app.inject({ method, url, payload, headers });
     },

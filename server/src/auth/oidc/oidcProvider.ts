@@ -2,7 +2,7 @@ import Provider, { type Grant, interactionPolicy, type KoaContextWithOIDC } from
 
 import type { Context } from '../../context.js';
 import { deriveKey } from '../../shared/config/deriveKey.js';
-import { prepareUserLookup } from '../authentication.js';
+import { findActiveUser } from '../authentication.js';
 import { createOidcAdapter } from './oidcAdapter.js';
 import { CLIENT_ID, getClientMetadata, getIssuer, getSignInPath } from './oidcClient.js';
 import { deriveSigningKeyPair } from './signingKey.js';
@@ -41,7 +41,6 @@ export function createOidcProvider(
   renderErrorPage: () => Promise<string>
 ): Provider {
   const { config, database, logger } = context;
-  const findUser = prepareUserLookup(context);
   const provider = new Provider(getIssuer(config), {
     adapter: (model) => createOidcAdapter(database, model),
     clients: [getClientMetadata(config)],
@@ -64,7 +63,7 @@ export function createOidcProvider(
     },
     loadExistingGrant: createOpenIdGrant,
     async findAccount(_koaContext, subject) {
-      const user = await findUser(subject);
+      const user = await findActiveUser(context, subject);
       return user && { accountId: subject, claims: () => ({ sub: subject }) };
     },
     async renderError(koaContext) {

@@ -1,34 +1,30 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { DEFAULT_PAGE_SIZE } from '../http/pagination.js';
-
-/** A page and the row that signals a next page. */
-export const CANDIDATE_COUNT = DEFAULT_PAGE_SIZE + 1;
+import { PAGE_LIMIT } from '../http/pagination.js';
 
 /** The number of newest rows that a query may filter without the help of an index. */
 export const RECENT_ROW_COUNT = 1000;
 
 /** Queries for the ids that satisfy one condition, newest first, without a limit. */
 interface CandidateQueries {
-  /** Each covers a longer span of the newest rows. They are fast when matches are frequent. */
-  recentQueries: SQL[];
-  /** Reads all matches through an index and sorts them. It is fast when matches are rare. */
+  /** Filters only the newest rows. It is fast when matches are frequent. */
+  recentQuery: SQL;
+  /** Finds matches of any age through an index. It is fast when matches are rare. */
   completeQuery: SQL;
 }
 
 /**
- * Matches the ids of the next page, from the first query that fills it: `coalesce` does not run the
- * later ones. Given a single query, PostgreSQL would choose between these plans from estimates, and
- * a wrong estimate reads the whole table.
+ * Matches the ids of the next page. `coalesce` runs `completeQuery` only if `recentQuery` does not
+ * fill the page. Given a single query, PostgreSQL would choose between these plans from estimates,
+ * and a wrong estimate reads the whole table.
  */
 export function matchPageCandidates(
   idColumn: SQLWrapper,
-  { recentQueries, completeQuery }: CandidateQueries
+  { recentQuery, completeQuery }: CandidateQueries
 ): SQL {
-  const fullPages = recentQueries.map(
-    (query) => sql`(select array_agg(id) from (${query} limit ${CANDIDATE_COUNT}) as page (id)
-      having count(*) = ${CANDIDATE_COUNT})`
-  );
-  return sql`${idColumn} = any(coalesce(
-    ${sql.join(fullPages, sql`, `)}, array(${completeQuery} limit ${CANDIDATE_COUNT})))`;
+  const fullRecentPage = sql`(
+    select array_agg(id) from (${recentQuery} limit ${PAGE_LIMIT}) as page (id)
+    having count(*) = ${PAGE_LIMIT})`;
+  return sql`${idColumn} = any(
+    coalesce(${fullRecentPage}, array(${completeQuery} limit ${PAGE_LIMIT})))`;
 }

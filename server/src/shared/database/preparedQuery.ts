@@ -2,19 +2,9 @@ import { type Placeholder, sql } from 'drizzle-orm';
 
 import type { Database } from './database.js';
 
-/**
- * PostgreSQL plans the unnamed statement for the values of each execution. For a named one it may
- * switch to a generic plan, which ignores how frequent a word or theme is.
- */
-const UNNAMED_STATEMENT = '';
+type ParameterValue = string | string[] | boolean | null | undefined;
 
-type ParameterValue = string | string[] | null | undefined;
-
-type PlaceholderOf<Value> = Value extends undefined
-  ? undefined
-  : Value extends string[]
-    ? Placeholder[]
-    : Placeholder;
+type PlaceholderOf<Value> = Value extends boolean | undefined ? Value : Placeholder;
 
 export type Placeholders<Values> = { [Name in keyof Values]: PlaceholderOf<Values[Name]> };
 
@@ -26,56 +16,67 @@ export interface PreparableQuery<Result> {
   prepare: (name: string) => PreparedQuery<Result>;
 }
 
-function getElementName(name: string, index: number): string {
-  return `${name}[${index}]`;
+interface QueryOptions {
+  /**
+   * By default PostgreSQL may plan once, for average values. Set this where that plan could be slow
+   * for a frequent value.
+   */
+  isPlannedPerCall?: boolean;
 }
 
-/** Returns the values by placeholder name. */
-function flattenParameters(parameters: Record<string, ParameterValue>): Record<string, unknown> {
-  const values: Record<string, unknown> = {};
-  for (const [name, value] of Object.entries(parameters)) {
-    if (Array.isArray(value)) {
-      for (const [index, element] of value.entries()) values[getElementName(name, index)] = element;
-    } else if (value !== undefined) {
-      values[name] = value;
-    }
-  }
-  return values;
+/** PostgreSQL plans the unnamed statement for the values of each execution. */
+const UNNAMED_STATEMENT = '';
+
+let statementCount = 0;
+
+/**
+ * Writes `value` into the SQL text, where Drizzle would bind it. PostgreSQL needs the value of a
+ * limit to make a plan that it can reuse. The result's type is the one that `limit` accepts.
+ */
+export function inlineNumber(value: number): Placeholder {
+  return sql.raw(String(value)) as unknown as Placeholder;
+}
+
+function isBoundValue(value: ParameterValue): boolean {
+  return value !== undefined && typeof value !== 'boolean';
+}
+
+function getShape(parameters: Record<string, ParameterValue>): string {
+  return Object.entries(parameters)
+    .map(([name, value]) => (isBoundValue(value) ? name : `${name}=${value}`))
+    .join();
 }
 
 function createPlaceholders<Values>(
   parameters: Record<string, ParameterValue>
 ): Placeholders<Values> {
-  const entries = Object.entries(parameters)
-    .filter(([, value]) => value !== undefined)
-    .map(([name, value]) => [
-      name,
-      Array.isArray(value)
-        ? value.map((_element, index) => sql.placeholder(getElementName(name, index)))
-        : sql.placeholder(name),
-    ]);
+  const entries = Object.entries(parameters).map(([name, value]) => [
+    name,
+    isBoundValue(value) ? sql.placeholder(name) : value,
+  ]);
   return Object.fromEntries(entries) as Placeholders<Values>;
 }
 
 /**
- * Returns a function that executes the query of `buildQuery`, whose SQL is built once per shape:
- * which parameters are defined, and the length of each array, which the caller must limit.
- * `buildQuery` gets a placeholder for each defined parameter and for each element of an array.
+ * Returns a function that executes the query of `buildQuery` as a prepared statement. `buildQuery`
+ * gets booleans and undefined parameters as they are, and runs once for each combination of them,
+ * called a shape. It gets a placeholder for every other parameter.
  */
 export function defineQuery<Values extends { [Name in keyof Values]: ParameterValue }, Result>(
-  buildQuery: (database: Database, placeholders: Placeholders<Values>) => PreparableQuery<Result>
+  buildQuery: (database: Database, placeholders: Placeholders<Values>) => PreparableQuery<Result>,
+  { isPlannedPerCall = false }: QueryOptions = {}
 ): (database: Database, parameters: Values) => Promise<Result> {
   const queriesByDatabase = new WeakMap<Database, Map<string, PreparedQuery<Result>>>();
   return (database, parameters) => {
-    const values = flattenParameters(parameters);
-    const shape = Object.keys(values).join();
+    const shape = getShape(parameters);
     const queriesByShape =
       queriesByDatabase.get(database) ?? new Map<string, PreparedQuery<Result>>();
     let query = queriesByShape.get(shape);
     if (!query) {
-      query = buildQuery(database, createPlaceholders(parameters)).prepare(UNNAMED_STATEMENT);
+      const statementName = isPlannedPerCall ? UNNAMED_STATEMENT : `statement_${++statementCount}`;
+      query = buildQuery(database, createPlaceholders(parameters)).prepare(statementName);
       queriesByDatabase.set(database, queriesByShape.set(shape, query));
     }
-    return query.execute(values);
+    return query.execute(parameters);
   };
 }

@@ -1,10 +1,13 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
 
-import type { Placeholders } from '../database/preparedQuery.js';
+import { inlineNumber, type Placeholders } from '../database/preparedQuery.js';
 import { ApiError } from '../errors/ApiError.js';
 
 export const DEFAULT_PAGE_SIZE = 20;
+
+/** The SQL limit for a page of the default size and the row that signals a next page. */
+export const PAGE_LIMIT = inlineNumber(DEFAULT_PAGE_SIZE + 1);
 
 /** The sort key of the last row of a page that is ordered by time, then id, both descending. */
 export interface CursorPosition {
@@ -60,14 +63,6 @@ export function matchRowsAfterPosition(
 ): SQL | undefined {
   if (!cursorTime) return undefined;
   return sql`(${timeColumn}, ${idColumn}) < (${cursorTime}::timestamptz, ${cursorId}::uuid)`;
-}
-
-export function matchRowsAfterCursor(
-  timeColumn: SQLWrapper,
-  idColumn: SQLWrapper,
-  cursor: string | undefined
-): SQL | undefined {
-  return matchRowsAfterPosition(timeColumn, idColumn, getCursorParameters(cursor));
 }
 
 /** `rows` must come from a query with limit `pageSize + 1`: the extra row signals a next page. */

@@ -10,7 +10,7 @@ import { readMedia } from '../../media/media.service.js';
 import { createMediaUrl } from '../../media/mediaUrls.js';
 import { THEME_STYLES } from '../../pages/designTokens.js';
 import { ApiError } from '../../shared/errors/ApiError.js';
-import { listUserBuilds } from '../../users/profiles.service.js';
+import { listProfileBuilds } from '../../users/profileBuilds.service.js';
 import { type BuildLink, getBuildLinkPath } from '../sharing.service.js';
 import { renderPreviewImage } from './previewImage.js';
 
@@ -39,7 +39,7 @@ export async function getBuildPage(
   const viewer = { ...SIGNED_OUT_VIEWER, linkToken: link.linkToken };
   const row = await getViewableBuild(context, viewer, link.buildId);
   const build = mapBuild(context, viewer, { ...row, photoSlots: [], jobStatus: undefined });
-  const ownerBuilds = await listUserBuilds(context, SIGNED_OUT_VIEWER, build.owner.handle, {});
+  const ownerBuilds = await listProfileBuilds(context, SIGNED_OUT_VIEWER, build.owner.id, {});
   const linkPath = getBuildLinkPath(link);
   const appPath = scalePercent ? `${linkPath}?ar=${scalePercent}` : linkPath;
   const { hasAr } = getActivePlan(row.owner, context.getCurrentTime());
