@@ -1,6 +1,6 @@
 import { type QueryState, useQueryState } from '~/hooks/useQueryState';
 import type { BuildParams } from '~/navigation/routes';
-import { api, type Build, toApiError, useGetBuildQuery } from '~/store/api';
+import { api, type Build, isNotFoundError, useGetBuildQuery } from '~/store/api';
 
 /** Polls every `pollingIntervalMs` while the app is in the foreground; 0 turns polling off. */
 export function useBuild(
@@ -10,7 +10,7 @@ export function useBuild(
   const queryArgument = { id: buildId, linkToken };
   const { error } = api.endpoints.getBuild.useQueryState(queryArgument);
   // Each 404 refetches every mounted list, so a missing build is not polled.
-  const pollingInterval = toApiError(error).code === 'not_found' ? 0 : pollingIntervalMs;
+  const pollingInterval = isNotFoundError(error) ? 0 : pollingIntervalMs;
 
   return useQueryState(
     useGetBuildQuery(queryArgument, { pollingInterval, skipPollingIfUnfocused: true })

@@ -6,9 +6,9 @@ import { createResponseCache } from '~/services/storage/responseCache';
 
 import { api } from './api';
 import { addDraftListeners } from './drafts/draftListeners';
-import { draftWriteEnded } from './drafts/draftsSlice';
 import { addLibraryListeners } from './library/libraryListeners';
-import { addOfflineCacheListeners } from './offlineCacheListeners';
+import { addRemovalListeners } from './offlineCache/removalListeners';
+import { addResponseListeners } from './offlineCache/responseListeners';
 import { createRootReducer } from './rootReducer';
 import { addSessionListeners } from './sessionListeners';
 import { expireSession, restoreSession } from './sessionThunks';
@@ -26,10 +26,12 @@ export function createAppStore(services: Services): AppStore {
   addSessionListeners(startListening);
   addDraftListeners(startListening);
   addLibraryListeners(startListening);
-  addOfflineCacheListeners(startListening, createResponseCache(services.storage));
+  const responseCache = createResponseCache(services.storage);
+  addResponseListeners(startListening, responseCache);
+  addRemovalListeners(startListening, responseCache);
 
   const store: AppStore = configureStore({
-    reducer: createRootReducer(services, (result) => store.dispatch(draftWriteEnded(result))),
+    reducer: createRootReducer(services, (action) => store.dispatch(action)),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: services },

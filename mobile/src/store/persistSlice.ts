@@ -3,8 +3,6 @@ import { createMigrate, type MigrationManifest, persistReducer } from 'redux-per
 
 import type { Services } from '~/services/Services';
 
-export type WriteListener = (result: { hasFailed: boolean }) => void;
-
 interface PersistOptions<State> {
   /**
    * Increment it, and add a migration, when a stored field changes its name or type. A new
@@ -15,7 +13,7 @@ interface PersistOptions<State> {
   migrations?: MigrationManifest;
   /** The top-level fields to store. Defaults to all. */
   whitelist?: (keyof State & string)[];
-  onWriteEnd?: WriteListener;
+  onWriteEnd?: (result: { hasFailed: boolean }) => void;
 }
 
 /** Stores the slice under a key of its own, so that its size and version are independent. */

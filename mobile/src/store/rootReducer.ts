@@ -1,16 +1,16 @@
-import { combineReducers, type Reducer } from '@reduxjs/toolkit';
+import { bindActionCreators, combineReducers, type Dispatch, type Reducer } from '@reduxjs/toolkit';
 
 import type { Services } from '~/services/Services';
 
 import { api } from './api';
 import { deepLinkSlice } from './deepLinkSlice';
 import { recentSearchesSlice } from './discover/recentSearchesSlice';
-import { draftsSlice } from './drafts/draftsSlice';
+import { draftsSlice, draftWriteEnded } from './drafts/draftsSlice';
 import { uploadQueueSlice } from './drafts/uploadQueueSlice';
 import { libraryFiltersSlice } from './library/libraryFiltersSlice';
 import { librarySlice } from './library/librarySlice';
 import { networkSlice } from './networkSlice';
-import { persistSlice, type WriteListener } from './persistSlice';
+import { persistSlice } from './persistSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { pendingFollowsSlice } from './profile/pendingFollowsSlice';
 import { sessionSlice } from './sessionSlice';
@@ -31,16 +31,13 @@ const reducers = {
 
 export type RootState = { [Name in keyof typeof reducers]: ReturnType<(typeof reducers)[Name]> };
 
-export function createRootReducer(
-  services: Services,
-  onDraftWriteEnd: WriteListener
-): Reducer<RootState> {
+export function createRootReducer(services: Services, dispatch: Dispatch): Reducer<RootState> {
   return combineReducers({
     ...reducers,
     drafts: persistSlice(draftsSlice, services, {
       version: 1,
       whitelist: ['items', 'activeDraftId', 'deletions'],
-      onWriteEnd: onDraftWriteEnd,
+      onWriteEnd: bindActionCreators(draftWriteEnded, dispatch),
     }),
     library: persistSlice(librarySlice, services, {
       version: 1,

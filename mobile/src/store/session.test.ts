@@ -47,6 +47,15 @@ describe('the session', () => {
     expect(services.files.clearImageCache).toHaveBeenCalledTimes(1);
   });
 
+  it('deletes the copy of the last shared file on sign-out', async () => {
+    const { services, store, listFileUris } = await startSignedInStore();
+    services.files.contents.set('file:///cache/shared/Cottage.glb', new Uint8Array(1));
+
+    await store.dispatch(signOut());
+
+    await waitFor(() => expect(listFileUris()).toEqual([]));
+  });
+
   it('signs out while offline', async () => {
     const { services, store } = await startSignedInStore();
     setPreviewControls({ isOnline: false });

@@ -1,4 +1,5 @@
 import { getAccountDirectory } from '~/services/files/accountDirectory';
+import { SHARED_FILE_DIRECTORY } from '~/services/sharing/SharingService';
 
 import { api } from './api';
 import { selectAccountId, sessionEnded } from './sessionSlice';
@@ -18,7 +19,11 @@ export function addSessionListeners(startListening: AppStartListening): void {
       const { files, modelCache } = extra;
       // This also aborts the running requests, so that no response reaches the next account.
       dispatch(api.util.resetApiState());
-      const deletions = [modelCache.deleteAllModels(), files.clearImageCache()];
+      const deletions = [
+        modelCache.deleteAllModels(),
+        files.clearImageCache(),
+        files.cache.deleteDirectory(SHARED_FILE_DIRECTORY),
+      ];
       if (reason !== 'expired' && accountId) {
         deletions.push(files.documents.deleteDirectory(getAccountDirectory(accountId)));
       }

@@ -12,7 +12,7 @@ function createFixture() {
   const openCache = () => createModelCache({ fileStore: files.cache, storage, maxBytes: 25 });
   const listCachedIds = () =>
     [...files.contents.keys()].flatMap((uri) => /^file:.*_(\w+)\.glb$/.exec(uri)?.[1] ?? []);
-  return { files, cache: openCache(), openCache, listCachedIds };
+  return { files, storage, cache: openCache(), openCache, listCachedIds };
 }
 
 describe('the model cache', () => {
@@ -23,6 +23,14 @@ describe('the model cache', () => {
     await cache.getModelUri('account', `${getUrl('first')}?grant=new`);
 
     expect(files.cache.downloadFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('opens a cached model when storage is full', async () => {
+    const { cache, storage } = createFixture();
+    const uri = await cache.getModelUri('account', getUrl('first'));
+    jest.spyOn(storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    expect(await cache.getModelUri('account', getUrl('first'))).toBe(uri);
   });
 
   it('does not share a model between accounts', async () => {

@@ -43,7 +43,9 @@ export function createModelCache({
       if ((await fileStore.getSize(fileName)) === null) {
         await fileStore.downloadFile(url, fileName, options);
       }
-      await index.recordUse(fileName, (await fileStore.getSize(fileName)) ?? 0);
+      const byteCount = (await fileStore.getSize(fileName)) ?? 0;
+      // A full phone cannot write the index, but can show the model. The next write includes it.
+      await Promise.allSettled([index.recordUse(fileName, byteCount)]);
       return fileStore.getUri(fileName);
     },
 

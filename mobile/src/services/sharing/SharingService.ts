@@ -1,3 +1,6 @@
+/** The directory of `FileService.cache` that holds the copy of the last shared file. */
+export const SHARED_FILE_DIRECTORY = 'shared';
+
 export interface SharedLink {
   url: string;
   title: string;

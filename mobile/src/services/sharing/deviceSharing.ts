@@ -1,10 +1,8 @@
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import type { SharingService } from './SharingService';
+import { SHARED_FILE_DIRECTORY, type SharingService } from './SharingService';
 import type { FileStore } from '../files/FileService';
-
-const DIRECTORY_NAME = 'shared';
 
 export function createDeviceSharing(cache: FileStore): SharingService {
   return {
@@ -16,8 +14,8 @@ export function createDeviceSharing(cache: FileStore): SharingService {
     async shareFile({ uri, fileName, mimeType }) {
       // The share sheet shows the name on disk. The recipient can still be reading the copy after
       // the sheet has closed, so it is deleted before the next share instead of after this one.
-      const name = `${DIRECTORY_NAME}/${fileName}`;
-      await cache.deleteDirectory(DIRECTORY_NAME);
+      const name = `${SHARED_FILE_DIRECTORY}/${fileName}`;
+      await cache.deleteDirectory(SHARED_FILE_DIRECTORY);
       await cache.importFile(uri, name);
       await shareAsync(await cache.getUri(name), { mimeType, dialogTitle: fileName });
     },

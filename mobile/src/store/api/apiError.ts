@@ -58,3 +58,7 @@ export function toApiError(error: unknown): ApiError {
   }
   return isApiError(error) ? error : { status: null, code: 'unknown_error' };
 }
+
+export function isNotFoundError(error: unknown): boolean {
+  return toApiError(error).code === 'not_found';
+}

@@ -13,7 +13,7 @@ import {
 import { uploadDraft } from './uploadDraft';
 import { toDraftProblem } from './uploadErrors';
 import { queueRunEnded, queueRunStarted, uploadInterrupted } from './uploadQueueSlice';
-import { api, toApiError } from '../api';
+import { api, isNotFoundError } from '../api';
 import type { AppThunk } from '../types';
 
 type TaskResult = 'done' | 'retry';
@@ -70,7 +70,7 @@ const runDeletion =
         await dispatch(api.endpoints.deleteBuild.initiate({ id }, UNTRACKED)).unwrap();
       }
     } catch (error) {
-      if (toApiError(error).code !== 'not_found') {
+      if (!isNotFoundError(error)) {
         return 'retry';
       }
     }

@@ -3,14 +3,14 @@ import { act, waitFor } from '@testing-library/react-native';
 import { useBuild } from '~/hooks/useBuild';
 import { getPageItems, usePagedList } from '~/hooks/usePagedList';
 
-import { useGetFeedPagesInfiniteQuery } from './api';
-import { signIn, signOut } from './sessionThunks';
-import { setPreviewControls } from '../../dev/previewControls';
-import { createBuild, createBuildSummary, createPage } from '../../test/factories';
-import { createFailure } from '../../test/fakeServer';
-import { createFakeServices, type FakeServices } from '../../test/fakeServices';
-import { renderHookWithProviders } from '../../test/render';
-import { waitUntilPersisted } from '../../test/startStore';
+import { setPreviewControls } from '../../../dev/previewControls';
+import { createBuild, createBuildSummary, createPage } from '../../../test/factories';
+import { createFailure } from '../../../test/fakeServer';
+import { createFakeServices, type FakeServices } from '../../../test/fakeServices';
+import { renderHookWithProviders } from '../../../test/render';
+import { waitUntilPersisted } from '../../../test/startStore';
+import { api, useGetFeedPagesInfiniteQuery } from '../api';
+import { signIn, signOut } from '../sessionThunks';
 
 async function renderQueries(services: FakeServices) {
   const hook = await renderHookWithProviders(
@@ -92,6 +92,19 @@ describe('the offline cache', () => {
     const { build, feed } = await restartOffline(services);
 
     expect(build.data).toBeUndefined();
+    expect(feed.items).toEqual([]);
+  });
+
+  it('does not show a build offline after the user hid it as a moderator', async () => {
+    const { services, store, result, unmount } = await loadQueriesOnline();
+    services.server.stubRoute('POST /moderation/builds/build-1/hide', null);
+    services.server.stubRoute('GET /feed', createFailure(500, 'internal_error'));
+    await act(async () => store.dispatch(api.endpoints.hideBuild.initiate({ id: 'build-1' })));
+    await waitFor(() => expect(result.current.feed.error?.status).toBe(500));
+    unmount();
+
+    const { feed } = await restartOffline(services);
+
     expect(feed.items).toEqual([]);
   });
 

@@ -2,10 +2,9 @@ import type { InfiniteData } from '@reduxjs/toolkit/query';
 
 import type { ResponseCache } from '~/services/storage/responseCache';
 
-import { api, toApiError } from './api';
-import { libraryApi } from './library/libraryApi';
-import { selectAccountId, sessionEnded } from './sessionSlice';
-import type { AppStartListening, AppThunk } from './types';
+import { api, isNotFoundError } from '../api';
+import { selectAccountId, sessionEnded } from '../sessionSlice';
+import type { AppStartListening, AppThunk } from '../types';
 
 // RTK Query discards a response soon after its screen closes, so its state is not persisted.
 // These listeners copy responses to storage, and put the saved one into a query that starts
@@ -47,10 +46,6 @@ function matchSavedEndpoints(matcherName: 'matchPending' | 'matchFulfilled' | 'm
     SAVED_ENDPOINT_NAMES.some((name) => api.endpoints[name][matcherName](action));
 }
 
-function isNotFound(error: unknown): boolean {
-  return toApiError(error).code === 'not_found';
-}
-
 function limitPageCount({ payload, meta }: QueryAction): unknown {
   if (!meta.arg.endpointName.endsWith('Pages')) {
     return payload;
@@ -71,7 +66,10 @@ const setQueryData =
     dispatch(api.util.upsertQueryEntries([entry as never], { keepRequestState: true }));
   };
 
-function addResponseListeners(startListening: AppStartListening, cache: ResponseCache): void {
+export function addResponseListeners(
+  startListening: AppStartListening,
+  cache: ResponseCache
+): void {
   startListening({
     matcher: matchSavedEndpoints('matchPending'),
     effect: async (action, { dispatch, getState }) => {
@@ -80,7 +78,9 @@ function addResponseListeners(startListening: AppStartListening, cache: Response
       const needsSavedResponse = (): boolean => {
         const query = getState().api.queries[queryCacheKey];
         const isSameAccount = selectAccountId(getState()) === accountId;
-        return isSameAccount && !!query && query.data === undefined && !isNotFound(query.error);
+        return (
+          isSameAccount && !!query && query.data === undefined && !isNotFoundError(query.error)
+        );
       };
       if (!accountId || !needsSavedResponse()) {
         return;
@@ -106,7 +106,7 @@ function addResponseListeners(startListening: AppStartListening, cache: Response
     matcher: matchSavedEndpoints('matchRejected'),
     effect: async (action, { dispatch, getState }) => {
       const accountId = selectAccountId(getState());
-      if (accountId && isNotFound(action.payload)) {
+      if (accountId && isNotFoundError(action.payload)) {
         dispatch(setQueryData(action, undefined));
         await cache.deleteResponse(accountId, action.meta.arg.queryCacheKey);
       }
@@ -114,55 +114,4 @@ function addResponseListeners(startListening: AppStartListening, cache: Response
   });
 
   startListening({ actionCreator: sessionEnded, effect: () => cache.deleteAllResponses() });
-}
-
-/** What was deleted, hidden or blocked must not reappear offline. */
-function addRemovalListeners(startListening: AppStartListening, cache: ResponseCache): void {
-  const deleteSavedBuilds =
-    (buildIds: string[]): AppThunk<Promise<void>> =>
-    async (_dispatch, _getState, { modelCache }) => {
-      await cache.deleteResponsesContaining(buildIds);
-      await Promise.all(buildIds.map((buildId) => modelCache.deleteBuildModels(buildId)));
-    };
-
-  startListening({
-    matcher: api.endpoints.getBuild.matchRejected,
-    effect: async ({ payload, meta }, { dispatch }) => {
-      if (isNotFound(payload)) {
-        await dispatch(deleteSavedBuilds([meta.arg.originalArgs.id]));
-        dispatch(api.util.invalidateTags(['BuildList', 'Collection', 'Builder']));
-      }
-    },
-  });
-  startListening({
-    matcher: api.endpoints.deleteBuild.matchFulfilled,
-    effect: ({ meta }, { dispatch }) => dispatch(deleteSavedBuilds([meta.arg.originalArgs.id])),
-  });
-  startListening({
-    matcher: api.endpoints.deleteBuilds.matchFulfilled,
-    effect: ({ meta }, { dispatch }) =>
-      dispatch(deleteSavedBuilds(meta.arg.originalArgs.body.buildIds)),
-  });
-  startListening({
-    matcher: libraryApi.endpoints.syncLibrary.matchFulfilled,
-    effect: async (_action, { dispatch, getOriginalState, getState }) => {
-      const previousIds = Object.keys(getOriginalState().library.buildsById);
-      const deletedIds = previousIds.filter((id) => !(id in getState().library.buildsById));
-      if (deletedIds.length > 0) {
-        await dispatch(deleteSavedBuilds(deletedIds));
-      }
-    },
-  });
-  startListening({
-    matcher: api.endpoints.blockUser.matchFulfilled,
-    effect: ({ meta }) => cache.deleteResponsesContaining([meta.arg.originalArgs.body.userId]),
-  });
-}
-
-export function addOfflineCacheListeners(
-  startListening: AppStartListening,
-  cache: ResponseCache
-): void {
-  addResponseListeners(startListening, cache);
-  addRemovalListeners(startListening, cache);
 }
