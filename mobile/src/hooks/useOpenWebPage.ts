@@ -1,12 +1,14 @@
 import { openBrowserAsync } from 'expo-web-browser';
+import { useTranslation } from 'react-i18next';
 
-import { useServices } from '~/contexts/ServicesContext';
+import { useReportFailure } from '~/hooks/useReportFailure';
 
 /** Returns a function that opens `url` in the in-app browser. */
 export function useOpenWebPage(): (url: string) => void {
-  const { crashReporting } = useServices();
+  const { t } = useTranslation('errors');
+  const reportFailure = useReportFailure();
 
   return (url) => {
-    openBrowserAsync(url).catch(crashReporting.reportError);
+    openBrowserAsync(url).catch((error) => reportFailure(error, t('pageNotOpened')));
   };
 }

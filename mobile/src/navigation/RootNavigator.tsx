@@ -6,9 +6,7 @@ import { TabNavigator } from '~/navigation/TabNavigator';
 import { addFocusGuard } from '~/navigation/addFocusGuard';
 import type { RootStackParamList } from '~/navigation/routes';
 import { usePendingDeepLink } from '~/navigation/usePendingDeepLink';
-import { ArScreen } from '~/screens/ArScreen';
-import { SharedLinkScreen } from '~/screens/SharedLinkScreen';
-import { ViewerScreen } from '~/screens/ViewerScreen';
+import { ArScreen } from '~/screens/ar/ArScreen';
 import { AccountLoadingScreen } from '~/screens/auth/AccountLoadingScreen';
 import { SignInScreen } from '~/screens/auth/SignInScreen';
 import { PaywallScreen } from '~/screens/billing/PaywallScreen';
@@ -29,6 +27,8 @@ import { AboutScreen } from '~/screens/settings/AboutScreen';
 import { BlockedBuildersScreen } from '~/screens/settings/BlockedBuildersScreen';
 import { LicensesScreen } from '~/screens/settings/LicensesScreen';
 import { SettingsScreen } from '~/screens/settings/SettingsScreen';
+import { SharedLinkScreen } from '~/screens/sharing/SharedLinkScreen';
+import { ViewerScreen } from '~/screens/viewer/ViewerScreen';
 
 const Stack = createStackNavigator<RootStackParamList>();
 

@@ -1,11 +1,11 @@
-import { impactAsync, ImpactFeedbackStyle, selectionAsync } from 'expo-haptics';
 import { useCallback, useEffect, useReducer, useRef, useState, type Dispatch } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ComposedGesture } from 'react-native-gesture-handler';
 
 import { useServices } from '~/contexts/ServicesContext';
 import { useArGesture } from '~/hooks/ar/useArGesture';
-import { useToast } from '~/hooks/useToast';
+import { useHaptics } from '~/hooks/useHaptics';
+import { useReportFailure } from '~/hooks/useReportFailure';
 import type { ArSceneHandle, ArSceneProps } from '~/services/ar/ArService';
 import { LIFE_SIZE_PERCENT } from '~/utils/ar/arScale';
 import {
@@ -26,28 +26,29 @@ export interface ArSessionControls {
 }
 
 function useArHaptics({ isPlaced, scalePercent }: ArSession): void {
-  const { crashReporting } = useServices();
+  const playHaptic = useHaptics();
   const isLifeSize = scalePercent === LIFE_SIZE_PERCENT;
   const wasLifeSizeRef = useRef(isLifeSize);
 
   useEffect(() => {
     if (isPlaced) {
-      impactAsync(ImpactFeedbackStyle.Medium).catch(crashReporting.reportError);
+      playHaptic('mediumImpact');
     }
-  }, [crashReporting, isPlaced]);
+  }, [isPlaced, playHaptic]);
 
   useEffect(() => {
     if (isLifeSize && !wasLifeSizeRef.current) {
-      selectionAsync().catch(crashReporting.reportError);
+      playHaptic('selection');
     }
     wasLifeSizeRef.current = isLifeSize;
-  }, [crashReporting, isLifeSize]);
+  }, [isLifeSize, playHaptic]);
 }
 
 export function useArSession(initialScalePercent = LIFE_SIZE_PERCENT): ArSessionControls {
   const { t } = useTranslation('ar');
-  const { crashReporting, sharing } = useServices();
-  const { showToast } = useToast();
+  const { crashReporting, files, sharing } = useServices();
+  const reportFailure = useReportFailure();
+  const playHaptic = useHaptics();
   const [session, dispatch] = useReducer(reduceArSession, initialScalePercent, createArSession);
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
   const sceneRef = useRef<ArSceneHandle>(null);
@@ -64,13 +65,14 @@ export function useArSession(initialScalePercent = LIFE_SIZE_PERCENT): ArSession
       return;
     }
     setIsTakingPhoto(true);
-    impactAsync(ImpactFeedbackStyle.Light).catch(crashReporting.reportError);
+    playHaptic('lightImpact');
     try {
       const uri = await sceneRef.current.capturePhoto();
-      await sharing.shareFile({ uri, fileName: t('photoFileName'), mimeType: 'image/jpeg' });
+      await sharing
+        .shareFile({ uri, fileName: t('photoFileName'), mimeType: 'image/jpeg' })
+        .finally(() => files.deleteTemporaryFile(uri));
     } catch (error) {
-      crashReporting.reportError(error);
-      showToast({ tone: 'error', message: t('photoFailed') });
+      reportFailure(error, t('photoFailed'));
     }
     setIsTakingPhoto(false);
   }

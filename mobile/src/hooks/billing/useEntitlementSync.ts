@@ -1,10 +1,10 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '~/contexts/ServicesContext';
 import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 import { useUpgradeEffect } from '~/hooks/billing/useUpgradeEffect';
+import { useHaptics } from '~/hooks/useHaptics';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import { useToast } from '~/hooks/useToast';
 import { api } from '~/store/api';
@@ -17,8 +17,9 @@ import { useAppDispatch } from '~/store/hooks';
  */
 export function useEntitlementSync(): void {
   const { t } = useTranslation(['billing', 'common']);
-  const { crashReporting, entitlementEvents } = useServices();
+  const { entitlementEvents } = useServices();
   const { showToast } = useToast();
+  const playHaptic = useHaptics();
   const dispatch = useAppDispatch();
   const isAppActive = useIsAppActive();
   const isOnline = useIsOnline();
@@ -41,7 +42,7 @@ export function useEntitlementSync(): void {
   );
 
   useUpgradeEffect((planId) => {
-    notificationAsync(NotificationFeedbackType.Success).catch(crashReporting.reportError);
+    playHaptic('success');
     showToast({ message: t('welcome', { plan: t(`common:plans.${planId}`) }) });
   });
 }

@@ -1,11 +1,10 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '~/contexts/ServicesContext';
 import { useCameraPermission } from '~/hooks/capture/useCameraPermission';
 import { type PhotoSlots, usePhotoSlots } from '~/hooks/capture/usePhotoSlots';
-import { useToast } from '~/hooks/useToast';
+import { useHaptics } from '~/hooks/useHaptics';
+import { useReportFailure } from '~/hooks/useReportFailure';
 import type { RootScreenProps } from '~/navigation/routes';
 import type { ViewfinderHandle, ViewfinderProps } from '~/services/camera/CameraService';
 import type { Angle } from '~/store/api';
@@ -33,8 +32,8 @@ export function useCameraScreen({
   route,
 }: RootScreenProps<'Camera'>): CameraScreenState {
   const { t } = useTranslation('capture');
-  const { crashReporting } = useServices();
-  const { showToast } = useToast();
+  const playHaptic = useHaptics();
+  const reportFailure = useReportFailure();
   const { permission, openSettings } = useCameraPermission({ shouldPrompt: true });
   const slots = usePhotoSlots();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
@@ -70,11 +69,10 @@ export function useCameraScreen({
     try {
       const source = await viewfinderRef.current.takePhoto();
       // After the exposure, so that the vibration cannot blur it.
-      impactAsync(ImpactFeedbackStyle.Medium).catch(crashReporting.reportError);
+      playHaptic('mediumImpact');
       advanceSlot(await slots.importPhotos(angle, [source]));
     } catch (error) {
-      crashReporting.reportError(error);
-      showToast({ tone: 'error', message: t('camera.captureFailed') });
+      reportFailure(error, t('camera.captureFailed'));
     }
     setIsCapturing(false);
   }

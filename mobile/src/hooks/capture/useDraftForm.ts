@@ -1,11 +1,10 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '~/contexts/ServicesContext';
 import { type BuildDetailsForm, useBuildDetailsForm } from '~/hooks/capture/useBuildDetailsForm';
 import { useAccount } from '~/hooks/useAccount';
 import { useErrorMessage } from '~/hooks/useErrorMessage';
+import { useHaptics } from '~/hooks/useHaptics';
 import { useOpenPaywall } from '~/hooks/useOpenPaywall';
 import { useToast } from '~/hooks/useToast';
 import type { RootScreenProps } from '~/navigation/routes';
@@ -36,7 +35,7 @@ export function useDraftForm(
 ): DraftForm {
   const { t } = useTranslation('capture');
   const dispatch = useAppDispatch();
-  const { crashReporting } = useServices();
+  const playHaptic = useHaptics();
   const { showToast } = useToast();
   const { plan } = useAccount();
   const hasUnsavedDrafts = useAppSelector(selectHasUnsavedDrafts);
@@ -76,7 +75,7 @@ export function useDraftForm(
     setSubmitError(null);
     try {
       await dispatch(submitDraft(draft, details));
-      notificationAsync(NotificationFeedbackType.Success).catch(crashReporting.reportError);
+      playHaptic('success');
       openMyBuilds();
     } catch (error) {
       handleRejection(error);

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '~/contexts/ServicesContext';
 import { useAccount } from '~/hooks/useAccount';
-import { useToast } from '~/hooks/useToast';
+import { useReportFailure } from '~/hooks/useReportFailure';
 import type { SourcePhoto } from '~/services/photos/PhotoService';
 import type { Angle } from '~/store/api';
 import type { Draft } from '~/store/drafts/Draft';
@@ -42,7 +42,7 @@ export function usePhotoSlots(): PhotoSlots {
   const { t } = useTranslation('capture');
   const dispatch = useAppDispatch();
   const services = useServices();
-  const { showToast } = useToast();
+  const reportFailure = useReportFailure();
   const { maxPhotoCount } = useAccount().plan;
   const draft = useAppSelector(selectActiveDraft);
   const [importingAngles, setImportingAngles] = useState<Angle[]>([]);
@@ -82,8 +82,7 @@ export function usePhotoSlots(): PhotoSlots {
       const sources = await services.photos.pickPhotos(getAnglesToFill(firstAngle).length);
       return await importPhotos(firstAngle, sources);
     } catch (error) {
-      services.crashReporting.reportError(error);
-      showToast({ tone: 'error', message: t('slots.pickFailed') });
+      reportFailure(error, t('slots.pickFailed'));
       return [];
     } finally {
       setImportingAngles([]);

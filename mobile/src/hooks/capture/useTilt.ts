@@ -1,14 +1,15 @@
-import { selectionAsync } from 'expo-haptics';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '~/contexts/ServicesContext';
+import { useHaptics } from '~/hooks/useHaptics';
 import { getTiltStatus, type PitchRange, type TiltStatus } from '~/utils/capture/tilt';
 
 type Tilt = { pitchDegrees: number; status: TiltStatus };
 
 /** Null until the motion sensor reports, and on a phone without one. Entering `range` vibrates. */
 export function useTilt(range: PitchRange): Tilt | null {
-  const { camera, crashReporting } = useServices();
+  const { camera } = useServices();
+  const playHaptic = useHaptics();
   const [tilt, setTilt] = useState<Tilt | null>(null);
   const isInRange = tilt?.status === 'good';
 
@@ -25,9 +26,9 @@ export function useTilt(range: PitchRange): Tilt | null {
 
   useEffect(() => {
     if (isInRange) {
-      selectionAsync().catch(crashReporting.reportError);
+      playHaptic('selection');
     }
-  }, [crashReporting, isInRange]);
+  }, [isInRange, playHaptic]);
 
   return tilt;
 }

@@ -1,10 +1,10 @@
-import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import { LONG_TOAST_DURATION_MS, type ToastOptions } from '~/contexts/ToastContext';
 import { useIsAppActive } from '~/hooks/app/useIsAppActive';
 import { type RootNavigation, useRootNavigation } from '~/hooks/app/useRootNavigation';
+import { useHaptics } from '~/hooks/useHaptics';
 import { useToast } from '~/hooks/useToast';
 import { i18n } from '~/i18n';
 import { useAppDispatch, useAppSelector } from '~/store/hooks';
@@ -55,6 +55,7 @@ export function useCompletionBanner(): void {
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const { showToast } = useToast();
+  const playHaptic = useHaptics();
   const isAppActive = useIsAppActive();
   const builds = useAppSelector(selectUnannouncedBuilds);
   const nextBannerTimeRef = useRef(0);
@@ -66,13 +67,11 @@ export function useCompletionBanner(): void {
     function showBanner(): void {
       const banner = createBanner(builds, navigation);
       showToast(banner);
-      void notificationAsync(
-        NotificationFeedbackType[banner.tone === 'error' ? 'Error' : 'Success']
-      );
+      playHaptic(banner.tone === 'error' ? 'error' : 'success');
       nextBannerTimeRef.current = Date.now() + LONG_TOAST_DURATION_MS;
       dispatch(completionsAnnounced(builds.map(({ id }) => id)));
     }
     const timeout = setTimeout(showBanner, Math.max(0, nextBannerTimeRef.current - Date.now()));
     return () => clearTimeout(timeout);
-  }, [builds, dispatch, isAppActive, navigation, showToast]);
+  }, [builds, dispatch, isAppActive, navigation, playHaptic, showToast]);
 }

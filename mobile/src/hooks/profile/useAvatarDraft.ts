@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '~/contexts/ServicesContext';
-import { useToast } from '~/hooks/useToast';
+import { useReportFailure } from '~/hooks/useReportFailure';
 import { useDeleteAvatarMutation, useUploadAvatarMutation } from '~/store/api';
 
 /** The size that the server stores. */
@@ -29,8 +29,8 @@ function toJpegDataUrl(bytes: Uint8Array): string {
 /** Holds a picked or removed avatar on the phone until the form is saved. */
 export function useAvatarDraft(savedUrl: string | null): AvatarDraft {
   const { t } = useTranslation('profile');
-  const { photos, crashReporting } = useServices();
-  const { showToast } = useToast();
+  const { photos } = useServices();
+  const reportFailure = useReportFailure();
   const [uploadAvatar] = useUploadAvatarMutation();
   const [deleteAvatar] = useDeleteAvatarMutation();
   const [change, setChange] = useState<AvatarChange | null>(null);
@@ -46,8 +46,7 @@ export function useAvatarDraft(savedUrl: string | null): AvatarDraft {
         setChange({ url: toJpegDataUrl(bytes), bytes });
       }
     } catch (error) {
-      crashReporting.reportError(error);
-      showToast({ tone: 'error', message: t('avatar.unreadable') });
+      reportFailure(error, t('avatar.unreadable'));
     }
     setIsPicking(false);
   }

@@ -2,6 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '~/contexts/ServicesContext';
+import { useReportFailure } from '~/hooks/useReportFailure';
 import { useToast } from '~/hooks/useToast';
 import type { SharedLink } from '~/services/sharing/SharingService';
 
@@ -12,13 +13,9 @@ interface LinkActions {
 
 export function useLinkActions(link: SharedLink): LinkActions {
   const { t } = useTranslation('sharing');
-  const { crashReporting, sharing } = useServices();
+  const { sharing } = useServices();
   const { showToast } = useToast();
-
-  function reportFailure(error: unknown, message: string): void {
-    crashReporting.reportError(error);
-    showToast({ tone: 'error', message });
-  }
+  const reportFailure = useReportFailure();
 
   return {
     copyLink: () =>

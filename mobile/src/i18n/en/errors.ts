@@ -42,6 +42,7 @@ export const errors = {
     daily_job_limit_reached: "You've reached today's limit for models. Try again tomorrow.",
     upload_limit_reached: 'Too many builds are still uploading. Finish or delete one first.',
   },
+  pageNotOpened: "Couldn't open that page. Try again.",
   crash: {
     title: 'Something came apart',
     message: 'Brickorbit ran into a problem. Your builds and drafts are safe.',

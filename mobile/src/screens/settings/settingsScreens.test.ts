@@ -171,6 +171,15 @@ test.each([
   expect(openBrowserAsync).toHaveBeenLastCalledWith(expectedUrl);
 });
 
+test('About says so when no browser opens a page', async () => {
+  openBrowserAsync.mockRejectedValueOnce(new Error('No matching browser activity found'));
+  await renderRoute('About', AboutScreen, undefined, createFakeServices());
+
+  await pressControl('Terms of use', 'link');
+
+  expect(screen.getByText("Couldn't open that page. Try again.")).toBeOnTheScreen();
+});
+
 describe('Open-source licences', () => {
   test("shows a package's own licence text", async () => {
     await renderRoute('Licenses', LicensesScreen, undefined, createFakeServices());

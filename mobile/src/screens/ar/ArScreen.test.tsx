@@ -1,14 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { ArScreen } from '~/screens/ArScreen';
+import { ArScreen } from '~/screens/ar/ArScreen';
 
-import { createFakeAr } from '../../dev/ar/fakeAr';
-import { createFakeCamera } from '../../dev/camera/fakeCamera';
-import { setPreviewControls } from '../../dev/previewControls';
-import { createFailure } from '../../test/fakeServer';
-import { pressControl } from '../../test/interactions';
-import { renderRoute } from '../../test/renderRoute';
-import { createBuildServices } from '../../test/viewer/createBuildServices';
+import { createFakeAr } from '../../../dev/ar/fakeAr';
+import { createFakeCamera } from '../../../dev/camera/fakeCamera';
+import { setPreviewControls } from '../../../dev/previewControls';
+import { createFailure } from '../../../test/fakeServer';
+import { pressControl } from '../../../test/interactions';
+import { renderRoute } from '../../../test/renderRoute';
+import { createBuildServices } from '../../../test/viewer/createBuildServices';
 
 // This environment has no Skia, and without a GL context the simulated scene never reads the model.
 jest.mock('~/viewer/parseModel', () => ({ parseModel: async () => ({}) }));

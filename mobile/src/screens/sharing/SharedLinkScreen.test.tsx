@@ -1,11 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { SharedLinkScreen } from '~/screens/SharedLinkScreen';
+import { SharedLinkScreen } from '~/screens/sharing/SharedLinkScreen';
 
-import { createBuild } from '../../test/factories';
-import { createFailure } from '../../test/fakeServer';
-import { renderRoute } from '../../test/renderRoute';
-import { createBuildServices } from '../../test/viewer/createBuildServices';
+import { createBuild } from '../../../test/factories';
+import { createFailure } from '../../../test/fakeServer';
+import { renderRoute } from '../../../test/renderRoute';
+import { createBuildServices } from '../../../test/viewer/createBuildServices';
 
 beforeEach(() => {
   jest.useFakeTimers();

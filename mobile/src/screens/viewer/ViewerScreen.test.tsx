@@ -2,21 +2,21 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GLView } from 'expo-gl';
 import { AppState } from 'react-native';
 
-import { ViewerScreen } from '~/screens/ViewerScreen';
+import { ViewerScreen } from '~/screens/viewer/ViewerScreen';
 import { api } from '~/store/api';
 import { ModelStage } from '~/viewer/ModelStage';
 import { parseModel } from '~/viewer/parseModel';
 
-import { setPreviewControls } from '../../dev/previewControls';
-import { createBuild } from '../../test/factories';
-import { createFailure } from '../../test/fakeServer';
-import { pressControl, setAppState } from '../../test/interactions';
-import { renderRoute } from '../../test/renderRoute';
-import { createBuildServices } from '../../test/viewer/createBuildServices';
-import { createGlContext, layOutCanvas } from '../../test/viewer/createGlContext';
-import { createModel } from '../../test/viewer/createModel';
+import { setPreviewControls } from '../../../dev/previewControls';
+import { createBuild } from '../../../test/factories';
+import { createFailure } from '../../../test/fakeServer';
+import { pressControl, setAppState } from '../../../test/interactions';
+import { renderRoute } from '../../../test/renderRoute';
+import { createBuildServices } from '../../../test/viewer/createBuildServices';
+import { createGlContext, layOutCanvas } from '../../../test/viewer/createGlContext';
+import { createModel } from '../../../test/viewer/createModel';
 
-jest.mock('~/viewer/ModelStage', () => jest.requireActual('../../test/viewer/mockModelStage'));
+jest.mock('~/viewer/ModelStage', () => jest.requireActual('../../../test/viewer/mockModelStage'));
 // This environment has no Skia.
 jest.mock('~/viewer/parseModel', () => ({ parseModel: jest.fn() }));
 
