@@ -4,7 +4,7 @@ import type { Context } from '../context.js';
 import { getJobStatuses } from '../jobs/jobProgress.js';
 import { listPhotoSlots } from '../photos/photos.service.js';
 import type { Queryable } from '../shared/database/database.js';
-import { defineQuery, inlineNumber, type Placeholders } from '../shared/database/preparedQuery.js';
+import { defineQuery, type Placeholders } from '../shared/database/preparedQuery.js';
 import { type BuildRow, builds } from '../shared/database/tables/builds.js';
 import { type CollectionRow, collections } from '../shared/database/tables/collections.js';
 import { photos } from '../shared/database/tables/photos.js';
@@ -101,7 +101,7 @@ const queryOwnBuilds = defineQuery(
         )
       )
       .orderBy(desc(builds.createdAt), desc(builds.id))
-      .limit(inlineNumber(OWN_BUILD_PAGE_SIZE + 1))
+      .limit(OWN_BUILD_PAGE_SIZE + 1)
 );
 
 export async function listOwnBuilds(

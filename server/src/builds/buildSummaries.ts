@@ -1,11 +1,16 @@
-import { desc, eq, type SQL } from 'drizzle-orm';
+import { desc, eq, type Placeholder, type SQL } from 'drizzle-orm';
 
 import type { Context } from '../context.js';
 import type { Queryable } from '../shared/database/database.js';
 import type { PreparableQuery } from '../shared/database/preparedQuery.js';
 import { builds } from '../shared/database/tables/builds.js';
 import { users } from '../shared/database/tables/users.js';
-import { createPage, DEFAULT_PAGE_SIZE, type Page, PAGE_LIMIT } from '../shared/http/pagination.js';
+import {
+  createPage,
+  DEFAULT_PAGE_SIZE,
+  type Page,
+  INLINE_PAGE_LIMIT,
+} from '../shared/http/pagination.js';
 import { USER_SUMMARY_COLUMNS } from '../users/users.mapper.js';
 import { type BuildSummaryRow, mapBuildSummary, SUMMARY_COLUMNS } from './builds.mapper.js';
 import type { BuildSummary } from './builds.schemas.js';
@@ -29,12 +34,13 @@ export function selectBuildSummaries(database: Queryable) {
  */
 export function selectBuildSummaryPage(
   database: Queryable,
-  where: SQL | undefined
+  where: SQL | undefined,
+  limit: number | Placeholder = INLINE_PAGE_LIMIT
 ): PreparableQuery<BuildSummaryRow[]> {
   return selectBuildSummaries(database)
     .where(where)
     .orderBy(desc(builds.publishedAt), desc(builds.id))
-    .limit(PAGE_LIMIT);
+    .limit(limit);
 }
 
 /** `rows` must come from `selectBuildSummaryPage`. */

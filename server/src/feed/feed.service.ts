@@ -13,7 +13,7 @@ import {
   getCursorParameters,
   matchRowsAfterPosition,
   type Page,
-  PAGE_LIMIT,
+  INLINE_PAGE_LIMIT,
 } from '../shared/http/pagination.js';
 import type { ThemeSlug } from '../themes/themeCatalog.js';
 import type { FeedQuery } from './feed.schemas.js';
@@ -74,7 +74,7 @@ function matchFolloweeBuilds(followerId: Placeholder, isCandidate: SQL | undefin
   const completeQuery = sql`
     select id from ${follows}, lateral (
       select id, published_at from ${builds}
-      where owner_id = followee_id and ${isCandidate} ${newestFirst} limit ${PAGE_LIMIT}
+      where owner_id = followee_id and ${isCandidate} ${newestFirst} limit ${INLINE_PAGE_LIMIT}
     ) as followee_builds
     where follower_id = ${followerId}
     ${newestFirst}`;

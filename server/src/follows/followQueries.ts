@@ -100,9 +100,7 @@ const queryFollows = defineQuery(
       )
       .orderBy(desc(follows.createdAt), desc(listedColumn))
       .limit(PAGE_LIMIT);
-  },
-  // A plan for an average builder may sort all the followers of a popular one.
-  { isPlannedPerCall: true }
+  }
 );
 
 /** Lists the most recent follow first. */

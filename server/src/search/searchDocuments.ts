@@ -11,7 +11,7 @@ import {
   type CursorParameters,
   getCursorParameters,
   matchRowsAfterPosition,
-  PAGE_LIMIT,
+  INLINE_PAGE_LIMIT,
 } from '../shared/http/pagination.js';
 import { THEME_NAMES, type ThemeSlug } from '../themes/themeCatalog.js';
 
@@ -115,7 +115,7 @@ function matchDocuments(
   // makes PostgreSQL plan the innermost query alone, so that it reads the prefix index.
   const completeQuery = sql`select matches.* from ${monthsNewestFirst} as month_number, lateral (
     select ${idColumn} from (select * from ${table} where ${hasKeysInMonth} offset 0) as ${table}
-    where ${isMatch} ${newestFirst} limit ${PAGE_LIMIT}
+    where ${isMatch} ${newestFirst} limit ${INLINE_PAGE_LIMIT}
   ) as matches`;
 
   const isCandidate = matchPageCandidates(sourceIdColumn, { recentQuery, completeQuery });

@@ -23,6 +23,7 @@ import {
   getCursorParameters,
   matchRowsAfterPosition,
   type Page,
+  PAGE_LIMIT,
 } from '../shared/http/pagination.js';
 import type { ThemeSlug } from '../themes/themeCatalog.js';
 import type { Profile } from './profiles.schemas.js';
@@ -47,7 +48,8 @@ const queryBuildPage = defineQuery((database, placeholders: Placeholders<BuildPa
       theme && eq(builds.theme, theme),
       collectionId && eq(builds.collectionId, collectionId),
       matchRowsAfterPosition(builds.publishedAt, builds.id, placeholders)
-    )
+    ),
+    PAGE_LIMIT
   );
 });
 

@@ -1,6 +1,6 @@
 import { type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-import { PAGE_LIMIT } from '../http/pagination.js';
+import { INLINE_PAGE_LIMIT } from '../http/pagination.js';
 
 /** The number of newest rows that a query may filter without the help of an index. */
 export const RECENT_ROW_COUNT = 1000;
@@ -23,8 +23,8 @@ export function matchPageCandidates(
   { recentQuery, completeQuery }: CandidateQueries
 ): SQL {
   const fullRecentPage = sql`(
-    select array_agg(id) from (${recentQuery} limit ${PAGE_LIMIT}) as page (id)
-    having count(*) = ${PAGE_LIMIT})`;
+    select array_agg(id) from (${recentQuery} limit ${INLINE_PAGE_LIMIT}) as page (id)
+    having count(*) = ${INLINE_PAGE_LIMIT})`;
   return sql`${idColumn} = any(
-    coalesce(${fullRecentPage}, array(${completeQuery} limit ${PAGE_LIMIT})))`;
+    coalesce(${fullRecentPage}, array(${completeQuery} limit ${INLINE_PAGE_LIMIT})))`;
 }

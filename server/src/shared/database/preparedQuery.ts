@@ -16,22 +16,12 @@ export interface PreparableQuery<Result> {
   prepare: (name: string) => PreparedQuery<Result>;
 }
 
-interface QueryOptions {
-  /**
-   * By default PostgreSQL may plan once, for average values. Set this where that plan could be slow
-   * for a frequent value.
-   */
-  isPlannedPerCall?: boolean;
-}
-
-/** PostgreSQL plans the unnamed statement for the values of each execution. */
-const UNNAMED_STATEMENT = '';
-
 let statementCount = 0;
 
 /**
- * Writes `value` into the SQL text, where Drizzle would bind it. PostgreSQL needs the value of a
- * limit to make a plan that it can reuse. The result's type is the one that `limit` accepts.
+ * Writes `value` into the SQL text, typed as Drizzle's `limit` requires. PostgreSQL plans a bound
+ * limit as a tenth of the matching rows, so inline the limit of a list across all users. Bind the
+ * limit of one user's list: it exceeds an average user's rows, and PostgreSQL would sort them all.
  */
 export function inlineNumber(value: number): Placeholder {
   return sql.raw(String(value)) as unknown as Placeholder;
@@ -63,8 +53,7 @@ function createPlaceholders<Values>(
  * called a shape. It gets a placeholder for every other parameter.
  */
 export function defineQuery<Values extends { [Name in keyof Values]: ParameterValue }, Result>(
-  buildQuery: (database: Database, placeholders: Placeholders<Values>) => PreparableQuery<Result>,
-  { isPlannedPerCall = false }: QueryOptions = {}
+  buildQuery: (database: Database, placeholders: Placeholders<Values>) => PreparableQuery<Result>
 ): (database: Database, parameters: Values) => Promise<Result> {
   const queriesByDatabase = new WeakMap<Database, Map<string, PreparedQuery<Result>>>();
   return (database, parameters) => {
@@ -73,7 +62,7 @@ export function defineQuery<Values extends { [Name in keyof Values]: ParameterVa
       queriesByDatabase.get(database) ?? new Map<string, PreparedQuery<Result>>();
     let query = queriesByShape.get(shape);
     if (!query) {
-      const statementName = isPlannedPerCall ? UNNAMED_STATEMENT : `statement_${++statementCount}`;
+      const statementName = `statement_${++statementCount}`;
       query = buildQuery(database, createPlaceholders(parameters)).prepare(statementName);
       queriesByDatabase.set(database, queriesByShape.set(shape, query));
     }

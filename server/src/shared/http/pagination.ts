@@ -7,7 +7,8 @@ import { ApiError } from '../errors/ApiError.js';
 export const DEFAULT_PAGE_SIZE = 20;
 
 /** The SQL limit for a page of the default size and the row that signals a next page. */
-export const PAGE_LIMIT = inlineNumber(DEFAULT_PAGE_SIZE + 1);
+export const PAGE_LIMIT = DEFAULT_PAGE_SIZE + 1;
+export const INLINE_PAGE_LIMIT = inlineNumber(PAGE_LIMIT);
 
 /** The sort key of the last row of a page that is ordered by time, then id, both descending. */
 export interface CursorPosition {
