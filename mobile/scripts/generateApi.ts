@@ -104,6 +104,13 @@ function renderInputRules({ components }: OpenApiDocument): string {
     export const enumValues = ${JSON.stringify(enumValues)} as const;`;
 }
 
+/** Exports the colours of enum values, which the server's web pages show too. */
+function renderColors({ components: { schemas } }: OpenApiDocument): string {
+  return `export const profileColors = ${JSON.stringify(schemas.ProfileColor['x-colors'])} as const;
+
+    export const setThemeColors = ${JSON.stringify(schemas.ThemeSlug['x-colors'])} as const;`;
+}
+
 function capitalizeName(name: string): string {
   return name.charAt(0).toUpperCase() + name.slice(1);
 }
@@ -119,6 +126,7 @@ async function generateApi(): Promise<void> {
   await writeSourceFile('endpoints.ts', await renderEndpoints());
   await writeSourceFile('pagedEndpoints.ts', renderPagedEndpoints(document));
   await writeSourceFile('inputRules.ts', renderInputRules(document));
+  await writeSourceFile('colors.ts', renderColors(document));
 }
 
 void generateApi();

@@ -1,12 +1,5 @@
-export const profileColors = {
-  violet: '#8B7BFF',
-  blue: '#2FA8FF',
-  teal: '#2DD4BF',
-  green: '#4CC38A',
-  yellow: '#F5B820',
-  orange: '#FF8A3D',
-  red: '#EF4E45',
-  pink: '#F472B6',
-} as const;
+import { profileColors } from '~/store/api/generated/colors';
+
+export { profileColors };
 
 export type ProfileColorName = keyof typeof profileColors;

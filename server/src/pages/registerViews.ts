@@ -9,8 +9,9 @@ import { PLANS } from '../billing/plans.js';
 import { APP_SCHEME } from '../shared/config/appScheme.js';
 import type { Config } from '../shared/config/config.js';
 import { splitGraphemes } from '../shared/http/text.schemas.js';
-import { THEME_NAMES } from '../themes/themeCatalog.js';
-import { ICONS, PROFILE_COLORS, THEME_STYLES } from './designTokens.js';
+import { THEME_COLORS, THEME_NAMES } from '../themes/themeCatalog.js';
+import { PROFILE_COLORS } from '../users/profileColors.js';
+import { ICONS, THEME_ICONS } from './icons.js';
 
 declare module 'fastify' {
   interface FastifyReply {
@@ -46,8 +47,9 @@ export async function registerViews(app: FastifyInstance, config: Config): Promi
       icons: ICONS,
       plans: PLANS,
       profileColors: PROFILE_COLORS,
+      themeColors: THEME_COLORS,
+      themeIcons: THEME_ICONS,
       themeNames: THEME_NAMES,
-      themeStyles: THEME_STYLES,
       dateFormat: new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' }),
       numberFormat,
       formatCount,

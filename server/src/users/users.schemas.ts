@@ -10,8 +10,11 @@ import {
   HANDLE_PATTERN,
   normalizeHandle,
 } from './handles.js';
+import { PROFILE_COLORS } from './profileColors.js';
 
-export const profileColorSchema = z.enum(profileColorEnum.enumValues).meta({ id: 'ProfileColor' });
+export const profileColorSchema = z
+  .enum(profileColorEnum.enumValues)
+  .meta({ id: 'ProfileColor', 'x-colors': PROFILE_COLORS });
 export const bannerPatternSchema = z
   .enum(bannerPatternEnum.enumValues)
   .meta({ id: 'BannerPattern' });

@@ -8,8 +8,8 @@ import type { Viewer } from '../../builds/buildVisibility.js';
 import type { Context } from '../../context.js';
 import { readMedia } from '../../media/media.service.js';
 import { createMediaUrl } from '../../media/mediaUrls.js';
-import { THEME_STYLES } from '../../pages/designTokens.js';
 import { ApiError } from '../../shared/errors/ApiError.js';
+import { THEME_COLORS } from '../../themes/themeCatalog.js';
 import { listProfileBuilds } from '../../users/profileBuilds.service.js';
 import { type BuildLink, getBuildLinkPath } from '../sharing.service.js';
 import { renderPreviewImage } from './previewImage.js';
@@ -62,5 +62,5 @@ export async function getPreviewImage(
   const { build } = await getViewableBuild(context, { ...SIGNED_OUT_VIEWER, linkToken }, buildId);
   if (!build.thumbnailKey) throw new ApiError('not_found', `Build ${buildId} has no thumbnail`);
   const thumbnail = await readMedia(context, build.thumbnailKey);
-  return renderPreviewImage(thumbnail, THEME_STYLES[build.theme].color);
+  return renderPreviewImage(thumbnail, THEME_COLORS[build.theme]);
 }
