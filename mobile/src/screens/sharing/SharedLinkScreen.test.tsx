@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { SharedLinkScreen } from '~/screens/sharing/SharedLinkScreen';
 
+import { createDeferredResponse } from '../../../test/communityFactories';
 import { createBuild } from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
 import { renderRoute } from '../../../test/renderRoute';
@@ -48,6 +49,12 @@ test('shows a Free user the build and offers the plans instead of AR', async () 
   fireEvent.press(await screen.findByRole('button', { name: 'See plans' }));
 
   expect(getRoutes().map(({ name }) => name)).toEqual(['BuildDetail', 'Paywall']);
+});
+
+test('shows activity while the link is resolved', async () => {
+  await renderLink({ linkToken: 'token' }, { response: createDeferredResponse().handleRequest });
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
 test('says that a revoked link no longer works', async () => {
