@@ -145,7 +145,7 @@ describe('GL lifecycle', () => {
 });
 
 describe('background', () => {
-  test('remembers the custom colour while a swatch is selected', async () => {
+  test('keeps the custom colour while a swatch is selected', async () => {
     const { store } = await renderViewer();
     await pressControl('Custom colour', 'radio');
     await pressControl('Use this colour');

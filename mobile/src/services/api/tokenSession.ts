@@ -18,7 +18,7 @@ export interface TokenPair {
 
 export interface TokenSession {
   saveTokens(tokens: TokenPair): Promise<void>;
-  /** Forgets both tokens and returns the refresh token that was stored. */
+  /** Deletes both tokens and returns the refresh token that was stored. */
   clearTokens(): Promise<string | null>;
   /**
    * Returns an access token other than `rejectedToken` that is not about to expire.
