@@ -3,6 +3,7 @@ import type { ReactElement, Ref } from 'react';
 import { Keyboard } from 'react-native';
 
 import { AppRefreshControl } from '~/atoms/lists/AppRefreshControl';
+import { ListCell } from '~/components/layout/ListCell';
 import { useBottomInset } from '~/components/layout/useBottomInset';
 import { PagingFooter, type PagingFooterProps } from '~/components/states/PagingFooter';
 import { spacing } from '~/styles/theme';
@@ -31,6 +32,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       // FlashList's default anchors the first visible item, which hides items inserted above it.
