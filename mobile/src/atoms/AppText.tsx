@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import type { ColorName, FontWeight, TextVariant } from '~/styles/theme';
 
 export const MAX_FONT_SCALE = 2;
-/** For text in a row that must fit 320 points without wrapping: tab labels and large headers. */
+/** For text in a row that must fit 320 points without wrapping, such as a header or the tab bar. */
 export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 export type AppTextProps = TextProps & {

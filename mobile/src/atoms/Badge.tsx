@@ -33,7 +33,7 @@ export function Badge({
   return (
     <Pill>
       {iconElement}
-      <Label variant="small" numberOfLines={1}>
+      <Label variant="small" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Label>
     </Pill>

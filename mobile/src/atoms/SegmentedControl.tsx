@@ -74,5 +74,5 @@ const Highlight = styled.View<{ $isSelected: boolean; $isCompact: boolean }>`
   justify-content: center;
   padding: ${spacing.xs}px ${({ $isCompact }) => ($isCompact ? 10 : spacing.xs)}px;
   border-radius: ${radii.input - SEGMENT_INSET}px;
-  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.background : 'transparent')};
+  background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.selectedSegment : 'transparent')};
 `;

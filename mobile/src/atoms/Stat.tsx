@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { css, styled } from 'styled-components/native';
 
-import { AppText } from '~/atoms/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '~/atoms/AppText';
 import { PressableScale } from '~/atoms/PressableScale';
 import { sizes } from '~/styles/theme';
 
@@ -12,7 +12,12 @@ export function Stat({ value, label, onPress }: StatProps): ReactElement {
   const accessibilityLabel = `${value} ${label}`;
   const content = (
     <>
-      <Value variant="subheading" align="center">
+      <Value
+        variant="subheading"
+        align="center"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        adjustsFontSizeToFit>
         {value}
       </Value>
       <AppText variant="caption" color="textMuted" align="center">

@@ -18,6 +18,7 @@ const darkColors = {
   /** Dims the screen under a sheet, or a photo under a status. */
   scrim: '#05080EA3',
   sheet: '#1D2535',
+  selectedSegment: '#0B0F17',
   skeleton: '#9AA7BD24',
   /** Unfilled part of a progress bar or switch. */
   track: '#9AA7BD4D',
@@ -44,6 +45,7 @@ const lightColors: Record<ColorName, string> = {
   overlay: '#E8ECF4E0',
   scrim: '#05080E8F',
   sheet: '#F4F6FA',
+  selectedSegment: '#FFFFFF',
   skeleton: '#56627924',
   track: '#5662794D',
   cubeTop: '#0F1623',
@@ -56,6 +58,7 @@ export const palette = {
   cyan: '#3DE0F5',
   paleCyan: '#B4F5FD',
   violet: '#8B7BFF',
+  yellow: '#F5B820',
   ink: '#0B0F17',
   black: '#000000',
   white: '#FFFFFF',

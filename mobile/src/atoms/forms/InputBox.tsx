@@ -73,7 +73,7 @@ const Accessory = styled.View`
 const Input = styled(TextInput)`
   flex: 1;
   min-width: 0;
-  min-height: ${({ multiline }) => (multiline ? 96 : sizes.input - 2)}px;
+  min-height: ${({ multiline }) => (multiline ? 74 : sizes.input - 2)}px;
   max-height: 180px;
   padding: ${spacing.md}px 0;
   outline-style: solid;

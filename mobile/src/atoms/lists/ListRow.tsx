@@ -54,9 +54,9 @@ export function ListRow({
           </AppText>
         )}
       </Fill>
-      <Trailing $gap="xs">
+      <Trailing $gap="sm">
         {value !== undefined && (
-          <Value color="textMuted" numberOfLines={1}>
+          <Value color="textMuted" align="right">
             {value}
           </Value>
         )}
@@ -75,7 +75,7 @@ const Container = styled(PressableScale)`
 `;
 
 const Trailing = styled(Row)`
-  max-width: 45%;
+  max-width: 60%;
 `;
 
 const Value = styled(AppText)`

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
-import { AppText } from '~/atoms/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '~/atoms/AppText';
 import { PressableScale, type PressableScaleProps } from '~/atoms/PressableScale';
 import { useRestorePurchases } from '~/hooks/billing/useRestorePurchases';
 import { useOpenServerPage } from '~/hooks/useOpenServerPage';
@@ -32,7 +32,7 @@ type TextLinkProps = PressableScaleProps & { label: string };
 function TextLink({ label, ...pressableProps }: TextLinkProps): ReactElement {
   return (
     <Target aria-label={label} {...pressableProps}>
-      <Label variant="caption" color="textMuted">
+      <Label variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {label}
       </Label>
     </Target>
@@ -43,7 +43,7 @@ function TextLink({ label, ...pressableProps }: TextLinkProps): ReactElement {
 const Container = styled.View`
   flex-flow: row wrap;
   justify-content: center;
-  margin: -${spacing.sm}px 0 -${spacing.md}px;
+  margin: -${spacing.sm}px -${spacing.sm}px -${spacing.md}px;
 `;
 
 const Target = styled(PressableScale)`

@@ -132,5 +132,5 @@ const RowLabel = styled(AppText)`
 
 const Cell = styled.View`
   align-items: center;
-  padding: 0 3px;
+  padding: 0 2px;
 `;

@@ -32,24 +32,21 @@ export function BuildHeading({ build }: BuildHeadingProps): ReactElement {
         <Title role="heading" variant="heading">
           {build.title}
         </Title>
-        <SetThemeTag
-          setTheme={getSetTheme(build.theme)}
-          onPress={() => openSetTheme(build.theme)}
-        />
+        <Row $gap="sm">
+          <SetThemeTag
+            setTheme={getSetTheme(build.theme)}
+            onPress={() => openSetTheme(build.theme)}
+          />
+          {status && <StatusBadge status={status} />}
+        </Row>
       </WrappingRow>
-      <BylineRow>
-        <OwnerLink role="link" aria-label={byline} onPress={() => openProfile(handle)}>
-          <Avatar user={build.owner} size={26} />
-          <ShrinkingText variant="caption" color="textMuted">
-            {byline}
-          </ShrinkingText>
-        </OwnerLink>
-        {status && (
-          <BadgeRow>
-            <StatusBadge status={status} />
-          </BadgeRow>
-        )}
-      </BylineRow>
+
+      <OwnerLink role="link" aria-label={byline} onPress={() => openProfile(handle)}>
+        <Avatar user={build.owner} size={26} />
+        <ShrinkingText variant="caption" color="textMuted" numberOfLines={1} adjustsFontSizeToFit>
+          {byline}
+        </ShrinkingText>
+      </OwnerLink>
     </Container>
   );
 }
@@ -66,21 +63,14 @@ const WrappingRow = styled(Row)`
   column-gap: ${spacing.sm}px;
 `;
 
-const BylineRow = styled(WrappingRow)`
-  margin-top: -${spacing.sm}px;
-  pointer-events: box-none;
-`;
-
-const BadgeRow = styled(Row)`
-  min-height: ${sizes.target}px;
-`;
-
 const OwnerLink = styled(PressableScale)`
   flex-direction: row;
-  flex-shrink: 1;
+  align-self: flex-start;
   align-items: center;
   gap: ${spacing.sm}px;
+  max-width: 100%;
   min-height: ${sizes.target}px;
+  margin-top: -${spacing.sm}px;
 `;
 
 const ShrinkingText = styled(AppText)`

@@ -20,7 +20,7 @@ export function BuildStats({ build, onPressSize }: BuildStatsProps): ReactElemen
   const { pieceCount, dimensions, meshQuality } = build;
 
   return (
-    <Row $gap="xs">
+    <Row $gap="sm">
       {pieceCount !== null && (
         <Stat value={formatNumber(pieceCount)} label={t('pieces', { count: pieceCount })} />
       )}

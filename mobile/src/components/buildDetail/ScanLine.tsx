@@ -16,10 +16,10 @@ import { applyOpacity, palette } from '~/styles/theme';
 const TRAIL_HEIGHT = 80;
 const TRAIL_COLORS = [applyOpacity(palette.cyan, 0), applyOpacity(palette.cyan, 0.42)] as const;
 const SWEEP_TIMING = { duration: 2800, easing: Easing.inOut(Easing.quad) };
-/** Where the line rests with reduced motion, as a fraction of the height. */
+/** The position with reduced motion, as a fraction of the height. */
 const STATIC_POSITION = 0.58;
 
-/** Sweeps down a parent of the given `height`, again and again. */
+/** Moves down a parent of the given `height` in an infinite loop. */
 export function ScanLine({ height }: { height: number }): ReactElement {
   const isMotionReduced = useReducedMotion();
   const position = useSharedValue(isMotionReduced ? STATIC_POSITION : 0);

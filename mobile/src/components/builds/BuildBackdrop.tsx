@@ -72,7 +72,7 @@ const BackdropLayers = memo(function BackdropLayers({
         <RingPattern />
         <Rect width="100%" height="100%" fill={`url(#${id}fade)`} />
         <Ellipse cx="50%" cy="50%" rx="85%" ry="52%" fill={`url(#${id}glow)`} />
-        <Ellipse cx="50%" cy="82%" rx="38%" ry="12%" fill={`url(#${id}shadow)`} />
+        <Ellipse cx="50%" cy="77%" rx="38%" ry="15%" fill={`url(#${id}shadow)`} />
       </Svg>
     </Layer>
   );

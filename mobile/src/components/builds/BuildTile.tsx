@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { styled } from 'styled-components/native';
+import { styled, ThemeProvider } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Row } from '~/atoms/Flex';
@@ -12,7 +12,7 @@ import { SelectionMark } from '~/atoms/forms/SelectionMark';
 import { SelectionOutline } from '~/atoms/forms/SelectionOutline';
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import type { SetThemeSlug } from '~/styles/setThemes';
-import { radii, spacing } from '~/styles/theme';
+import { darkTheme, radii, spacing } from '~/styles/theme';
 
 export const TILE_ASPECT_RATIO = 1.15;
 
@@ -28,7 +28,7 @@ type BuildTileProps = Omit<PressableScaleProps, 'children'> & {
   badge?: ReactNode;
   /** Top right of the image. */
   marks?: ReactNode;
-  /** Along the bottom of the image, such as a progress bar. */
+  /** Along the bottom of the dimmed photo, in the dark theme, such as a progress bar. */
   footer?: ReactNode;
   /** When defined, the tile is a checkbox and its state replaces `marks`. */
   isSelected?: boolean;
@@ -78,7 +78,7 @@ export function BuildTile({
               marks
             )}
           </Row>
-          {footer}
+          <ThemeProvider theme={darkTheme}>{footer}</ThemeProvider>
           {isSelected && <SelectionOutline $isSelected $radius={radii.card} />}
         </Thumbnail>
         <AppText

@@ -6,6 +6,7 @@ import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import type { SetThemeSlug } from '~/styles/setThemes';
 import { radii } from '~/styles/theme';
 
+export const MOSAIC_ASPECT_RATIO = 16 / 9;
 const CELL_GAP = 2;
 const MAX_COVER_COUNT = 3;
 
@@ -22,7 +23,7 @@ type CollectionMosaicProps = {
 /** One large cover with up to two small ones beside it. */
 export function CollectionMosaic({
   covers,
-  aspectRatio = 16 / 9,
+  aspectRatio = MOSAIC_ASPECT_RATIO,
   style,
 }: CollectionMosaicProps): ReactElement {
   const [mainCover = EMPTY_COVER, ...sideCovers] = covers.slice(0, MAX_COVER_COUNT);

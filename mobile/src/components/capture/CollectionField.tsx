@@ -3,12 +3,10 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '~/atoms/forms/SelectField';
-import {
-  COLLECTION_ICONS,
-  CollectionPickerSheet,
-} from '~/components/library/CollectionPickerSheet';
+import { CollectionPickerSheet } from '~/components/library/CollectionPickerSheet';
 import type { BuildDetailsForm } from '~/hooks/capture/useBuildDetailsForm';
 import { useListCollectionsQuery } from '~/store/api';
+import { COLLECTION_ICONS } from '~/styles/collectionIcons';
 
 type CollectionFieldProps = Pick<BuildDetailsForm, 'control'>;
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
-import { Notice } from '~/components/states/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { OfflineBanner } from '~/components/states/OfflineBanner';
 import { useAccount } from '~/hooks/useAccount';
 import { useIsOnline } from '~/hooks/useIsOnline';
@@ -34,7 +34,7 @@ export function GenerateFooter({
       return <OfflineBanner message={t('form.offline')} />;
     }
     if (error !== null) {
-      return <Notice tone="danger" icon="alert-circle-outline" message={error} />;
+      return <ErrorNotice message={error} />;
     }
     return (
       <AppText variant="caption" color="textMuted" align="center">

@@ -8,7 +8,6 @@ import { Row } from '~/atoms/Flex';
 import { ProgressBar } from '~/atoms/ProgressBar';
 import { PlanBadge } from '~/components/PlanBadge';
 import type { PlanId, Quota } from '~/store/api';
-import { spacing } from '~/styles/theme';
 import { formatDayMonth } from '~/utils/formatTime';
 
 type QuotaMeterProps = { planId: PlanId; quota: Quota };
@@ -19,7 +18,7 @@ export function QuotaMeter({ planId, quota }: QuotaMeterProps): ReactElement {
 
   return (
     <Container $gap="sm">
-      <Row $gap="sm">
+      <Row $gap="xs">
         <Summary>
           {resetsAt && remaining > 0 ? (
             <AppText weight="semibold">{t('quota.monthRemaining', { remaining, limit })}</AppText>
@@ -44,7 +43,7 @@ export function QuotaMeter({ planId, quota }: QuotaMeterProps): ReactElement {
 }
 
 const Container = styled(Card)`
-  padding: 14px ${spacing.lg}px;
+  padding: 14px;
 `;
 
 const Summary = styled(Row)`

@@ -15,7 +15,8 @@ import type { ThemeSummary } from '~/store/api';
 import { getSetThemeStyle } from '~/styles/setThemes';
 import { applyOpacity, radii, spacing } from '~/styles/theme';
 
-export const SET_THEME_TILE_HEIGHT = 112;
+export const SET_THEME_TILE_HEIGHT = 120;
+const COVER_HEIGHT = 70;
 
 type SetThemeTileProps = { setTheme: ThemeSummary };
 
@@ -40,7 +41,9 @@ export function SetThemeTile({ setTheme }: SetThemeTileProps): ReactElement {
           style={StyleSheet.absoluteFill}
         />
         <Cover slug={slug} url={cover?.smallThumbnailUrl} iconSize={56} />
-        <Icon name={icon} tint={color} />
+        <IconSlot>
+          <Icon name={icon} tint={color} />
+        </IconSlot>
         <Column>
           <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
             {name}
@@ -60,12 +63,16 @@ const Backdrop = styled(BuildBackdrop)`
   border-radius: ${radii.card}px;
 `;
 
+// Keeps the name below the cover at any text size.
+const IconSlot = styled.View`
+  height: ${COVER_HEIGHT - 10}px;
+`;
+
 const Cover = styled(SetThemeCover)`
   top: ${spacing.xs}px;
   right: 6px;
   width: 50%;
-  max-height: 74px;
-  aspect-ratio: 1.15;
+  height: ${COVER_HEIGHT}px;
 `;
 
 // `textMuted` falls below 4.5:1 on the brighter tints.

@@ -7,21 +7,28 @@ import { sizes, spacing } from '~/styles/theme';
 
 type LargeHeaderProps = { title: string; actions?: ReactNode };
 
-/** Header of a tab's root screen. `actions` wrap under the title when both do not fit. */
+/** Header of a tab's root screen. The title shrinks to fit beside `actions`. */
 export function LargeHeader({ title, actions }: LargeHeaderProps): ReactElement {
   return (
     <Container $gap="xs">
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+      <Title
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {title}
-      </AppText>
+      </Title>
       <Row $gap="sm">{actions}</Row>
     </Container>
   );
 }
 
+const Title = styled(AppText)`
+  flex-shrink: 1;
+`;
+
 const Container = styled(Row)`
-  flex-wrap: wrap;
-  align-content: center;
   justify-content: space-between;
   min-height: ${sizes.header}px;
   padding: ${spacing.sm}px ${spacing.screen}px;

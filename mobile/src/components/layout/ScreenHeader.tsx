@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
-import { AppText } from '~/atoms/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '~/atoms/AppText';
 import { Row } from '~/atoms/Flex';
 import { IconButton } from '~/atoms/IconButton';
 import { sizes, spacing } from '~/styles/theme';
@@ -46,7 +46,12 @@ export function ScreenHeader({
         )}
       </Side>
       {title !== undefined && (
-        <Title role="heading" variant="subheading" align="center" numberOfLines={1}>
+        <Title
+          role="heading"
+          variant="subheading"
+          align="center"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Title>
       )}

@@ -1,5 +1,6 @@
 import type { ViewStyle } from 'react-native';
 
+import { FOOTER_FADE_HEIGHT } from '~/components/layout/FooterFade';
 import { useBottomInset } from '~/components/layout/useBottomInset';
 import { spacing } from '~/styles/theme';
 
@@ -12,6 +13,6 @@ export function useContentStyle(hasFooter: boolean): ViewStyle {
     gap: spacing.lg,
     paddingTop: spacing.xs,
     paddingHorizontal: spacing.screen,
-    paddingBottom: spacing.lg + (hasFooter ? 0 : bottomInset),
+    paddingBottom: hasFooter ? FOOTER_FADE_HEIGHT : spacing.lg + bottomInset,
   };
 }

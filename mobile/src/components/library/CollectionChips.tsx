@@ -6,9 +6,9 @@ import { styled } from 'styled-components/native';
 import { Chip, ChipRow } from '~/atoms/Chip';
 import { Column, Row } from '~/atoms/Flex';
 import { Skeleton } from '~/atoms/Skeleton';
-import { COLLECTION_ICONS } from '~/components/library/CollectionPickerSheet';
 import type { Collection, Visibility } from '~/store/api';
 import type { LibraryFilters } from '~/store/library/libraryFiltersSlice';
+import { COLLECTION_ICONS } from '~/styles/collectionIcons';
 import { radii, spacing } from '~/styles/theme';
 import type { LibraryItem } from '~/utils/library/libraryItems';
 

@@ -9,12 +9,7 @@ import { RetryNote } from '~/components/states/RetryNote';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import { useQueryState } from '~/hooks/useQueryState';
 import { type Collection, useListCollectionsQuery } from '~/store/api';
-
-export const COLLECTION_ICONS = {
-  unsorted: 'inbox-outline',
-  private: 'lock-outline',
-  public: 'earth',
-} as const;
+import { COLLECTION_ICONS } from '~/styles/collectionIcons';
 
 type CollectionPickerSheetProps = {
   isOpen: boolean;

@@ -5,7 +5,7 @@ import { Button } from '~/atoms/Button';
 import { Fill, Row } from '~/atoms/Flex';
 import { ControlledTextField } from '~/atoms/forms/ControlledTextField';
 import { Sheet } from '~/components/overlays/Sheet';
-import { Notice } from '~/components/states/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useNewCollectionForm } from '~/hooks/library/useNewCollectionForm';
 import { type Collection, inputLimits } from '~/store/api';
 
@@ -36,13 +36,12 @@ function NameForm({ onCreated, onClose }: NewCollectionProps): ReactElement {
         control={control}
         name="name"
         label={t('collection.name')}
+        placeholder={t('collection.namePlaceholder')}
         characterLimit={inputLimits.CollectionName.maxLength}
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
-      {saveError !== undefined && (
-        <Notice tone="danger" icon="alert-circle-outline" message={saveError} />
-      )}
+      {saveError !== undefined && <ErrorNotice message={saveError} />}
       <Row $gap="sm">
         <Fill>
           <Button

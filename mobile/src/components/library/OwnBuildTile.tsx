@@ -60,6 +60,8 @@ function StatusTile({
   const { t } = useTranslation('build');
   const status = build.hidden ? 'hidden' : build.status;
   const isPublic = build.isPublished && !build.hidden;
+  // A narrow tile has no space for "Processing" beside the selection mark.
+  const isBadgeIconOnly = build.progress !== null && tileProps.isSelected !== undefined;
   const labelParts = [
     build.title,
     t(`status.${status}`),
@@ -75,7 +77,7 @@ function StatusTile({
       themeSlug={build.theme}
       thumbnailUrl={build.smallThumbnailUrl}
       photoUrl={build.coverPhotoUrl}
-      badge={<StatusBadge status={status} />}
+      badge={<StatusBadge status={status} isIconOnly={isBadgeIconOnly} />}
       marks={isPublic && <StatusBadge status="published" isIconOnly />}
       {...tileProps}
     />

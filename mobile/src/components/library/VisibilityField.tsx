@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '~/atoms/Flex';
 import { Field } from '~/atoms/forms/Field';
 import { RadioCard } from '~/atoms/forms/RadioCard';
-import { COLLECTION_ICONS } from '~/components/library/CollectionPickerSheet';
 import { enumValues, type Visibility } from '~/store/api';
+import { COLLECTION_ICONS } from '~/styles/collectionIcons';
 
 type VisibilityFieldProps = { value: Visibility; onChange: (visibility: Visibility) => void };
 

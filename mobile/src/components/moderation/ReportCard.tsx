@@ -153,6 +153,7 @@ const Reasons = styled.View`
 `;
 
 const Action = styled(Button)`
-  flex: 1;
+  flex-grow: 1;
+  flex-shrink: 1;
   padding: ${spacing.xs}px ${spacing.sm}px;
 `;

@@ -4,10 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/atoms/Button';
 import { Column } from '~/atoms/Flex';
 import type { IconName } from '~/atoms/Icon';
+import { useIsShortWindow } from '~/components/layout/useIsShortWindow';
 import { Sheet, type SheetProps } from '~/components/overlays/Sheet';
-import { Notice } from '~/components/states/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 
-type ConfirmSheetProps = SheetProps & {
+/** Side by side where both labels fit, which leaves more of a short window to the content. */
+const ROW_STYLE = { flexDirection: 'row-reverse', flexWrap: 'wrap' } as const;
+const BUTTON_STYLE = { flexGrow: 1, flexShrink: 1 };
+
+type ConfirmSheetProps = Omit<SheetProps, 'footer'> & {
   confirmLabel: string;
   confirmIcon?: IconName;
   cancelLabel?: string;
@@ -29,17 +34,18 @@ export function ConfirmSheet({
   isLoading = false,
   isConfirmDisabled = false,
   error,
-  children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
 
-  return (
-    <Sheet {...sheetProps}>
-      {children}
-      {error !== undefined && <Notice tone="danger" icon="alert-circle-outline" message={error} />}
-      <Column $gap="md">
+  const footer = (
+    <>
+      {error !== undefined && <ErrorNotice message={error} />}
+
+      <Column $gap="md" style={isShortWindow && ROW_STYLE}>
         <Button
+          style={BUTTON_STYLE}
           variant={isDestructive ? 'danger' : 'filled'}
           label={confirmLabel}
           icon={confirmIcon}
@@ -48,12 +54,15 @@ export function ConfirmSheet({
           onPress={onConfirm}
         />
         <Button
+          style={BUTTON_STYLE}
           variant="neutral"
           label={cancelLabel ?? t('actions.cancel')}
           isDisabled={isLoading}
           onPress={sheetProps.onClose}
         />
       </Column>
-    </Sheet>
+    </>
   );
+
+  return <Sheet {...sheetProps} footer={footer} />;
 }

@@ -1,9 +1,9 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
-  BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetHandle,
 } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import {
@@ -13,8 +13,10 @@ import {
   useId,
   useMemo,
   useRef,
+  type ComponentProps,
   type PropsWithChildren,
   type ReactElement,
+  type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard } from 'react-native';
@@ -31,6 +33,8 @@ export type SheetProps = PropsWithChildren<{
   onClose: () => void;
   title: string;
   message?: string;
+  /** Stays visible under the scrolling content. */
+  footer?: ReactNode;
   /** Ignores drags and backdrop taps, to protect typed text. The back button calls `onClose`. */
   isLocked?: boolean;
   /** Takes the maximum height and does not scroll, for `children` with a virtualized list. */
@@ -111,17 +115,6 @@ function OpenSheet({
     [isLocked, t, theme]
   );
 
-  const content = (
-    <ThemeProvider theme={sheetTheme}>
-      <SheetContent
-        sheetId={sheetId}
-        isFullHeight={isFullHeight}
-        onClose={onClose}
-        {...contentProps}
-      />
-    </ThemeProvider>
-  );
-
   return (
     <BottomSheetModal
       ref={modalRef}
@@ -141,12 +134,16 @@ function OpenSheet({
       backgroundComponent={SheetBackground}
       backgroundStyle={{ backgroundColor: theme.colors.sheet }}
       handleComponent={SheetHandle}
+      handleIndicatorStyle={{ backgroundColor: theme.colors.textMuted }}
       onDismiss={handleDismiss}>
-      {isFullHeight ? (
-        content
-      ) : (
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">{content}</BottomSheetScrollView>
-      )}
+      <ThemeProvider theme={sheetTheme}>
+        <SheetContent
+          sheetId={sheetId}
+          isFullHeight={isFullHeight}
+          onClose={onClose}
+          {...contentProps}
+        />
+      </ThemeProvider>
     </BottomSheetModal>
   );
 }
@@ -155,8 +152,8 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
   return <Background style={style} />;
 }
 
-function SheetHandle(): ReactElement {
-  return <HandleIndicator />;
+function SheetHandle({ indicatorStyle }: ComponentProps<typeof BottomSheetHandle>): ReactElement {
+  return <HandleIndicator style={indicatorStyle} />;
 }
 
 const Background = styled.View`
@@ -170,5 +167,4 @@ const HandleIndicator = styled.View`
   height: 4px;
   margin: 10px 0;
   border-radius: ${radii.pill}px;
-  background-color: ${({ theme }) => theme.colors.textMuted};
 `;

@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
-import { Button } from '~/atoms/Button';
 import { Icon, type IconName } from '~/atoms/Icon';
 import { IconButton } from '~/atoms/IconButton';
+import { MessageRow } from '~/atoms/MessageRow';
 import type { ToastOptions, ToastTone } from '~/contexts/ToastContext';
-import { applyOpacity, palette, radii, spacing, type ColorName } from '~/styles/theme';
+import { applyOpacity, palette, radii, sizes, spacing, type ColorName } from '~/styles/theme';
 
 const TONE_ICONS: Record<ToastTone, { name: IconName; color: ColorName }> = {
   success: { name: 'check-circle', color: 'success' },
@@ -43,11 +43,12 @@ export function Toast({
       entering={FadeInUp}
       exiting={FadeOutUp}
       style={{ top: insets.top + spacing.sm, boxShadow: SHADOW }}>
-      {leading ?? <Icon {...TONE_ICONS[tone]} />}
-      <Message variant="label" weight="medium">
-        {message}
-      </Message>
-      {action && <Button variant="text" isCompact label={action.label} onPress={handleAction} />}
+      <Leading>{leading ?? <Icon {...TONE_ICONS[tone]} />}</Leading>
+      <MessageRow action={action && { label: action.label, onPress: handleAction }}>
+        <AppText variant="label" weight="medium">
+          {message}
+        </AppText>
+      </MessageRow>
       <IconButton
         variant="plain"
         icon="close"
@@ -65,13 +66,13 @@ const Container = styled(Animated.View)`
   right: ${spacing.screen}px;
   flex-direction: row;
   align-items: center;
-  padding: ${spacing.xs}px ${spacing.xs}px ${spacing.xs}px ${spacing.lg}px;
+  min-height: ${sizes.input}px;
+  padding-left: ${spacing.md}px;
   border: 1px solid ${({ theme }) => theme.colors.border};
   border-radius: ${radii.button}px;
   background-color: ${({ theme }) => theme.colors.sheet};
 `;
 
-const Message = styled(AppText)`
-  flex: 1;
-  margin: ${spacing.sm}px 0 ${spacing.sm}px ${spacing.md}px;
+const Leading = styled.View`
+  margin-right: 10px;
 `;

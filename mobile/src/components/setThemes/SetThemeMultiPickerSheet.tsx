@@ -35,7 +35,8 @@ export function SetThemeMultiPickerSheet({
   return (
     <Sheet
       {...sheetProps}
-      message={t('setThemes.selectionCount', { selected: selectedSlugs.length, limit })}>
+      message={t('setThemes.selectionCount', { selected: selectedSlugs.length, limit })}
+      footer={<Button label={t('actions.done')} onPress={sheetProps.onClose} />}>
       <SetThemeOptions
         role="checkbox"
         setThemes={setThemes}
@@ -43,7 +44,6 @@ export function SetThemeMultiPickerSheet({
         isAtLimit={selectedSlugs.length >= limit}
         onPress={toggleSlug}
       />
-      <Button label={t('actions.done')} onPress={sheetProps.onClose} />
     </Sheet>
   );
 }

@@ -20,7 +20,12 @@ export function LicenseSheet({ name, license, text, onClose }: LicenseSheetProps
   const openWebPage = useOpenWebPage();
 
   return (
-    <Sheet isOpen title={name} message={t('licenses.published', { license })} onClose={onClose}>
+    <Sheet
+      isOpen
+      title={name}
+      message={t('licenses.published', { license })}
+      onClose={onClose}
+      footer={<Button variant="neutral" label={t('common:actions.done')} onPress={onClose} />}>
       {text ? (
         <AppText variant="caption">{text}</AppText>
       ) : (
@@ -31,7 +36,6 @@ export function LicenseSheet({ name, license, text, onClose }: LicenseSheetProps
           onPress={() => openWebPage(`https://spdx.org/licenses/${license}.html`)}
         />
       )}
-      <Button variant="neutral" label={t('common:actions.done')} onPress={onClose} />
     </Sheet>
   );
 }

@@ -3,11 +3,14 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
-import { Button } from '~/atoms/Button';
 import { cardSurface } from '~/atoms/Card';
 import { Row } from '~/atoms/Flex';
 import { Icon, type IconName } from '~/atoms/Icon';
+import { MessageRow } from '~/atoms/MessageRow';
 import { radii, spacing } from '~/styles/theme';
+
+/** The margins of a notice between a screen's header and its content. */
+export const HEADER_NOTICE_STYLE = { marginHorizontal: spacing.screen, marginBottom: spacing.sm };
 
 export type NoticeProps = {
   icon: IconName;
@@ -31,28 +34,21 @@ export function Notice({
   return (
     <Container style={style}>
       <Icon name={icon} size={20} color={tone} />
-      <Message role="alert" variant="caption" color="textMuted">
-        {title !== undefined && (
-          <AppText variant="caption" weight="semibold">{`${title} `}</AppText>
-        )}
-        {message}
-      </Message>
-      {action && <ActionButton variant="text" isCompact {...action} />}
+      <MessageRow action={action}>
+        <AppText role="alert" variant="caption" color="textMuted">
+          {title !== undefined && (
+            <AppText variant="caption" weight="semibold">{`${title} `}</AppText>
+          )}
+          {message}
+        </AppText>
+      </MessageRow>
     </Container>
   );
 }
 
 const Container = styled(Row)`
   ${cardSurface}
+  gap: 10px;
   padding: 0 14px;
   border-radius: ${radii.input}px;
-`;
-
-const Message = styled(AppText)`
-  flex: 1;
-  margin: 13px 0 13px 10px;
-`;
-
-const ActionButton = styled(Button)`
-  margin-right: -${spacing.md}px;
 `;

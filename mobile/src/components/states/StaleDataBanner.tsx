@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 
+import { HEADER_NOTICE_STYLE } from '~/components/states/Notice';
 import { OfflineBanner } from '~/components/states/OfflineBanner';
 import { RetryNote } from '~/components/states/RetryNote';
-import { spacing } from '~/styles/theme';
-
-const MARGINS = { marginHorizontal: spacing.screen, marginBottom: spacing.sm };
 
 type StaleDataBannerProps = { isOffline: boolean; hasError: boolean; onRetry: () => void };
 
@@ -15,7 +13,7 @@ export function StaleDataBanner({
   onRetry,
 }: StaleDataBannerProps): ReactElement | null {
   if (isOffline) {
-    return <OfflineBanner style={MARGINS} />;
+    return <OfflineBanner style={HEADER_NOTICE_STYLE} />;
   }
-  return hasError ? <RetryNote onRetry={onRetry} style={MARGINS} /> : null;
+  return hasError ? <RetryNote onRetry={onRetry} style={HEADER_NOTICE_STYLE} /> : null;
 }

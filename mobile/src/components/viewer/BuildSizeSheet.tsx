@@ -7,7 +7,7 @@ import { SegmentedControl } from '~/atoms/SegmentedControl';
 import { Stat } from '~/atoms/Stat';
 import { ControlledTextField } from '~/atoms/forms/ControlledTextField';
 import { Sheet } from '~/components/overlays/Sheet';
-import { Notice } from '~/components/states/Notice';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { useBuildSizeForm } from '~/hooks/viewer/useBuildSizeForm';
 import type { Build } from '~/store/api';
 import { formatNumber } from '~/utils/formatNumber';
@@ -62,7 +62,7 @@ function SizeForm({ buildId, dimensions, onClose }: SizeFormProps): ReactElement
         enterKeyHint="done"
         onSubmitEditing={() => form.submitForm()}
       />
-      <Row>
+      <Row $gap="sm">
         {DIMENSION_AXES.map((axis) => (
           <Stat
             key={axis}
@@ -73,9 +73,7 @@ function SizeForm({ buildId, dimensions, onClose }: SizeFormProps): ReactElement
           />
         ))}
       </Row>
-      {form.saveError !== undefined && (
-        <Notice tone="danger" icon="alert-circle-outline" message={form.saveError} />
-      )}
+      {form.saveError !== undefined && <ErrorNotice message={form.saveError} />}
       <Row $gap="sm">
         <Fill>
           <Button variant="neutral" label={t('common:actions.cancel')} onPress={onClose} />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -16,6 +16,7 @@ import { RemoteImage } from '~/atoms/RemoteImage';
 import { BuildBackdrop } from '~/components/builds/BuildBackdrop';
 import { ModelCanvas } from '~/components/viewer/ModelCanvas';
 import { OverlayPill } from '~/components/viewer/OverlayPill';
+import { usePreviewHeight } from '~/components/viewer/usePreviewHeight';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import { useIsScreenVisible } from '~/hooks/viewer/useIsScreenVisible';
 import { useModel } from '~/hooks/viewer/useModel';
@@ -26,12 +27,6 @@ import { getSetThemeStyle } from '~/styles/setThemes';
 import { sizes, spacing } from '~/styles/theme';
 
 type ModelPreviewProps = { build: Build; linkToken?: string };
-
-/** The preview's height, including the status bar that it extends under. */
-export function usePreviewHeight(): number {
-  const { width, height } = useWindowDimensions();
-  return Math.round(Math.min(0.88 * width, 0.46 * height)) + useSafeAreaInsets().top;
-}
 
 /** The hero of Build detail. It holds the model and a GL context only while its screen is visible. */
 export function ModelPreview({ build, linkToken }: ModelPreviewProps): ReactElement {

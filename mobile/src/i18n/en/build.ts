@@ -102,7 +102,6 @@ export const build = {
     qualities: { standard: 'Standard', high: 'High', max: 'Max' },
     about: 'About this build',
     setNumber: 'Set {{setNumber}}',
-    setNumberLabel: 'set number',
     added: 'added',
     collection: 'Collection',
     moreBuilds: 'More from this builder',

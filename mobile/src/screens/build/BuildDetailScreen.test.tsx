@@ -203,7 +203,7 @@ test("shows the library's fields of an unopened own build while offline", async 
 
   await renderRoute('BuildDetail', BuildDetailScreen, { buildId: 'build-1' }, services);
 
-  expect(await screen.findByLabelText('31009 set number')).toBeOnTheScreen();
+  expect(await screen.findByText('Set 31009')).toBeOnTheScreen();
 });
 
 test("Retake photos starts a draft with the failed build's details", async () => {

@@ -1,9 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
-import { AppText } from '~/atoms/AppText';
+import { AppText, MAX_COMPACT_FONT_SCALE } from '~/atoms/AppText';
 import { Column } from '~/atoms/Flex';
 import { MIN_HERO_HEIGHT, PaywallHero } from '~/components/billing/PaywallHero';
 import { PlanOffers } from '~/components/billing/PlanOffers';
@@ -11,6 +10,7 @@ import { PlanTable, PlanTableSkeleton } from '~/components/billing/PlanTable';
 import { HeroHeader } from '~/components/layout/HeroHeader';
 import { Screen } from '~/components/layout/Screen';
 import { ScrollLayout } from '~/components/layout/ScrollLayout';
+import { useIsShortWindow } from '~/components/layout/useIsShortWindow';
 import type { Paywall } from '~/hooks/billing/usePaywall';
 import type { PlanRowName } from '~/hooks/billing/usePlanRows';
 import { useAccount } from '~/hooks/useAccount';
@@ -21,9 +21,7 @@ import { spacing } from '~/styles/theme';
 import { formatDayMonth } from '~/utils/formatTime';
 import { PaywallFooter } from '~/views/billing/PaywallFooter';
 
-/** In a shorter window the table would hide the offers, so they come first. */
-const MIN_TALL_WINDOW_HEIGHT = 660;
-const CONTENT_STYLE = { gap: spacing.md, paddingTop: 0, paddingBottom: spacing.xs };
+const CONTENT_STYLE = { gap: spacing.md, paddingTop: 0 };
 
 const ROW_NAMES_BY_REASON: Partial<Record<PaywallReason, PlanRowName>> = {
   quota: 'models',
@@ -44,7 +42,8 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
   const isAlreadyPaid = outcome === 'unconfirmed' || outcome === 'inUse';
   const hasOffers = storeStatus !== 'unavailable' && !isAlreadyPaid;
   const offers = hasOffers && <PlanOffers paywall={paywall} />;
-  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  // In a short window the table would hide the offers, so they come first.
+  const isShortWindow = useIsShortWindow();
 
   return (
     <Screen edges={[]}>
@@ -62,7 +61,11 @@ export function PaywallView({ paywall, reason, onClose }: PaywallViewProps): Rea
         footer={<PaywallFooter paywall={paywall} onClose={onClose} />}>
         <PaywallHero reason={reason} />
         <Column>
-          <AppText role="heading" variant="heading" align="center">
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('title')}
           </AppText>
           <AppText variant="caption" color="textMuted" align="center">

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
-import { Badge } from '~/atoms/Badge';
 import { Column, Row } from '~/atoms/Flex';
 import { ListGroup } from '~/atoms/lists/ListGroup';
 import { ListRow } from '~/atoms/lists/ListRow';
+import { SetNumberBadge } from '~/components/buildDetail/SetNumberBadge';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';
 import { useCommunityNavigation } from '~/hooks/discover/useCommunityNavigation';
 import { useIsOnline } from '~/hooks/useIsOnline';
@@ -26,13 +26,7 @@ export function BuildAboutSection({ build, detail }: BuildViewProps): ReactEleme
             <AppText role="heading" variant="subheading">
               {t('details.about')}
             </AppText>
-            {setNumber !== null && (
-              <Badge
-                icon="package-variant-closed"
-                iconColor="textMuted"
-                label={t('details.setNumber', { setNumber })}
-              />
-            )}
+            {setNumber !== null && <SetNumberBadge setNumber={setNumber} />}
           </HeadingRow>
           {description !== null && (
             <AppText selectable color="textMuted">

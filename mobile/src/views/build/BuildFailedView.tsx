@@ -4,25 +4,26 @@ import { styled } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
-import { Fill, Row } from '~/atoms/Flex';
+import { Row } from '~/atoms/Flex';
 import { BuildPhotos } from '~/components/buildDetail/BuildPhotos';
 import { ExplanationCard } from '~/components/buildDetail/ExplanationCard';
 import { PhotoHero } from '~/components/buildDetail/PhotoHero';
 import { StatusBadge } from '~/components/buildDetail/StatusBadge';
 import { Notice } from '~/components/states/Notice';
-import { usePreviewHeight } from '~/components/viewer/ModelPreview';
+import { usePreviewHeight } from '~/components/viewer/usePreviewHeight';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';
 import { useRetryBuild } from '~/hooks/build/useRetryBuild';
 import { useDraftActions } from '~/hooks/drafts/useDraftActions';
 import { useIsOnline } from '~/hooks/useIsOnline';
 import type { Build, BuildFailure, FailureCode } from '~/store/api';
+import { spacing } from '~/styles/theme';
 import { formatFailureCause } from '~/utils/build/formatFailureCause';
 import { BuildDetailLayout } from '~/views/build/BuildDetailLayout';
 
 /** A lower hero than the model's keeps the cause and the remedy in view on a small phone. */
 const HERO_HEIGHT_RATIO = 0.8;
 
-/** Failures that the same photos can get past, for which Retry is the main action. */
+/** Failures that the photos did not cause, for which Retry is the main action. */
 const TRANSIENT_CODES: FailureCode[] = ['reconstruction_failed', 'timeout'];
 
 type BuildFailedViewProps = BuildViewProps & { failure: BuildFailure };
@@ -38,16 +39,17 @@ export function BuildFailedView({ build, detail, failure }: BuildFailedViewProps
       detail={detail}
       isHeroDark
       heroHeight={heroHeight}
-      hero={<PhotoHero photo={heroPhoto} height={heroHeight} />}
+      hero={
+        <PhotoHero photo={heroPhoto} height={heroHeight}>
+          <BadgeSlot>
+            <StatusBadge status="failed" />
+          </BadgeSlot>
+        </PhotoHero>
+      }
       footer={<RecoveryButtons build={build} failure={failure} />}>
-      <Row $gap="sm">
-        <Fill>
-          <AppText role="heading" variant="heading">
-            {build.title}
-          </AppText>
-        </Fill>
-        <StatusBadge status="failed" />
-      </Row>
+      <AppText role="heading" variant="heading">
+        {build.title}
+      </AppText>
       <ExplanationCard
         icon="alert-circle-outline"
         tone="danger"
@@ -95,6 +97,12 @@ function RecoveryButtons({ build, failure }: RecoveryButtonsProps): ReactElement
     </ButtonRow>
   );
 }
+
+const BadgeSlot = styled.View`
+  position: absolute;
+  bottom: ${spacing.md}px;
+  left: ${spacing.screen}px;
+`;
 
 const ButtonRow = styled(Row)`
   flex-wrap: wrap;

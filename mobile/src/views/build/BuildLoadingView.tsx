@@ -6,7 +6,7 @@ import { Column, Fill, Row } from '~/atoms/Flex';
 import { Skeleton, SkeletonGroup } from '~/atoms/Skeleton';
 import { Screen } from '~/components/layout/Screen';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
-import { usePreviewHeight } from '~/components/viewer/ModelPreview';
+import { usePreviewHeight } from '~/components/viewer/usePreviewHeight';
 import { radii, spacing } from '~/styles/theme';
 
 /** The actions, the figures and the photos. */

@@ -6,6 +6,7 @@ import { styled } from 'styled-components/native';
 import { AppText } from '~/atoms/AppText';
 import { Column, Row } from '~/atoms/Flex';
 import { Stat } from '~/atoms/Stat';
+import { SetNumberBadge } from '~/components/buildDetail/SetNumberBadge';
 import { StatusBadge } from '~/components/buildDetail/StatusBadge';
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
 import { Screen } from '~/components/layout/Screen';
@@ -38,10 +39,11 @@ export function BuildOfflineView({ build }: BuildOfflineViewProps): ReactElement
           <AppText role="heading" variant="heading">
             {build.title}
           </AppText>
-          <Row $gap="sm">
+          <Badges $gap="sm">
             <SetThemeTag setTheme={getSetTheme(theme)} />
             <StatusBadge status={build.hidden ? 'hidden' : build.status} />
-          </Row>
+            {setNumber !== null && <SetNumberBadge setNumber={setNumber} />}
+          </Badges>
         </Column>
         <Row $gap="xs">
           {pieceCount !== null && (
@@ -50,13 +52,16 @@ export function BuildOfflineView({ build }: BuildOfflineViewProps): ReactElement
               label={t('details.pieces', { count: pieceCount })}
             />
           )}
-          {setNumber !== null && <Stat value={setNumber} label={t('details.setNumberLabel')} />}
           <Stat value={formatDate(build.createdAt)} label={t('details.added')} />
         </Row>
       </ScrollLayout>
     </Screen>
   );
 }
+
+const Badges = styled(Row)`
+  flex-wrap: wrap;
+`;
 
 const Thumbnail = styled(BuildThumbnail)`
   aspect-ratio: 1.3;

@@ -5,7 +5,7 @@ import { AppText } from '~/atoms/AppText';
 import { PhotoHero } from '~/components/buildDetail/PhotoHero';
 import { ProgressCard } from '~/components/buildDetail/ProgressCard';
 import { ScanLine } from '~/components/buildDetail/ScanLine';
-import { usePreviewHeight } from '~/components/viewer/ModelPreview';
+import { usePreviewHeight } from '~/components/viewer/usePreviewHeight';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';
 import { BuildDetailLayout } from '~/views/build/BuildDetailLayout';
 

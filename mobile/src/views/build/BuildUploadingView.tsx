@@ -6,7 +6,7 @@ import { Button } from '~/atoms/Button';
 import { BuildPhotos } from '~/components/buildDetail/BuildPhotos';
 import { ExplanationCard } from '~/components/buildDetail/ExplanationCard';
 import { BuildThumbnail } from '~/components/builds/BuildThumbnail';
-import { usePreviewHeight } from '~/components/viewer/ModelPreview';
+import { usePreviewHeight } from '~/components/viewer/usePreviewHeight';
 import type { BuildViewProps } from '~/hooks/build/useBuildDetail';
 import { BuildDetailLayout } from '~/views/build/BuildDetailLayout';
 

@@ -14,6 +14,7 @@ import { useDraftForm } from '~/hooks/capture/useDraftForm';
 import { useAccount } from '~/hooks/useAccount';
 import type { RootScreenProps } from '~/navigation/routes';
 import type { Draft } from '~/store/drafts/Draft';
+import { spacing } from '~/styles/theme';
 import { hasTooManyPhotos } from '~/utils/capture/draftProblem';
 import { listFilledSlots } from '~/utils/capture/photoSlots';
 
@@ -42,7 +43,7 @@ export function DraftFormView({ draft, navigation }: DraftFormViewProps): ReactE
           ))}
         </Row>
         <BuildDetailsFields control={form.control} />
-        <Button
+        <SaveButton
           isCompact
           variant="text"
           label={t('form.saveForLater')}
@@ -59,6 +60,11 @@ export function DraftFormView({ draft, navigation }: DraftFormViewProps): ReactE
     </>
   );
 }
+
+// The negative margin absorbs the empty space of the touch target.
+const SaveButton = styled(Button)`
+  margin: -${spacing.md}px 0;
+`;
 
 const Thumbnail = styled(DraftThumbnail)`
   flex-shrink: 1;

@@ -36,7 +36,12 @@ export function LibrarySummary({ myBuilds }: MyBuildsProps): ReactElement {
       {visibleItems.length > 0 && (
         <TotalsRow $gap="sm">
           <Fill>
-            <AppText aria-live="polite" variant="caption" color="textMuted">
+            <AppText
+              aria-live="polite"
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              adjustsFontSizeToFit>
               {totals.filter(Boolean).join(' · ')}
             </AppText>
           </Fill>

@@ -6,7 +6,7 @@ import { AppText } from '~/atoms/AppText';
 import { ClippedFill, Column } from '~/atoms/Flex';
 import { Skeleton } from '~/atoms/Skeleton';
 import { BuildGrid, BuildGridSkeleton } from '~/components/builds/BuildGrid';
-import { CollectionMosaic } from '~/components/builds/CollectionMosaic';
+import { CollectionMosaic, MOSAIC_ASPECT_RATIO } from '~/components/builds/CollectionMosaic';
 import { PublishedBuildTile } from '~/components/discover/PublishedBuildTile';
 import { BuilderRow } from '~/components/profile/BuilderRow';
 import { NothingPublishedState } from '~/components/profile/NothingPublishedState';
@@ -17,8 +17,6 @@ import type { CollectionPage } from '~/hooks/profile/useCollectionPage';
 import type { CollectionDetail } from '~/store/api';
 import { radii, spacing } from '~/styles/theme';
 import { getHeaderListProps } from '~/utils/discover/getHeaderListProps';
-
-const MOSAIC_ASPECT_RATIO = 16 / 9;
 
 type CollectionViewProps = { collection: CollectionDetail; page: CollectionPage };
 
@@ -38,9 +36,7 @@ export function CollectionView({ collection, page }: CollectionViewProps): React
         ListHeaderComponent={
           <Header>
             <Summary $gap="md">
-              {covers.length > 0 && (
-                <CollectionMosaic covers={covers} aspectRatio={MOSAIC_ASPECT_RATIO} />
-              )}
+              {covers.length > 0 && <CollectionMosaic covers={covers} />}
               <Column>
                 <AppText role="heading" variant="heading">
                   {name}

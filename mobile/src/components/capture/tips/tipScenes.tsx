@@ -15,7 +15,7 @@ import {
 import { useTheme } from 'styled-components/native';
 
 import { illustrations } from '~/styles/illustrations';
-import { fonts } from '~/styles/theme';
+import { fonts, palette } from '~/styles/theme';
 
 /** Every coordinate in this file is in the units of this view box. */
 export const SCENE_VIEW_BOX = '0 0 320 190';
@@ -31,10 +31,10 @@ export function TableScene(): ReactElement {
     <>
       <G
         transform="translate(48 44)"
-        stroke={colors.warning}
+        stroke={palette.yellow}
         strokeWidth={2.5}
         strokeLinecap="round">
-        <Circle r={9} fill={colors.warning} />
+        <Circle r={9} fill={palette.yellow} />
         {SUN_RAY_DEGREES.map((degrees) => (
           <Line key={degrees} x1={16} x2={21} transform={`rotate(${degrees})`} />
         ))}

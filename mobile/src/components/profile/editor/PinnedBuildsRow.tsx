@@ -34,7 +34,8 @@ export function PinnedBuildsRow({ control }: Pick<ProfileForm, 'control'>): Reac
         isFullHeight={builds.length > 0}
         onClose={closeSheet}
         title={t('pins.title')}
-        message={t('pins.message', { selected: pinnedIds.length, limit: PIN_LIMIT })}>
+        message={t('pins.message', { selected: pinnedIds.length, limit: PIN_LIMIT })}
+        footer={<Button label={t('common:actions.done')} onPress={closeSheet} />}>
         {builds.length === 0 ? (
           <Notice
             icon="pin-outline"
@@ -45,7 +46,6 @@ export function PinnedBuildsRow({ control }: Pick<ProfileForm, 'control'>): Reac
         ) : (
           <PinList builds={builds} pinnedIds={pinnedIds} limit={PIN_LIMIT} onChange={onChange} />
         )}
-        <Button label={t('common:actions.done')} onPress={closeSheet} />
       </Sheet>
     </>
   );
