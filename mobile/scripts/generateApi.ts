@@ -106,9 +106,9 @@ function renderInputRules({ components }: OpenApiDocument): string {
 
 /** Exports the colours of enum values, which the server's web pages show too. */
 function renderColors({ components: { schemas } }: OpenApiDocument): string {
-  return `export const profileColors = ${JSON.stringify(schemas.ProfileColor['x-colors'])} as const;
+  return `export const profileColors = ${JSON.stringify(schemas.ProfileColor?.['x-colors'])} as const;
 
-    export const setThemeColors = ${JSON.stringify(schemas.ThemeSlug['x-colors'])} as const;`;
+    export const setThemeColors = ${JSON.stringify(schemas.ThemeSlug?.['x-colors'])} as const;`;
 }
 
 function capitalizeName(name: string): string {

@@ -21,7 +21,7 @@ export const generatorSettingsSchema = z.object({
   delayMs: z.int().min(0).optional(),
   /** The stage that a `hold` attempt reports. */
   stage: z.enum(RECONSTRUCTION_STAGES).optional(),
-  /** Makes `fail` blame the photos. Without it, both attempts fail with an internal error. */
+  /** The `ReconstructionError` of `fail`. Without it, both attempts throw an internal error. */
   failure: z
     .object({ code: z.enum(RECONSTRUCTION_ERROR_CODES), angle: z.enum(PHOTO_ANGLES).nullish() })
     .optional(),

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { storeModel } from '../src/builds/models.service.js';
 import type { Context } from '../src/context.js';
-import { type NormalizedPhoto, storePhoto } from '../src/photos/photos.service.js';
+import type { NormalizedPhoto } from '../src/photos/normalizePhoto.js';
+import { storePhoto } from '../src/photos/photos.service.js';
 import { PHOTO_ANGLES, type ReconstructionResult } from '../src/reconstruction/types.js';
 import { type BuildRow, builds } from '../src/shared/database/tables/builds.js';
 import { photos } from '../src/shared/database/tables/photos.js';

@@ -6,7 +6,7 @@ import { fileURLToPath } from 'node:url';
 import { deserialize, serialize } from 'node:v8';
 
 import { reconstructInChildProcess } from '../src/jobs/worker/reconstructInChildProcess.js';
-import { type NormalizedPhoto, normalizePhoto } from '../src/photos/photos.service.js';
+import { type NormalizedPhoto, normalizePhoto } from '../src/photos/normalizePhoto.js';
 import { PHOTO_ANGLES, type ReconstructionResult } from '../src/reconstruction/types.js';
 import { readSamplePhoto, type SampleName } from './sampleCatalog.js';
 

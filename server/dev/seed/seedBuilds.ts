@@ -6,7 +6,7 @@ import { collections } from '../../src/shared/database/tables/collections.js';
 import { type BuildValues, insertReadyBuild } from '../insertReadyBuild.js';
 import { SAMPLE_NAMES, type SampleName, SAMPLES } from '../sampleCatalog.js';
 import { getSampleModel, getSamplePhotos } from '../sampleModels.js';
-import { runBehindUserJobs } from './runBehindUserJobs.js';
+import { runPreemptibleTask } from './runPreemptibleTask.js';
 import { SAMPLE_BUILDERS, SEED_USERS } from './seedData.js';
 import { createSeedId } from './seedUsers.js';
 
@@ -39,7 +39,7 @@ async function seedSample(
   const missingBuilds = await listMissingBuilds(context, sample);
   if (missingBuilds.length === 0) return;
   const files = {
-    model: await runBehindUserJobs(
+    model: await runPreemptibleTask(
       context,
       (runSignal) => getSampleModel(sample, runSignal),
       signal

@@ -35,7 +35,7 @@ declare module 'fastify' {
 }
 
 /** Returns an IPv4 address, or the /64 prefix of an IPv6 address: one subscriber has all of it. */
-export function getClientAddress({ ip }: FastifyRequest): string {
+function getClientAddress({ ip }: FastifyRequest): string {
   if (!ipaddr.isValid(ip)) return ip;
   const address = ipaddr.process(ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();

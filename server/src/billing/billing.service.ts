@@ -62,8 +62,8 @@ async function applyStoreTransaction(
 
 /** Keeps the most recently signed state, so that replaying an older receipt undoes no refund. */
 async function saveStoreTransaction(database: Queryable, row: StoreTransactionRow): Promise<void> {
-  const matchRow = eq(storeTransactions.id, row.id);
-  const [storedRow] = await database.select().from(storeTransactions).where(matchRow);
+  const hasRowId = eq(storeTransactions.id, row.id);
+  const [storedRow] = await database.select().from(storeTransactions).where(hasRowId);
   if (!storedRow) {
     await database.insert(storeTransactions).values(row);
     return;
@@ -77,7 +77,7 @@ async function saveStoreTransaction(database: Queryable, row: StoreTransactionRo
   await database
     .update(storeTransactions)
     .set({ ...newer, gracePeriodExpiresAt })
-    .where(matchRow);
+    .where(hasRowId);
 }
 
 /** Only the latest purchase of each subscription counts, and only for the user who made it. */

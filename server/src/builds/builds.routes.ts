@@ -1,7 +1,7 @@
 import type { RoutePlugin } from '../context.js';
 import { idParamsSchema, noContentSchema } from '../shared/http/common.schemas.js';
 import { pageQuerySchema } from '../shared/http/pagination.js';
-import { getBuild, listOwnBuilds } from './buildQueries.js';
+import { getBuild } from './buildQueries.js';
 import {
   buildSchema,
   buildSelectionSchema,
@@ -22,6 +22,7 @@ import {
   updateBuilds,
 } from './builds.service.js';
 import { saveDraft } from './drafts.service.js';
+import { listOwnBuilds } from './ownBuilds.service.js';
 
 const tags = ['Builds'];
 

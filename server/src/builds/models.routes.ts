@@ -8,7 +8,8 @@ import {
   buildSizeSchema,
   linkTokenQuerySchema,
 } from './builds.schemas.js';
-import { getBuildAr, getBuildExport, resizeBuild } from './models.service.js';
+import { getBuildAr, getBuildExport } from './modelDownloads.service.js';
+import { resizeBuild } from './resizing/resizing.service.js';
 
 const tags = ['Models'];
 

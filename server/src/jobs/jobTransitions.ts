@@ -12,7 +12,7 @@ import type { Failure } from './jobs.schemas.js';
 // The ways in which a live job stops running. Each caller holds the user's lock and has read `job`
 // under it, which is why a job ends, and is refunded, only once.
 
-const MAX_ATTEMPTS = 2;
+const MAX_ATTEMPT_COUNT = 2;
 
 /** An interrupted job goes first, because its timeout is already counting. */
 export const QUEUE_PRIORITIES = { normal: 0, high: 1, interrupted: 2 };
@@ -69,11 +69,11 @@ export async function requeueJob(
   { queue }: Context,
   transaction: Transaction,
   job: JobRow,
-  usedAttempts: number
+  attemptCount: number
 ): Promise<void> {
   await transaction
     .update(jobs)
-    .set({ state: 'queued', stage: 'queued', attemptId: null, attempts: usedAttempts })
+    .set({ state: 'queued', stage: 'queued', attemptId: null, attempts: attemptCount })
     .where(eq(jobs.id, job.id));
   await queue.enqueueJob(transaction, job.id, QUEUE_PRIORITIES.interrupted);
 }
@@ -84,7 +84,7 @@ export function failAttempt(
   transaction: Transaction,
   job: JobRow
 ): Promise<void> {
-  if (job.attempts < MAX_ATTEMPTS) return requeueJob(context, transaction, job, job.attempts);
+  if (job.attempts < MAX_ATTEMPT_COUNT) return requeueJob(context, transaction, job, job.attempts);
   return failJob(context, transaction, job, { code: 'reconstruction_failed', angle: null });
 }
 

@@ -11,7 +11,7 @@ export const progressSchema = z
   })
   .meta({ id: 'BuildProgress' });
 
-export const failureCodeSchema = z.enum(failureReasonEnum.enumValues).meta({ id: 'FailureCode' });
+const failureCodeSchema = z.enum(failureReasonEnum.enumValues).meta({ id: 'FailureCode' });
 
 export const failureSchema = z
   .object({

@@ -24,10 +24,10 @@ async function assertBelowDailyLimit(
   userId: string,
   currentTime: Date
 ): Promise<void> {
-  const dayAgo = addMilliseconds(currentTime, -MS_PER_DAY);
+  const windowStart = addMilliseconds(currentTime, -MS_PER_DAY);
   const jobCount = await transaction.$count(
     jobs,
-    and(eq(jobs.userId, userId), gt(jobs.createdAt, dayAgo))
+    and(eq(jobs.userId, userId), gt(jobs.createdAt, windowStart))
   );
   if (jobCount >= MAX_JOBS_PER_DAY) {
     throw new ApiError(

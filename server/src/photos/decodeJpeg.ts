@@ -21,7 +21,7 @@ export function assertJpegSignature(data: Buffer): void {
   }
 }
 
-function throwUnreadable(error: Error): never {
+function throwDecodeError(error: Error): never {
   throw new ApiError('photo_unreadable', `The JPEG cannot be decoded: ${error.message}`);
 }
 
@@ -31,7 +31,7 @@ export async function decodeJpeg(data: Buffer, maxSide: number): Promise<Decoded
   assertJpegSignature(data);
   // The pixel limit is checked below, for its own error code; `metadata` reads only the header.
   const input = sharp(data, { limitInputPixels: false });
-  const { width, height } = (await input.metadata().catch(throwUnreadable)).autoOrient;
+  const { width, height } = (await input.metadata().catch(throwDecodeError)).autoOrient;
   if (width * height > MAX_PIXEL_COUNT) {
     throw new ApiError('photo_too_large', `${width}x${height} exceeds ${MAX_PIXEL_COUNT} pixels`);
   }
@@ -41,6 +41,6 @@ export async function decodeJpeg(data: Buffer, maxSide: number): Promise<Decoded
     .toColorspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(throwUnreadable);
+    .catch(throwDecodeError);
   return { image: sharp(pixels, { raw: info }), width, height };
 }

@@ -6,9 +6,10 @@ import { photoChunks, type PhotoRow, photos } from '../shared/database/tables/ph
 import { runUserTransaction, type Transaction } from '../shared/database/transaction.js';
 import { ApiError } from '../shared/errors/ApiError.js';
 import { assertJpegSignature } from './decodeJpeg.js';
+import { normalizePhoto } from './normalizePhoto.js';
 import { mapUploadSlot } from './photos.mapper.js';
 import type { ChunkQuery, UploadProgress } from './photos.schemas.js';
-import { normalizePhoto, type StoredPhoto, storePhoto } from './photos.service.js';
+import { type StoredPhoto, storePhoto } from './photos.service.js';
 
 const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 

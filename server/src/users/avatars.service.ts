@@ -5,14 +5,13 @@ import { storeMedia } from '../media/media.service.js';
 import { decodeJpeg } from '../photos/decodeJpeg.js';
 import { type UserRow, users } from '../shared/database/tables/users.js';
 
-/** In pixels. */
-const AVATAR_SIDE = 512;
-const MAX_DECODED_SIDE = 2048;
+const AVATAR_SIDE_PX = 512;
+const MAX_DECODED_SIDE_PX = 2048;
 
 /** Stores the central square of `jpeg`, upright and without metadata. */
 export async function saveAvatar(context: Context, userId: string, jpeg: Buffer): Promise<UserRow> {
-  const { image, width, height } = await decodeJpeg(jpeg, MAX_DECODED_SIDE);
-  const side = Math.min(AVATAR_SIDE, width, height);
+  const { image, width, height } = await decodeJpeg(jpeg, MAX_DECODED_SIDE_PX);
+  const side = Math.min(AVATAR_SIDE_PX, width, height);
   const webp = await image.resize(side, side).webp().toBuffer();
   return setAvatarKey(context, userId, await storeMedia(context, 'avatar', userId, webp));
 }

@@ -12,12 +12,10 @@ import {
 } from './handles.js';
 import { PROFILE_COLORS } from './profileColors.js';
 
-export const profileColorSchema = z
+const profileColorSchema = z
   .enum(profileColorEnum.enumValues)
   .meta({ id: 'ProfileColor', 'x-colors': PROFILE_COLORS });
-export const bannerPatternSchema = z
-  .enum(bannerPatternEnum.enumValues)
-  .meta({ id: 'BannerPattern' });
+const bannerPatternSchema = z.enum(bannerPatternEnum.enumValues).meta({ id: 'BannerPattern' });
 
 export const handleSchema = z
   .string()

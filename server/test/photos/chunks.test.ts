@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 
 import { readSamplePhoto } from '../../dev/sampleCatalog.js';
-import { normalizePhoto } from '../../src/photos/photos.service.js';
+import { normalizePhoto } from '../../src/photos/normalizePhoto.js';
 import {
   createDraft,
   createQueuedBuild,

@@ -8,6 +8,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 /** A `Database` or one of its transactions. */
 export type Queryable = PgDatabase<NodePgQueryResultHKT>;
 
+export const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
 const CONNECTION_TIMEOUT_MS = 10_000;
 const KEEP_ALIVE_DELAY_MS = 30_000;
 
@@ -33,5 +35,5 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
     logger.warn({ err: error }, 'PostgreSQL connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return drizzle(pool, DRIZZLE_OPTIONS);
 }

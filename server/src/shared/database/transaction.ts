@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import type pg from 'pg';
 
-import type { Database, Queryable } from './database.js';
+import { type Database, DRIZZLE_OPTIONS, type Queryable } from './database.js';
 
 /** A transaction that exposes its connection, so that pg-boss can take part in it. */
 export type Transaction = Queryable & { $client: pg.PoolClient };
@@ -14,7 +14,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    const connection = drizzle(client, { casing: 'snake_case' });
+    const connection = drizzle(client, DRIZZLE_OPTIONS);
     return await connection.transaction(() => run(connection));
   } finally {
     client.release();

@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 
 import { AwsClient } from 'aws4fetch';
 
+import { MS_PER_MINUTE } from '../time.js';
 import type { MediaStore } from './MediaStore.js';
 
 export interface S3Settings {
@@ -11,9 +12,9 @@ export interface S3Settings {
   secretAccessKey: string;
 }
 
-const REQUEST_TIMEOUT_MS = 60_000;
+const REQUEST_TIMEOUT_MS = MS_PER_MINUTE;
 /** Covers the whole body, which is read only as fast as a phone downloads it. */
-const DOWNLOAD_TIMEOUT_MS = 15 * 60_000;
+const DOWNLOAD_TIMEOUT_MS = 15 * MS_PER_MINUTE;
 
 export function createS3Store({ bucketUrl, ...credentials }: S3Settings): MediaStore {
   const client = new AwsClient({ ...credentials, service: 's3', retries: 2 });

@@ -12,7 +12,7 @@ async function hasLiveJobs({ database }: Context): Promise<boolean> {
 }
 
 /** Starts `run` when no job is live. A new job aborts it, and it starts again after that job. */
-export async function runBehindUserJobs<Result>(
+export async function runPreemptibleTask<Result>(
   context: Context,
   run: (signal: AbortSignal) => Promise<Result>,
   shutdownSignal: AbortSignal
@@ -34,7 +34,7 @@ export async function runBehindUserJobs<Result>(
     return await run(AbortSignal.any([controller.signal, shutdownSignal]));
   } catch (error) {
     if (!controller.signal.aborted) throw error;
-    return await runBehindUserJobs(context, run, shutdownSignal);
+    return await runPreemptibleTask(context, run, shutdownSignal);
   } finally {
     controller.abort();
     await polling;

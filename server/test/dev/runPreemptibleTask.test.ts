@@ -2,7 +2,7 @@ import { once } from 'node:events';
 
 import { describe, expect, it, vi } from 'vitest';
 
-import { runBehindUserJobs } from '../../dev/seed/runBehindUserJobs.js';
+import { runPreemptibleTask } from '../../dev/seed/runPreemptibleTask.js';
 import { createQueuedBuild, fetchBuild } from '../support/buildFactories.js';
 import { createUser } from '../support/factories.js';
 import { runQueuedJobs } from '../support/jobFactories.js';
@@ -17,11 +17,11 @@ async function waitUntilAborted(signal) {
   signal.throwIfAborted();
 }
 
-describe('runBehindUserJobs', () => {
+describe('runPreemptibleTask', () => {
   it("aborts for a user's job and starts again once that job has finished", async () => {
     const user = await createUser(server);
     const run = vi.fn(waitUntilAborted);
-    const result = runBehindUserJobs(server.context, run, shutdownSignal);
+    const result = runPreemptibleTask(server.context, run, shutdownSignal);
     await vi.waitUntil(() => run.mock.lastCall, 30_000);
 
     const build = await createQueuedBuild(server, user);
@@ -35,6 +35,6 @@ describe('runBehindUserJobs', () => {
   it('rejects with an error that no job caused', async () => {
     const run = () => Promise.reject(new Error('EIO'));
 
-    await expect(runBehindUserJobs(server.context, run, shutdownSignal)).rejects.toThrow('EIO');
+    await expect(runPreemptibleTask(server.context, run, shutdownSignal)).rejects.toThrow('EIO');
   });
 });
