@@ -45,9 +45,9 @@ export function createContext(config: Config, externalServices: ExternalServices
 }
 
 /** Applies pending migrations and installs the queue. Several processes may call it at once. */
-export async function prepareDatabase({ config, queue }: Context): Promise<void> {
-  await migrateDatabase(config.DATABASE_URL);
-  await queue.start();
+export function prepareDatabase({ config, queue }: Context): Promise<void> {
+  // Without the migration lock, pg-boss can deadlock when two processes install it at once.
+  return migrateDatabase(config.DATABASE_URL, () => queue.start());
 }
 
 export function closeContext({ database }: Context): Promise<void> {
