@@ -5,7 +5,7 @@ import { createApiClient } from '~/services/api/axiosApiClient';
 import { REFRESH_TOKEN_KEY } from '~/services/api/tokenSession';
 import type { AuthorizationGrant } from '~/services/auth/AuthService';
 import { createModelCache } from '~/services/files/modelCache';
-import type { Account } from '~/store/api';
+import type { Account, ErrorCode } from '~/store/api';
 
 import { createAccount } from './factories';
 import { createFailure, createFakeServer } from './fakeServer';
@@ -80,7 +80,7 @@ export function createFakeServices({
 }
 
 /** Makes the next `GET /me` end the session. */
-export function revokeSession(server: FakeServices['server']) {
+export function revokeSession(server: FakeServices['server'], code: ErrorCode = 'unauthorized') {
   server.stubRoute('GET /me', createFailure(401, 'unauthorized'));
-  server.stubRoute('POST /auth/refresh', createFailure(401, 'unauthorized'));
+  server.stubRoute('POST /auth/refresh', createFailure(401, code));
 }

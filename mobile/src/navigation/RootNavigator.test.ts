@@ -83,7 +83,7 @@ describe('RootNavigator', () => {
   it('confirms on Sign-in an account deletion whose response was lost', async () => {
     const { services, store } = await renderApp(createCommunityServices());
     services.server.stubRoute('DELETE /me', dropResponse);
-    revokeSession(services.server);
+    revokeSession(services.server, 'account_deleted');
 
     await act(async () => store.dispatch(api.endpoints.deleteAccount.initiate()));
 

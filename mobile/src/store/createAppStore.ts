@@ -48,7 +48,7 @@ export function createAppStore(services: Services): AppStore {
         .concat(api.middleware),
   });
 
-  services.api.setSessionExpiredListener(() => store.dispatch(expireSession()));
+  services.api.setSessionExpiredListener((reason) => store.dispatch(expireSession(reason)));
   persistStore(store, null, () => store.dispatch(restoreSession()));
   return store;
 }

@@ -45,9 +45,6 @@ export function createRootReducer(services: Services, dispatch: Dispatch): Reduc
     }),
     preferences: persistSlice(preferencesSlice, services, { version: 1 }),
     recentSearches: persistSlice(recentSearchesSlice, services, { version: 1 }),
-    session: persistSlice(sessionSlice, services, {
-      version: 1,
-      whitelist: ['account', 'mayAccountBeDeleted'],
-    }),
+    session: persistSlice(sessionSlice, services, { version: 1, whitelist: ['account'] }),
   });
 }

@@ -1,5 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { ExpiryReason } from '~/services/api/ApiClient';
+
 import { type Account, api } from './api';
 
 /** `failed` follows both a failed attempt and an expired session. */
@@ -11,22 +13,19 @@ interface SessionState {
   account: Account | null;
   /** The running `getAccount` began before a mutation and is ignored. Its tags start another. */
   isAccountRequestStale: boolean;
-  /** `deleteAccount` was sent, and the account has not been received since. It is persisted. */
-  mayAccountBeDeleted: boolean;
   signInNotice: SignInNotice | null;
 }
 
 interface SessionEnd {
   accountId: string | null;
   /** After `expired` the user did not choose to leave, so the account's drafts must be kept. */
-  reason: 'signedOut' | 'expired' | 'accountDeleted';
+  reason: 'signedOut' | ExpiryReason;
 }
 
 const initialState: SessionState = {
   status: 'restoring',
   account: null,
   isAccountRequestStale: false,
-  mayAccountBeDeleted: false,
   signInNotice: null,
 };
 
@@ -43,11 +42,6 @@ const isChangedAccountResponse = isAnyOf(
   endpoints.uploadAvatar.matchFulfilled,
   endpoints.deleteAvatar.matchFulfilled,
   endpoints.submitPurchase.matchFulfilled
-);
-
-const isUnconfirmedDeletion = isAnyOf(
-  endpoints.deleteAccount.matchPending,
-  endpoints.deleteAccount.matchRejected
 );
 
 export const sessionSlice = createSlice({
@@ -78,18 +72,11 @@ export const sessionSlice = createSlice({
       .addMatcher(endpoints.getAccount.matchFulfilled, (state, { payload }) => {
         if (state.status === 'signedIn' && !state.isAccountRequestStale) {
           state.account = payload;
-          state.mayAccountBeDeleted = false;
         }
       })
       .addMatcher(isChangedAccountResponse, (state, { payload }) => {
         if (state.status === 'signedIn') {
           state.account = payload;
-          state.isAccountRequestStale = true;
-        }
-      })
-      .addMatcher(isUnconfirmedDeletion, (state) => {
-        if (state.status === 'signedIn') {
-          state.mayAccountBeDeleted = true;
           state.isAccountRequestStale = true;
         }
       });
@@ -98,16 +85,10 @@ export const sessionSlice = createSlice({
     selectSessionStatus: (state) => state.status,
     selectAccount: (state) => state.account,
     selectAccountId: (state) => state.account?.id ?? null,
-    selectMayAccountBeDeleted: (state) => state.mayAccountBeDeleted,
     selectSignInNotice: (state) => state.signInNotice,
   },
 });
 
 export const { sessionStarted, sessionEnded, signInStarted, signInFailed } = sessionSlice.actions;
-export const {
-  selectSessionStatus,
-  selectAccount,
-  selectAccountId,
-  selectMayAccountBeDeleted,
-  selectSignInNotice,
-} = sessionSlice.selectors;
+export const { selectSessionStatus, selectAccount, selectAccountId, selectSignInNotice } =
+  sessionSlice.selectors;

@@ -1,7 +1,8 @@
+import type { ExpiryReason } from '~/services/api/ApiClient';
+
 import { type Account, api, toApiError } from './api';
 import {
   selectAccountId,
-  selectMayAccountBeDeleted,
   selectSessionStatus,
   sessionEnded,
   sessionStarted,
@@ -59,19 +60,11 @@ export const fetchAccount = (): AppThunk<Promise<Account>> => (dispatch) =>
     api.endpoints.getAccount.initiate(undefined, { forceRefetch: true, subscribe: false })
   ).unwrap();
 
-/**
- * The deletion revokes the session. If its response is lost, that revocation is the only evidence
- * of it, so the session is first shown to be valid.
- */
-export const deleteAccount = (): AppThunk<Promise<void>> => async (dispatch) => {
-  await dispatch(fetchAccount());
-  await dispatch(api.endpoints.deleteAccount.initiate(undefined, { track: false })).unwrap();
-};
-
-export const expireSession = (): AppThunk => (dispatch, getState) => {
-  // A request that was in flight during a sign-out also finds no refresh token.
-  if (selectSessionStatus(getState()) === 'signedIn') {
-    const reason = selectMayAccountBeDeleted(getState()) ? 'accountDeleted' : 'expired';
-    dispatch(sessionEnded({ accountId: selectAccountId(getState()), reason }));
-  }
-};
+export const expireSession =
+  (reason: ExpiryReason): AppThunk =>
+  (dispatch, getState) => {
+    // A request that was in flight during a sign-out also finds no refresh token.
+    if (selectSessionStatus(getState()) === 'signedIn') {
+      dispatch(sessionEnded({ accountId: selectAccountId(getState()), reason }));
+    }
+  };

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
 
 import { deleteOidcRecords } from '../auth/oidc/oidcAdapter.js';
-import { revokeAllSessions } from '../auth/sessions.service.js';
+import { detachSessions, revokeAllSessions } from '../auth/sessions.service.js';
 import type { Context } from '../context.js';
 import { cancelJobs } from '../jobs/jobTransitions.js';
 import { logins } from '../shared/database/tables/auth.js';
@@ -17,6 +17,7 @@ export function deleteAccount(context: Context, user: UserRow): Promise<void> {
       .update(users)
       .set({ deletedAt: context.getCurrentTime() })
       .where(eq(users.id, user.id));
+    await detachSessions(context, transaction, user.id);
     await revokeAllSessions(transaction, user.id);
     await deleteOidcRecords(transaction, user.authSubject);
 

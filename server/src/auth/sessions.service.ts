@@ -1,6 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Context } from '../context.js';
@@ -18,6 +18,8 @@ import { generateToken, hashToken } from './opaqueTokens.js';
 // A refresh token is `SESSION_ID.SECRET`. Only the hash of the newest one is stored.
 
 const SESSION_IDLE_TIMEOUT_MS = 180 * MS_PER_DAY;
+/** Below the 30 days within which every record of a deleted account is erased. */
+const DETACHED_SESSION_LIFETIME_MS = 28 * MS_PER_DAY;
 
 function getSessionExpiry({ getCurrentTime }: Context): Date {
   return addMilliseconds(getCurrentTime(), SESSION_IDLE_TIMEOUT_MS);
@@ -66,20 +68,21 @@ export async function refreshSession(
     .update(refreshToken)
     .digest('base64url');
   const nextToken = `${sessionId}.${nextSecret}`;
+  const isTokenSession = and(
+    eq(sessions.id, sessionId),
+    inArray(sessions.tokenHash, [hashToken(refreshToken), hashToken(nextToken)]),
+    gt(sessions.expiresAt, context.getCurrentTime())
+  );
   const [user] = await context.database
     .update(sessions)
     .set({ tokenHash: hashToken(nextToken), expiresAt: getSessionExpiry(context) })
     .from(users)
-    .where(
-      and(
-        eq(sessions.id, sessionId),
-        eq(users.id, sessions.userId),
-        inArray(sessions.tokenHash, [hashToken(refreshToken), hashToken(nextToken)]),
-        gt(sessions.expiresAt, context.getCurrentTime())
-      )
-    )
+    .where(and(isTokenSession, eq(users.id, sessions.userId)))
     .returning({ authSubject: users.authSubject });
   if (!user) {
+    if (await context.database.$count(sessions, and(isTokenSession, isNull(sessions.userId)))) {
+      throw new ApiError('account_deleted', 'The account of refreshToken is deleted');
+    }
     await revokeSession(context, refreshToken);
     throw new ApiError('unauthorized', 'refreshToken is expired, superseded or revoked');
   }
@@ -90,6 +93,22 @@ export async function refreshSession(
 export async function revokeSession({ database }: Context, refreshToken: string): Promise<void> {
   const sessionId = parseSessionId(refreshToken);
   if (sessionId) await database.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+/**
+ * Removes `userId` from its sessions, whose refresh then fails with `account_deleted`. That tells
+ * a device to delete its local data, which it keeps after any other revocation.
+ */
+export async function detachSessions(
+  { getCurrentTime }: Context,
+  transaction: Queryable,
+  userId: string
+): Promise<void> {
+  const expiresAt = addMilliseconds(getCurrentTime(), DETACHED_SESSION_LIFETIME_MS);
+  await transaction
+    .update(sessions)
+    .set({ userId: null, expiresAt })
+    .where(eq(sessions.userId, userId));
 }
 
 /** A new `authSubject` also invalidates the user's access tokens and authorization codes. */

@@ -1,10 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { purgeDeletedAccounts } from '../../src/accounts/accountDeletion.service.js';
-import { issueSession } from '../../src/auth/sessions.service.js';
+import { deleteExpiredAuthRecords } from '../../src/auth/expiredRecords.service.js';
+import { issueSession, revokeAllSessions } from '../../src/auth/sessions.service.js';
 import { recordHeartbeat, startNextAttempt } from '../../src/jobs/worker/attempts.js';
 import { deleteUnreferencedMedia } from '../../src/media/media.service.js';
+import { sessions } from '../../src/shared/database/tables/auth.js';
 import { jobs } from '../../src/shared/database/tables/jobs.js';
+import { MS_PER_DAY } from '../../src/shared/time.js';
 import {
   createBrowser,
   createUserWithPassword,
@@ -81,6 +84,51 @@ describe('DELETE /me', () => {
     const user = await createUser(server, { handle: null, displayName: null });
 
     expect((await deleteAccount(user)).statusCode).toBe(204);
+  });
+});
+
+describe('POST /auth/refresh after a deletion', () => {
+  async function createDeletedAccountToken() {
+    const user = await createUser(server);
+    const { refreshToken } = await issueSession(server.context, user);
+    await deleteAccount(user);
+    return refreshToken;
+  }
+
+  const fetchErrorCode = async (token) => (await sendRefresh(server, token)).json().code;
+
+  it('returns account_deleted before the purge and again after it', async () => {
+    const refreshToken = await createDeletedAccountToken();
+    expect(await fetchErrorCode(refreshToken)).toBe('account_deleted');
+
+    await purgeDeletedAccounts(server.context);
+
+    expect(await fetchErrorCode(refreshToken)).toBe('account_deleted');
+  });
+
+  it('returns unauthorized for a wrong secret', async () => {
+    const refreshToken = await createDeletedAccountToken();
+
+    expect(await fetchErrorCode(`${refreshToken}0`)).toBe('unauthorized');
+  });
+
+  it("returns unauthorized for another account's revoked session", async () => {
+    await createDeletedAccountToken();
+    const user = await createUser(server);
+    const { refreshToken } = await issueSession(server.context, user);
+
+    await revokeAllSessions(server.context.database, user.id);
+
+    expect(await fetchErrorCode(refreshToken)).toBe('unauthorized');
+  });
+
+  it('keeps no session row for 30 days', async () => {
+    await createDeletedAccountToken();
+    server.advanceTime(29 * MS_PER_DAY);
+
+    await deleteExpiredAuthRecords(server.context);
+
+    expect(await server.context.database.$count(sessions)).toBe(0);
   });
 });
 

@@ -7,8 +7,9 @@ import { MutationSheet } from '~/components/overlays/MutationSheet';
 import { Notice } from '~/components/states/Notice';
 import { useManageSubscription } from '~/hooks/billing/useManageSubscription';
 import { useAccount } from '~/hooks/useAccount';
+import { useDeleteAccountMutation } from '~/store/api';
 import { useAppDispatch } from '~/store/hooks';
-import { deleteAccount, signOut } from '~/store/sessionThunks';
+import { signOut } from '~/store/sessionThunks';
 
 type DeleteAccountSheetProps = { onClose: () => void };
 
@@ -17,6 +18,7 @@ export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps): ReactE
   const { plan } = useAccount();
   const dispatch = useAppDispatch();
   const manageSubscription = useManageSubscription();
+  const [deleteAccount] = useDeleteAccountMutation();
   const [isAcknowledged, setIsAcknowledged] = useState(false);
 
   return (
@@ -28,7 +30,7 @@ export function DeleteAccountSheet({ onClose }: DeleteAccountSheetProps): ReactE
       confirmIcon="trash-can-outline"
       isConfirmDisabled={!isAcknowledged}
       successMessage={t('done')}
-      onSubmit={() => dispatch(deleteAccount())}
+      onSubmit={() => deleteAccount().unwrap()}
       onSuccess={() => dispatch(signOut())}
       onClose={onClose}>
       {/* A Free account can have a subscription whose renewal the store is still retrying. */}

@@ -11,6 +11,7 @@ export const errors = {
     invalid_cursor: 'This list has changed. Pull down to refresh it.',
     unauthorized: 'Sign-in failed, try again',
     sign_in_failed: 'Sign-in failed, try again',
+    account_deleted: 'This account has been deleted.',
     quota_exceeded: "You've used all the models in your plan.",
     plan_required: 'This needs the Builder or Master plan.',
     forbidden: "Your account can't do that.",

@@ -2,6 +2,9 @@ import type { AxiosRequestConfig } from 'axios';
 
 import type { AuthorizationGrant } from '../auth/AuthService';
 
+/** Only the server's `account_deleted` response gives `accountDeleted`. */
+export type ExpiryReason = 'expired' | 'accountDeleted';
+
 /** The HTTP connection to the server and the tokens of its session. */
 export interface ApiClient {
   /** The server's origin, without a trailing slash. */
@@ -14,7 +17,7 @@ export interface ApiClient {
   /** Deletes the tokens from the phone, and revokes them in the background. */
   endSession(): Promise<void>;
   /** Sets the function called when the refresh token is rejected or missing. */
-  setSessionExpiredListener(listener: () => void): void;
+  setSessionExpiredListener(listener: (reason: ExpiryReason) => void): void;
 }
 
 /** The request was not completed because the user has to sign in again. */

@@ -1,6 +1,6 @@
 import axios, { type AxiosAdapter, type AxiosRequestConfig, isAxiosError } from 'axios';
 
-import type { ApiClient } from './ApiClient';
+import type { ApiClient, ExpiryReason } from './ApiClient';
 import { createTokenSession, REFRESH_TOKEN_KEY, type TokenPair } from './tokenSession';
 import type { CrashReportingService } from '../crashReporting/CrashReportingService';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
@@ -25,11 +25,11 @@ export function createApiClient({
   const requestClient = axios.create(defaults);
   const sessionClient = axios.create(defaults);
 
-  let sessionExpiredListener: (() => void) | undefined;
+  let sessionExpiredListener: ((reason: ExpiryReason) => void) | undefined;
   const session = createTokenSession({
     sessionClient,
     secureStorage,
-    onExpired: () => sessionExpiredListener?.(),
+    onExpired: (reason) => sessionExpiredListener?.(reason),
   });
 
   async function sendWithToken(config: AxiosRequestConfig, accessToken: string): Promise<unknown> {

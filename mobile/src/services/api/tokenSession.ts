@@ -1,7 +1,7 @@
 import { type AxiosInstance, isAxiosError } from 'axios';
 import { jwtDecode } from 'jwt-decode';
 
-import { SessionExpiredError } from './ApiClient';
+import { type ExpiryReason, SessionExpiredError } from './ApiClient';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 
 export const REFRESH_TOKEN_KEY = 'refreshToken';
@@ -31,7 +31,7 @@ interface TokenSessionOptions {
   /** Sends no access token, so that a refresh can never start another refresh. */
   sessionClient: AxiosInstance;
   secureStorage: KeyValueStorage;
-  onExpired: () => void;
+  onExpired: (reason: ExpiryReason) => void;
 }
 
 /** Counts from the token's lifetime, not its expiry time, because the phone's clock can be wrong. */
@@ -67,9 +67,9 @@ export function createTokenSession({
     }
   }
 
-  async function expireSession(): Promise<never> {
+  async function expireSession(reason: ExpiryReason): Promise<never> {
     await clearTokens();
-    onExpired();
+    onExpired(reason);
     throw new SessionExpiredError();
   }
 
@@ -77,7 +77,7 @@ export function createTokenSession({
     const { signal } = refreshController;
     const refreshToken = await secureStorage.getItem(REFRESH_TOKEN_KEY);
     if (refreshToken === null) {
-      return expireSession();
+      return expireSession('expired');
     }
     try {
       const { data } = await sessionClient.post<TokenPair>(
@@ -89,7 +89,8 @@ export function createTokenSession({
       return data.accessToken;
     } catch (error) {
       if (isAxiosError(error) && REJECTION_STATUSES.includes(error.response?.status ?? 0)) {
-        return expireSession();
+        const isAccountDeleted = error.response?.data?.code === 'account_deleted';
+        return expireSession(isAccountDeleted ? 'accountDeleted' : 'expired');
       }
       throw error;
     }

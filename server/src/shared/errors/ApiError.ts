@@ -4,6 +4,7 @@ export const STATUS_BY_ERROR_CODE = {
   invalid_cursor: 400,
   unauthorized: 401,
   sign_in_failed: 401,
+  account_deleted: 401,
   quota_exceeded: 402,
   plan_required: 402,
   forbidden: 403,

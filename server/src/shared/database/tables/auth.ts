@@ -30,9 +30,8 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    /** Null once the account is deleted. */
+    userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     tokenHash: text().notNull(),
     expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
   },

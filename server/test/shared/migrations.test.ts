@@ -8,6 +8,8 @@ import { afterAll, beforeAll, describe, expect, inject, it } from 'vitest';
 
 import { createDatabaseIfMissing, getDatabaseUrl } from '../../dev/databases.js';
 import journal from '../../migrations/meta/_journal.json';
+import { hashToken } from '../../src/auth/opaqueTokens.js';
+import { refreshSession } from '../../src/auth/sessions.service.js';
 import { closeContext } from '../../src/context.js';
 import { getSearchResults } from '../../src/search/search.service.js';
 import { migrateDatabase } from '../../src/shared/database/migrateDatabase.js';
@@ -18,6 +20,8 @@ const FIRST_RELEASE_MIGRATION_COUNT = 4;
 
 const userId = randomUUID();
 const buildId = randomUUID();
+const sessionId = randomUUID();
+const refreshToken = `${sessionId}.secret`;
 
 let context;
 
@@ -38,6 +42,8 @@ beforeAll(async () => {
   await context.database.execute(`
     insert into users (id, auth_subject, handle, display_name, created_at)
     values ('${userId}', 'subject', 'mira_builds', 'Zoë Okafor', '2025-12-31T23:59:59Z');
+    insert into sessions (id, user_id, token_hash, expires_at)
+    values ('${sessionId}', '${userId}', '${hashToken(refreshToken)}', '2100-01-01T00:00Z');
     insert into builds (id, owner_id, title, theme, status, model_key, is_published, published_at)
     values ('${buildId}', '${userId}', 'Café', 'city', 'ready', 'key', true, '2026-01-01T00:00Z')`);
   await migrateDatabase(getDatabaseUrl(databaseName));
@@ -45,13 +51,17 @@ beforeAll(async () => {
 
 afterAll(() => closeContext(context));
 
-describe('search in a migrated database of release 1.0.0', () => {
+describe('a migrated database of release 1.0.0', () => {
   it.each([
     ['builds', 'cafe zoe', buildId],
     ['builders', 'oka', userId],
-  ])('finds the existing %s', async (type, q, expectedId) => {
+  ])('finds the existing %s by search', async (type, q, expectedId) => {
     const results = await getSearchResults(context, userId, { q, type });
 
     expect(getIds(results[type])).toEqual([expectedId]);
+  });
+
+  it('refreshes an existing session', async () => {
+    expect((await refreshSession(context, refreshToken)).refreshToken).toContain(sessionId);
   });
 });
