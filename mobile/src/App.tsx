@@ -8,8 +8,10 @@ import { useDeviceEvents } from '~/hooks/app/useDeviceEvents';
 import { useNativeTheme } from '~/hooks/app/useNativeTheme';
 import { AppNavigationContainer } from '~/navigation/AppNavigationContainer';
 import { RootNavigator } from '~/navigation/RootNavigator';
+import { DraftReadErrorScreen } from '~/screens/capture/DraftReadErrorScreen';
 import type { Services } from '~/services/Services';
 import { createAppStore } from '~/store/createAppStore';
+import { selectHasDraftReadFailed } from '~/store/drafts/draftSelectors';
 import { useAppSelector } from '~/store/hooks';
 import { selectSessionStatus } from '~/store/sessionSlice';
 import { useAppFonts } from '~/styles/useAppFonts';
@@ -31,7 +33,8 @@ function AppContent({ services }: AppProps): ReactElement | null {
   const { scheme } = useTheme();
   const areFontsReady = useAppFonts();
   const sessionStatus = useAppSelector(selectSessionStatus);
-  const isReady = areFontsReady && sessionStatus !== 'restoring';
+  const hasDraftReadFailed = useAppSelector(selectHasDraftReadFailed);
+  const isReady = areFontsReady && (sessionStatus !== 'restoring' || hasDraftReadFailed);
   useDeviceEvents();
   useNativeTheme();
 
@@ -48,9 +51,13 @@ function AppContent({ services }: AppProps): ReactElement | null {
     <>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <ErrorBoundary onError={services.crashReporting.reportError}>
-        <AppNavigationContainer>
-          <RootNavigator />
-        </AppNavigationContainer>
+        {hasDraftReadFailed ? (
+          <DraftReadErrorScreen />
+        ) : (
+          <AppNavigationContainer>
+            <RootNavigator />
+          </AppNavigationContainer>
+        )}
       </ErrorBoundary>
     </>
   );

@@ -13,6 +13,11 @@ interface PersistOptions<State> {
   migrations?: MigrationManifest;
   /** The top-level fields to store. Defaults to all. */
   whitelist?: (keyof State & string)[];
+  /**
+   * Resolves when a failed read is to be repeated, which delays the launch until then. Without it
+   * the slice starts with its initial state, and that overwrites the stored one.
+   */
+  waitForReadRetry?: () => Promise<void>;
   onWriteEnd?: (result: { hasFailed: boolean }) => void;
 }
 
@@ -20,8 +25,21 @@ interface PersistOptions<State> {
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
   { crashReporting, storage }: Services,
-  { migrations = {}, onWriteEnd, ...options }: PersistOptions<State>
+  { migrations = {}, waitForReadRetry, onWriteEnd, ...options }: PersistOptions<State>
 ): Reducer<State> {
+  async function getItem(key: string): Promise<string | null> {
+    try {
+      return await storage.getItem(key);
+    } catch (error) {
+      crashReporting.reportError(error);
+      if (!waitForReadRetry) {
+        return null;
+      }
+      await waitForReadRetry();
+      return getItem(key);
+    }
+  }
+
   // redux-persist has a callback for a failed write, but none for a successful one.
   async function setItem(key: string, value: string): Promise<void> {
     try {
@@ -37,7 +55,7 @@ export function persistSlice<State extends object>(
     {
       ...options,
       key: slice.name,
-      storage: { ...storage, setItem },
+      storage: { ...storage, getItem, setItem },
       migrate: createMigrate(migrations),
       // After a timeout redux-persist would overwrite the stored state with the initial state.
       timeout: 0,

@@ -7,6 +7,7 @@ import { deepLinkSlice } from './deepLinkSlice';
 import { recentSearchesSlice } from './discover/recentSearchesSlice';
 import { draftsSlice, draftWriteEnded } from './drafts/draftsSlice';
 import { uploadQueueSlice } from './drafts/uploadQueueSlice';
+import { waitForDraftReadRetry } from './drafts/waitForDraftReadRetry';
 import { libraryFiltersSlice } from './library/libraryFiltersSlice';
 import { librarySlice } from './library/librarySlice';
 import { networkSlice } from './networkSlice';
@@ -37,6 +38,7 @@ export function createRootReducer(services: Services, dispatch: Dispatch): Reduc
     drafts: persistSlice(draftsSlice, services, {
       version: 1,
       whitelist: ['items', 'activeDraftId', 'deletions'],
+      waitForReadRetry: () => waitForDraftReadRetry(dispatch),
       onWriteEnd: bindActionCreators(draftWriteEnded, dispatch),
     }),
     library: persistSlice(librarySlice, services, {

@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 
 import { useServices } from '~/contexts/ServicesContext';
 import { deepLinkReceived } from '~/store/deepLinkSlice';
-import { draftWriteRetryRequested } from '~/store/drafts/draftsSlice';
+import { draftReadRetryRequested, draftWriteRetryRequested } from '~/store/drafts/draftsSlice';
 import { useAppDispatch } from '~/store/hooks';
 import { connectivityChanged } from '~/store/networkSlice';
 import { parseDeepLink } from '~/utils/parseDeepLink';
@@ -29,6 +29,7 @@ export function useDeviceEvents(): void {
         });
         const appStateSubscription = AppState.addEventListener('change', (appState) => {
           dispatch(appState === 'active' ? onFocus() : onFocusLost());
+          dispatch(draftReadRetryRequested());
           dispatch(draftWriteRetryRequested());
         });
         return () => {

@@ -44,6 +44,11 @@ export const errors = {
     upload_limit_reached: 'Too many builds are still uploading. Finish or delete one first.',
   },
   pageNotOpened: "Couldn't open that page. Try again.",
+  draftRead: {
+    title: "Your drafts didn't load",
+    message:
+      'Nothing has been deleted. If this keeps happening, free up some space or restart your phone.',
+  },
   crash: {
     title: 'Something came apart',
     message: 'Brickorbit ran into a problem. Your builds and drafts are safe.',

@@ -39,6 +39,8 @@ export function selectHasQueuedWork(state: RootState): boolean {
   return selectDrafts(state).some(isDraftSubmitted) || selectQueuedDeletions(state).length > 0;
 }
 
+export const selectHasDraftReadFailed = (state: RootState): boolean => state.drafts.hasReadFailed;
+
 export function selectHasUnsavedDrafts(state: RootState): boolean {
   return state.drafts.hasWriteFailed && selectDraftCount(state) > 0;
 }

@@ -21,6 +21,8 @@ interface DraftsState {
   deletions: QueuedDeletion[];
   /** The fields above differ from their stored copy, and a restart would lose the changes. */
   hasWriteFailed: boolean;
+  /** The stored copy could not be read, and the launch waits for a retry. */
+  hasReadFailed: boolean;
 }
 
 const initialState: DraftsState = {
@@ -28,6 +30,7 @@ const initialState: DraftsState = {
   activeDraftId: null,
   deletions: [],
   hasWriteFailed: false,
+  hasReadFailed: false,
 };
 
 type DraftAction<Payload> = PayloadAction<{ draftId: string } & Payload>;
@@ -131,6 +134,12 @@ export const draftsSlice = createSlice({
     deletionFinished(state, { payload: buildId }: PayloadAction<string>) {
       state.deletions = state.deletions.filter((deletion) => deletion.buildId !== buildId);
     },
+    draftReadFailed(state) {
+      state.hasReadFailed = true;
+    },
+    draftReadRetryRequested(state) {
+      state.hasReadFailed = false;
+    },
     draftWriteEnded(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
       state.hasWriteFailed = payload.hasFailed;
     },
@@ -160,6 +169,8 @@ export const {
   draftCreated,
   draftDeleted,
   draftMoved,
+  draftReadFailed,
+  draftReadRetryRequested,
   draftSubmitted,
   draftValuesChanged,
   draftWriteEnded,
