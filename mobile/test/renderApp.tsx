@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { RootNavigator } from '~/navigation/RootNavigator';
 
 import type { FakeServices } from './fakeServices';
@@ -9,4 +11,12 @@ jest.useFakeTimers();
 /** Renders the real navigator. Open a screen with `act(() => navigation.navigate('Settings'))`. */
 export function renderApp(services?: FakeServices) {
   return renderWithProviders(<RootNavigator />, services);
+}
+
+type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
+
+export function waitForRoutes({ navigation }: RenderedApp, expectedNames: string[]) {
+  return waitFor(() =>
+    expect(navigation.getRootState()?.routes.map(({ name }) => name)).toEqual(expectedNames)
+  );
 }

@@ -74,9 +74,16 @@ export function useDraftForm(
   async function submitDetails(details: BuildDetails): Promise<void> {
     setSubmitError(null);
     try {
-      await dispatch(submitDraft(draft, details));
+      if (!(await dispatch(submitDraft(draft, details)))) {
+        return;
+      }
       playHaptic('success');
-      openMyBuilds();
+      if (navigation.isFocused()) {
+        openMyBuilds();
+      } else {
+        showToast({ message: t('form.submitted', { title: details.title }) });
+        navigation.goBack();
+      }
     } catch (error) {
       handleRejection(error);
     }

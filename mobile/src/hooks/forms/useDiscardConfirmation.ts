@@ -26,7 +26,8 @@ export function useDiscardConfirmation(hasUnsavedChanges: boolean): DiscardConfi
   function confirmDiscard(): void {
     setBlockedAction(null);
     if (blockedAction) {
-      navigation.dispatch(blockedAction);
+      // `source` defaults to this screen, whose actions `addFocusGuard` ignores while it is covered.
+      navigation.dispatch({ source: undefined, ...blockedAction });
     }
   }
 

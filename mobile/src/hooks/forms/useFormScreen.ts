@@ -21,11 +21,8 @@ export function useFormScreen(hasUnsavedChanges: boolean): FormScreen {
   const { discardSheetProps, skipConfirmation } = useDiscardConfirmation(hasUnsavedChanges);
 
   function closeScreen(): void {
-    // The user can leave while the request is running.
-    if (navigation.isFocused()) {
-      skipConfirmation();
-      navigation.goBack();
-    }
+    skipConfirmation();
+    navigation.goBack();
   }
 
   return {

@@ -155,6 +155,7 @@ export const capture = {
     generate: 'Generate',
     saveForLater: 'Save for later',
     savedForLater: 'Saved as a draft',
+    submitted: '{{title}} is uploading. Find it in My Builds.',
     offline: 'This build is saved as a draft.',
   },
   drafts: {

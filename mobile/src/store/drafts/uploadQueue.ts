@@ -20,18 +20,20 @@ type TaskResult = 'done' | 'retry';
 type ProblemListener = (draft: SubmittedDraft) => void;
 
 /**
- * Queues the draft once the server has accepted its build. It rejects with the API error
- * otherwise, such as `quota_exceeded`, and the draft stays local.
+ * Queues the draft once the server has accepted its build, and resolves to whether it did. It
+ * rejects with an API error, such as `quota_exceeded`, and the draft then stays local.
  */
 export const submitDraft =
-  (draft: Draft, details: BuildDetails): AppThunk<Promise<void>> =>
+  (draft: Draft, details: BuildDetails): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     dispatch(submissionStarted({ draftId: draft.id }));
     await dispatch(saveBuild(draft, details));
     // The user can return to the slots and change them during the request.
-    if (selectDraft(getState(), draft.id)?.photos === draft.photos) {
-      dispatch(draftSubmitted({ draftId: draft.id, details }));
+    if (selectDraft(getState(), draft.id)?.photos !== draft.photos) {
+      return false;
     }
+    dispatch(draftSubmitted({ draftId: draft.id, details }));
+    return true;
   };
 
 const runUpload =
