@@ -11,7 +11,7 @@ import {
 } from '~/store/library/libraryFiltersSlice';
 import type { SetTheme } from '~/styles/setThemes';
 import type { LibraryItem } from '~/utils/library/libraryItems';
-import { matchesQueryWords, splitSearchWords } from '~/utils/library/searchText';
+import { listIndexWords, matchesQueryWords, splitSearchWords } from '~/utils/library/searchText';
 import { sortItems } from '~/utils/library/sortItems';
 
 export interface FilteredLibrary {
@@ -40,7 +40,7 @@ export function useFilteredLibrary({ items, collections }: Library): FilteredLib
     () =>
       sortItems(items, sortOrder).map((item) => {
         const themeName = item.theme && getSetTheme(item.theme).name;
-        return { item, words: splitSearchWords([item.title, themeName, item.setNumber].join(' ')) };
+        return { item, words: listIndexWords([item.title, themeName, item.setNumber].join(' ')) };
       }),
     [getSetTheme, items, sortOrder]
   );

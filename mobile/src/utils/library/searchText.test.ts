@@ -1,7 +1,7 @@
-import { matchesQueryWords, splitSearchWords } from './searchText';
+import { listIndexWords, matchesQueryWords, splitSearchWords } from './searchText';
 
 const matchesQuery = (text, query) =>
-  matchesQueryWords(splitSearchWords(text), splitSearchWords(query));
+  matchesQueryWords(listIndexWords(text), splitSearchWords(query));
 
 test.each([
   ['falcon', 'Millennium Falcon'],
@@ -12,6 +12,13 @@ test.each([
   ['poes wing', 'Poe’s X-Wing'],
   ['kobenhavn strasse', 'København Straße'],
   ['タワー', '東京タワー'],
+  ['r2d2', 'R2-D2'],
+  ['shield', 'S.H.I.E.L.D. Helicarrier'],
+  ['Hogwarts™ Castle', 'Hogwarts Castle'],
+  ['chateau', '«Château»'],
+  ['hola', '¡Hola!'],
+  ['rocket', '🚀Rocket'],
+  ['🚀', 'Rocket🚀'],
   ['7519', '75192-1'],
   ['', 'Millennium Falcon'],
 ])('the query "%s" matches "%s"', (query, text) => {
@@ -21,6 +28,7 @@ test.each([
 test.each([
   ['alcon', 'Millennium Falcon'],
   ['falcon wing', 'Millennium Falcon'],
+  ['🚗', 'Rocket 🚀'],
   ['f.*n', 'Millennium Falcon'],
 ])('the query "%s" does not match "%s"', (query, text) => {
   expect(matchesQuery(text, query)).toBe(false);
