@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -16,15 +17,18 @@ import { CLOSED_SEARCH, libraryFiltersChanged } from '~/store/library/libraryFil
 
 type CollectionValues = Pick<Collection, 'name' | 'visibility'>;
 
-interface CollectionEditor extends Omit<FormScreen, 'saveAndClose'> {
+interface CollectionEditor extends Pick<FormScreen, 'discardSheetProps'> {
   control: Control<CollectionValues>;
   isSaving: boolean;
   submitForm: () => void;
+  /** Closes the editor, and the collection's page if the editor was opened from it. */
+  closeDeletedCollection: () => void;
 }
 
 /** Edits `collection`, or creates one when it is undefined. */
 export function useCollectionEditor(collection: Collection | undefined): CollectionEditor {
   const { t } = useTranslation('library');
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [createCollection] = useCreateCollectionMutation();
   const [updateCollection] = useUpdateCollectionMutation();
@@ -37,15 +41,24 @@ export function useCollectionEditor(collection: Collection | undefined): Collect
       visibility: collection?.visibility ?? 'private',
     },
   });
-  const { saveAndClose, ...formScreen } = useFormScreen(formState.isDirty);
+  const { closeScreen, discardSheetProps, saveAndClose } = useFormScreen(formState.isDirty);
 
   async function createAndSelectCollection(body: CollectionValues): Promise<void> {
     const { id } = await createCollection({ body }).unwrap();
     dispatch(libraryFiltersChanged({ ...CLOSED_SEARCH, collectionId: id }));
   }
 
+  function closeDeletedCollection(): void {
+    const previousRoute = navigation.getState()?.routes.at(-2);
+    if (previousRoute?.name === 'Collection') {
+      navigation.dispatch({ ...CommonActions.goBack(), source: previousRoute.key });
+    }
+    closeScreen();
+  }
+
   return {
-    ...formScreen,
+    closeDeletedCollection,
+    discardSheetProps,
     control,
     isSaving: formState.isSubmitting,
     submitForm: handleSubmit((body) =>

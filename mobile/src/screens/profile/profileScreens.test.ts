@@ -9,10 +9,15 @@ import {
   createDeferredResponse,
   createProfile,
 } from '../../../test/communityFactories';
-import { createBuildSummary, createPage } from '../../../test/factories';
+import {
+  createBuildSummary,
+  createCollection,
+  createPage,
+  createUserSummary,
+} from '../../../test/factories';
 import { createFailure } from '../../../test/fakeServer';
 import { pressControl } from '../../../test/interactions';
-import { renderApp } from '../../../test/renderApp';
+import { renderApp, waitForRoutes } from '../../../test/renderApp';
 
 async function openScreen(name, params, responsesByRoute = {}) {
   const services = createCommunityServices();
@@ -153,5 +158,24 @@ describe('Collection', () => {
     );
 
     expect(await screen.findByText('Collection not found')).toBeOnTheScreen();
+  });
+
+  it('closes when its owner deletes it', async () => {
+    const collection = createCollection();
+    const app = await openScreen(
+      'Collection',
+      { collectionId: 'collection-1' },
+      {
+        'GET /collections': { items: [collection] },
+        'GET /collections/collection-1': { ...collection, owner: createUserSummary(), isOwn: true },
+        'DELETE /collections/collection-1': null,
+      }
+    );
+    await pressControl('Edit collection');
+    await pressControl('Delete collection');
+
+    await pressControl('Delete collection');
+
+    await waitForRoutes(app, ['Tabs']);
   });
 });

@@ -69,7 +69,10 @@ export function CollectionEditorView({ collection }: CollectionEditorViewProps):
         />
         <Fill />
         {collection && (
-          <DeleteCollectionButton collection={collection} onDeleted={editor.closeScreen} />
+          <DeleteCollectionButton
+            collection={collection}
+            onDeleted={editor.closeDeletedCollection}
+          />
         )}
       </FormLayout>
       <DiscardChangesSheet {...editor.discardSheetProps} />
