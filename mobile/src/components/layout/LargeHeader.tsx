@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { styled } from 'styled-components/native';
 
-import { AppText, MAX_COMPACT_FONT_SCALE } from '~/atoms/AppText';
+import { AppText } from '~/atoms/AppText';
 import { Row } from '~/atoms/Flex';
 import { sizes, spacing } from '~/styles/theme';
 
@@ -16,7 +16,7 @@ export function LargeHeader({ title, actions }: LargeHeaderProps): ReactElement 
         variant="title"
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        maxFontSizeMultiplier={1}>
         {title}
       </Title>
       <Row $gap="sm">{actions}</Row>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { FormLayout } from '~/components/layout/FormLayout';
+import { FormTextButton } from '~/components/layout/FormTextButton';
 import { LargeHeader } from '~/components/layout/LargeHeader';
 import { Screen } from '~/components/layout/Screen';
 import { ColorField } from '~/components/profile/editor/ColorField';
@@ -37,12 +38,7 @@ export function ProfileSetupScreen(): ReactElement {
         <ProfilePreview form={form} />
         <IdentityFields form={form} />
         <ColorField control={form.control} />
-        <Button
-          isCompact
-          variant="text"
-          label={t('setup.signOut')}
-          onPress={() => dispatch(signOut())}
-        />
+        <FormTextButton label={t('setup.signOut')} onPress={() => dispatch(signOut())} />
       </FormLayout>
     </Screen>
   );

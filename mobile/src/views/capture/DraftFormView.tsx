@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { styled } from 'styled-components/native';
 
-import { Button } from '~/atoms/Button';
 import { Row } from '~/atoms/Flex';
 import { BuildDetailsFields } from '~/components/capture/BuildDetailsFields';
 import { GenerateFooter } from '~/components/capture/GenerateFooter';
@@ -10,11 +9,11 @@ import { KeepPhotosSheet } from '~/components/capture/KeepPhotosSheet';
 import { QuotaResetSheet } from '~/components/capture/QuotaResetSheet';
 import { DraftThumbnail } from '~/components/drafts/DraftThumbnail';
 import { FormLayout } from '~/components/layout/FormLayout';
+import { FormTextButton } from '~/components/layout/FormTextButton';
 import { useDraftForm } from '~/hooks/capture/useDraftForm';
 import { useAccount } from '~/hooks/useAccount';
 import type { RootScreenProps } from '~/navigation/routes';
 import type { Draft } from '~/store/drafts/Draft';
-import { spacing } from '~/styles/theme';
 import { hasTooManyPhotos } from '~/utils/capture/draftProblem';
 import { listFilledSlots } from '~/utils/capture/photoSlots';
 
@@ -43,9 +42,7 @@ export function DraftFormView({ draft, navigation }: DraftFormViewProps): ReactE
           ))}
         </Row>
         <BuildDetailsFields control={form.control} />
-        <SaveButton
-          isCompact
-          variant="text"
+        <FormTextButton
           label={t('form.saveForLater')}
           isDisabled={form.isSubmitting}
           onPress={form.saveForLater}
@@ -60,11 +57,6 @@ export function DraftFormView({ draft, navigation }: DraftFormViewProps): ReactE
     </>
   );
 }
-
-// The negative margin absorbs the empty space of the touch target.
-const SaveButton = styled(Button)`
-  margin: -${spacing.md}px 0;
-`;
 
 const Thumbnail = styled(DraftThumbnail)`
   flex-shrink: 1;
