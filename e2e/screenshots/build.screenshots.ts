@@ -91,7 +91,8 @@ test("another builder's build", async ({ app, backend, page }) => {
   );
   await app.launch({ user: await backend.createUser(), path: `/b/${build.id}` });
   await waitForModel(page);
-  await getButton(page, 'Report').scrollIntoViewIfNeeded();
+  await getButton(page, 'Heavy machines').hover();
+  await page.mouse.wheel(0, 1000);
   await app.saveScreenshots('build/visitor');
   await getButton(page, 'Report').click();
   await page.getByRole('radio', { name: 'Spam' }).click();

@@ -96,6 +96,9 @@ test('Capture and Build details on the Master plan', async ({ app, backend, page
   await getButton(page, 'Generate').click();
   await expect(page.getByText('Give your build a title.')).toBeVisible();
   await app.saveScreenshots('capture/details-invalid');
+  await getButton(page, 'Theme, Choose a theme').click();
+  await app.saveScreenshots('capture/theme-picker');
+  await getButton(page, 'Close sheet').click({ position: { x: 10, y: 10 } });
 
   await page.getByLabel('Piece count').fill('201');
   await page
@@ -127,6 +130,21 @@ test('Capture and Build details on the Master plan', async ({ app, backend, page
   await getButton(page, 'Generate').click();
   await expect(getButton(page, 'Keep 3 photos')).toBeVisible();
   await app.saveScreenshots('capture/keep-photos');
+});
+
+test('Draft that cannot be stored', async ({ app, backend, page }) => {
+  await app.launch({ user: await backend.createUser() });
+  await prepareBuild(app, 'Cottage');
+  await page.evaluate(() => {
+    // The preview logs the crash report of this failure as a console error.
+    console.error = () => undefined;
+    Storage.prototype.setItem = () => {
+      throw new DOMException('Storage is full', 'QuotaExceededError');
+    };
+  });
+  await page.getByRole('textbox', { name: 'Title' }).fill('Small Cottage');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await app.saveScreenshots('capture/draft-unsaved');
 });
 
 test('Drafts', async ({ app, backend, page }) => {

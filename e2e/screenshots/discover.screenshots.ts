@@ -30,6 +30,13 @@ test('Explore', async ({ app, backend, page }) => {
   await page.getByText('Builders to follow').waitFor();
   await app.saveScreenshots('explore/following-empty');
 
+  await page
+    .getByRole('button', { name: /^Follow @/ })
+    .first()
+    .click();
+  await page.getByText('Your feed is ready').waitFor();
+  await app.saveScreenshots('explore/following-ready');
+
   await getSegment(page, 'Everyone').click();
   await app.setControls({ isOnline: false });
   await app.saveScreenshots('explore/offline');

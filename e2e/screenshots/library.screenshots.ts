@@ -1,7 +1,4 @@
-import type { Page } from '@playwright/test';
-
-import { LONG_TOAST_DURATION_MS } from '~/contexts/ToastContext';
-
+import { disableLongToastTimeout } from './disableLongToastTimeout';
 import type { Backend, TestUser } from '../support/Backend';
 import { expect, test } from '../support/fixtures';
 import { createCollection, getTile, launchMyBuilds } from '../support/library';
@@ -24,16 +21,6 @@ async function createCollector(backend: Backend): Promise<TestUser> {
     builds.map((build, index) => ({ ...build, createdAt: `2026-12-${20 - index}T12:00:00Z` }))
   );
   return user;
-}
-
-/** Drops the banner's timeout. A paused clock would also stop the grid's layout after a resize. */
-async function disableBannerTimeout(page: Page): Promise<void> {
-  await page.evaluate((bannerDurationMs) => {
-    window.setTimeout = new Proxy(window.setTimeout, {
-      apply: (target, thisArg, args) =>
-        args[1] === bannerDurationMs ? 0 : Reflect.apply(target, thisArg, args),
-    });
-  }, LONG_TOAST_DURATION_MS);
 }
 
 test('My Builds', async ({ app, backend, page }) => {
@@ -98,6 +85,9 @@ test('collections', async ({ app, backend, page }) => {
   await getButton(page, 'Save').click();
   await getButton(page, 'Hide message').click();
   await app.saveScreenshots('library/collection-empty');
+  await getButton(page, 'Add builds').click();
+  await getTile(page, 'Mining Truck').click();
+  await app.saveScreenshots('library/collection-add');
 });
 
 test('My Builds without builds', async ({ app, backend, page }) => {
@@ -119,8 +109,8 @@ test('completion banner', async ({ app, backend, page }) => {
   const user = await createCollector(backend);
   await backend.setGenerator(user, { mode: 'hold' });
   await backend.createQueuedBuild(user, { title: 'Red Brick' });
+  await disableLongToastTimeout(page);
   await launchMyBuilds(app, user);
-  await disableBannerTimeout(page);
   await expect(getTile(page, 'Red Brick, Processing')).toBeVisible();
   await backend.setGenerator(user, { mode: 'fake' });
   await expect(page.getByText('Red Brick is ready')).toBeVisible();

@@ -1,3 +1,4 @@
+import { disableLongToastTimeout } from './disableLongToastTimeout';
 import { LONGEST_TEXTS } from './longestTexts';
 import type { Backend, TestUser } from '../support/Backend';
 import { expect, test } from '../support/fixtures';
@@ -58,4 +59,15 @@ test('My Builds with the longest texts', async ({ app, backend, page }) => {
   await getTile(page, title).click();
   await expect(page.getByText('Reconnect for the 3D model')).toBeVisible();
   await app.saveScreenshots('longest-text/build-offline');
+});
+
+test('completion banner with the longest title', async ({ app, backend, page }) => {
+  const user = await backend.createUser({ generator: { mode: 'hold' } });
+  await backend.createQueuedBuild(user, { title });
+  await disableLongToastTimeout(page);
+  await launchMyBuilds(app, user);
+  await expect(getTile(page, `${title}, Processing`)).toBeVisible();
+  await backend.setGenerator(user, { mode: 'fake' });
+  await expect(page.getByText(`${title} is ready`)).toBeVisible();
+  await app.saveScreenshots('longest-text/banner');
 });

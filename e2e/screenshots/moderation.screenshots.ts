@@ -37,9 +37,11 @@ test('Moderation queue', async ({ app, backend, page }) => {
   await getButton(page, 'Hide build, Rocket Ride').click();
   await app.saveScreenshots('moderation/hide');
   await getButton(page, 'Hide build').click();
+  await getButton(page, 'Hide message').click();
   await getButton(page, `Dismiss, ${LONGEST_TEXTS.title}`).click();
   await app.saveScreenshots('moderation/dismiss');
   await getButton(page, 'Dismiss').click();
+  await getButton(page, 'Hide message').click();
   await expect(page.getByText('All clear')).toBeVisible();
   await app.saveScreenshots('moderation/empty');
 

@@ -195,5 +195,6 @@ test('Profile setup', async ({ app, backend, page }) => {
   await page.getByRole('textbox', { name: 'Handle' }).fill('maximiliane_machines');
   await page.getByRole('textbox', { name: 'Bio' }).fill(LONGEST_TEXTS.bio);
   await app.setControls({ isOnline: false });
+  await page.getByText('Checking…').waitFor({ state: 'hidden' });
   await app.saveScreenshots('profile-setup/offline');
 });

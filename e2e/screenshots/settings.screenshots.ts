@@ -17,6 +17,10 @@ test('Settings on Free, with a draft', async ({ app, backend, page }) => {
   await getButton(page, 'Cancel').click();
   await getButton(page, 'Delete account').click();
   await app.saveScreenshots('settings/delete-free');
+  await page.getByRole('switch').click();
+  await getButton(page, 'Delete account').click();
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await app.saveScreenshots('sign-in/account-deleted');
 });
 
 test('Settings on Builder, and its pages', async ({ app, backend, page }) => {

@@ -11,10 +11,17 @@ test('Sign-in', async ({ app }) => {
 
 test('Sign-in after a failure', async ({ app, backend, page }) => {
   const user = await backend.createUser();
-  await backend.sendRequest(user, 'DELETE /me');
-  await app.launch({ user });
+  await app.launch({ user: { ...user, refreshToken: 'unknown' } });
   await expect(page.getByText('Sign-in failed, try again')).toBeVisible();
   await app.saveScreenshots('sign-in/failed');
+});
+
+test('Sign-in after a deletion on another phone', async ({ app, backend, page }) => {
+  const user = await backend.createUser();
+  await backend.sendRequest(user, 'DELETE /me');
+  await app.launch({ user });
+  await expect(page.getByText('Your account has been deleted')).toBeVisible();
+  await app.saveScreenshots('sign-in/account-deleted-elsewhere');
 });
 
 test('Account that does not load', async ({ app, backend, page }) => {

@@ -1,5 +1,6 @@
 import type { ShareLink } from '~/store/api';
 
+import { disableLongToastTimeout } from './disableLongToastTimeout';
 import type { AppDriver, LaunchOptions } from '../support/AppDriver';
 import type { Backend, NewBuild, NewUser } from '../support/Backend';
 import { expect, test } from '../support/fixtures';
@@ -54,7 +55,9 @@ test('viewer sheets', async ({ app, backend, page }) => {
   await saveState(app, 'viewer/size-invalid', 'Enter between');
   await page.getByRole('textbox').fill('12,5');
   await getButton(page, 'Save size').click();
-  await saveState(app, 'viewer/size-saved', 'Measured size');
+  await expect(page.getByText('Measured size')).toBeVisible();
+  await expect(page.getByText('Size updated')).toBeHidden();
+  await app.saveScreenshots('viewer/size-saved');
 });
 
 test('viewer without a model', async ({ app, backend, page }) => {
@@ -150,6 +153,7 @@ test('sharing', async ({ app, backend, page }) => {
 
 test('shared links', async ({ app, backend, page }) => {
   const buildId = await openSampleBuild({ app, backend }, { plan: 'free' });
+  await disableLongToastTimeout(page);
   await app.restart(`/b/${buildId}?ar=150`);
   await waitForModel(page);
   await app.saveScreenshots('sharing/link-ar-locked');

@@ -21,7 +21,8 @@ async function saveStableScreenshot(page: Page, fileName: string): Promise<void>
 
 /** Saves one screenshot per phone and colour scheme, and ends on the default phone and scheme. */
 export async function saveVariants(page: Page, name: string): Promise<void> {
-  for (const phone of [SMALL_PHONE, LARGE_PHONE]) {
+  // The default phone comes first, since a resize can clamp the scroll offset.
+  for (const phone of [LARGE_PHONE, SMALL_PHONE]) {
     await emulatePhone(page, phone);
     const size = `${phone.viewport.width}x${phone.viewport.height}`;
     for (const colorScheme of ['light', 'dark'] as const) {
@@ -29,4 +30,5 @@ export async function saveVariants(page: Page, name: string): Promise<void> {
       await saveStableScreenshot(page, `${name}.${colorScheme}.${size}.png`);
     }
   }
+  await emulatePhone(page, LARGE_PHONE);
 }
