@@ -1,3 +1,6 @@
+-- Release 1.0.0 reads the function and the indexes of 0002_search_indexes during a rolling upgrade.
+-- Drop them one release after this migration.
+
 -- Each key of the prefix indexes gets its document's month, so that a search reads one month at a
 -- time and stops when its page is full.
 CREATE FUNCTION get_month_number(document_time timestamptz) RETURNS integer LANGUAGE sql IMMUTABLE
@@ -27,18 +30,13 @@ END $$;
 ALTER FUNCTION list_search_prefixes COST 10000;
 --> statement-breakpoint
 
--- With fastupdate, every search would also scan the list of pending insertions.
-CREATE INDEX build_search_documents_monthly_prefix_index ON build_search_documents USING gin (
-  append_month(list_search_prefixes(folded_text), get_month_number(published_at)) COLLATE "C"
-) WITH (fastupdate = off);
---> statement-breakpoint
-
+-- With fastupdate, every search would also scan the list of pending insertions. The tables are locked
+-- in the order of refresh_user_search_documents, or a concurrent profile change causes a deadlock.
 CREATE INDEX user_search_documents_monthly_prefix_index ON user_search_documents USING gin (
   append_month(list_search_prefixes(folded_text), get_month_number(created_at)) COLLATE "C"
 ) WITH (fastupdate = off);
 --> statement-breakpoint
 
-DROP INDEX build_search_documents_prefix_index, user_search_documents_prefix_index;
---> statement-breakpoint
-
-DROP FUNCTION get_month;
+CREATE INDEX build_search_documents_monthly_prefix_index ON build_search_documents USING gin (
+  append_month(list_search_prefixes(folded_text), get_month_number(published_at)) COLLATE "C"
+) WITH (fastupdate = off);

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { afterAll, beforeAll, describe, expect, inject, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, inject, it, onTestFinished, vi } from 'vitest';
 
 import { createDatabaseIfMissing, getDatabaseUrl } from '../../dev/databases.js';
 import journal from '../../migrations/meta/_journal.json';
@@ -23,8 +23,6 @@ const buildId = randomUUID();
 const sessionId = randomUUID();
 const refreshToken = `${sessionId}.secret`;
 
-let context;
-
 async function applyFirstReleaseMigrations(database) {
   const directory = await mkdtemp(join(tmpdir(), 'brickorbit-migrations-'));
   await cp('migrations', directory, { recursive: true });
@@ -34,10 +32,11 @@ async function applyFirstReleaseMigrations(database) {
   await rm(directory, { recursive: true });
 }
 
-beforeAll(async () => {
-  const databaseName = `${inject('templateName')}_upgrade`;
+/** The global teardown drops every database whose name starts with the template's. */
+async function createFirstReleaseContext(databaseSuffix) {
+  const databaseName = `${inject('templateName')}_${databaseSuffix}`;
   await createDatabaseIfMissing(databaseName);
-  context = createTestContext({ DATABASE_URL: getDatabaseUrl(databaseName) });
+  const context = createTestContext({ DATABASE_URL: getDatabaseUrl(databaseName) });
   await applyFirstReleaseMigrations(context.database);
   await context.database.execute(`
     insert into users (id, auth_subject, handle, display_name, created_at)
@@ -46,12 +45,60 @@ beforeAll(async () => {
     values ('${sessionId}', '${userId}', '${hashToken(refreshToken)}', '2100-01-01T00:00Z');
     insert into builds (id, owner_id, title, theme, status, model_key, is_published, published_at)
     values ('${buildId}', '${userId}', 'Café', 'city', 'ready', 'key', true, '2026-01-01T00:00Z')`);
-  await migrateDatabase(getDatabaseUrl(databaseName));
+  return context;
+}
+
+async function listSchemaObjectNames({ database }) {
+  const { rows } = await database.execute(`
+    select table_name || '.' || column_name as name from information_schema.columns
+    where table_schema = 'public'
+    union select indexname from pg_indexes where schemaname = 'public'
+    union select proname from pg_proc where pronamespace = 'public'::regnamespace`);
+  return rows.map(({ name }) => name);
+}
+
+async function isBlockingAnotherConnection(client) {
+  const { rowCount } = await client.query(
+    'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))'
+  );
+  return rowCount > 0;
+}
+
+describe('migrateDatabase', () => {
+  it('does not deadlock with a profile change in an instance of release 1.0.0', async () => {
+    const context = await createFirstReleaseContext('rolling');
+    const client = await context.database.$client.connect();
+    onTestFinished(() => closeContext(context));
+    onTestFinished(() => client.release());
+    // The first of the two table locks that the trigger of a profile change takes.
+    await client.query('begin; lock user_search_documents in row exclusive mode');
+
+    const migration = migrateDatabase(context.config.DATABASE_URL);
+    await vi.waitUntil(() => isBlockingAnotherConnection(client), 30_000);
+    await client.query("update users set display_name = 'Mira'; commit");
+
+    await expect(migration).resolves.toBeUndefined();
+  });
 });
 
-afterAll(() => closeContext(context));
-
 describe('a migrated database of release 1.0.0', () => {
+  let context;
+  let firstReleaseObjectNames;
+
+  beforeAll(async () => {
+    context = await createFirstReleaseContext('upgrade');
+    firstReleaseObjectNames = await listSchemaObjectNames(context);
+    await migrateDatabase(context.config.DATABASE_URL);
+  });
+
+  afterAll(() => closeContext(context));
+
+  it('keeps the columns, indexes and functions that 1.0.0 uses during a rolling upgrade', async () => {
+    const objectNames = await listSchemaObjectNames(context);
+
+    expect(firstReleaseObjectNames.filter((name) => !objectNames.includes(name))).toEqual([]);
+  });
+
   it.each([
     ['builds', 'cafe zoe', buildId],
     ['builders', 'oka', userId],
