@@ -3,7 +3,10 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { getFakeModel } from '../../dev/fakeModel.js';
 import { createExportFileName } from '../../src/builds/exportFileName.js';
-import { resizeInChildProcess } from '../../src/builds/resizing/resizeInChildProcess.js';
+import {
+  MAX_QUEUE_LENGTH,
+  resizeInChildProcess,
+} from '../../src/builds/resizing/resizeInChildProcess.js';
 import { createPublishedBuild, createReadyBuild } from '../support/buildFactories.js';
 import { createUser } from '../support/factories.js';
 import { listMediaKindsAfterCleanup, requestMedia } from '../support/media.js';
@@ -155,6 +158,20 @@ describe('resizeInChildProcess', () => {
     expect(results).toEqual([
       { status: 'rejected', reason: expect.any(RangeError) },
       { status: 'fulfilled', value: { glb, usdz: expect.any(Buffer) } },
+    ]);
+  });
+
+  it('rejects a call with service_unavailable when its queue is full', async () => {
+    // An invalid scaleFactor ends each child process early.
+    const input = { glb: Buffer.alloc(0), scaleFactor: 0 };
+
+    const results = await Promise.allSettled(
+      Array.from({ length: MAX_QUEUE_LENGTH + 2 }, () => resizeInChildProcess(input))
+    );
+
+    expect(results.slice(-2)).toMatchObject([
+      { reason: expect.any(RangeError) },
+      { reason: { code: 'service_unavailable' } },
     ]);
   });
 });
