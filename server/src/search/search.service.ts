@@ -22,6 +22,9 @@ import {
 
 const EMPTY_PAGE: Page<never> = { items: [], nextCursor: null };
 
+/** The sign before a handle or a set number, and a word's end from a trademark sign onwards. */
+const IGNORED_AFFIX_PATTERN = /^[@＠#＃]|[™®©].*/g;
+
 const queryFoundBuilds = defineQuery((database, placeholders: Placeholders<SearchParameters>) =>
   selectBuildSummaryPage(database, matchFoundBuilds(placeholders))
 );
@@ -60,7 +63,7 @@ export async function getSearchResults(
 function splitSearchText(text: string): string[] {
   return text
     .split(' ')
-    .map((word) => word.replace(/^[@＠]/, ''))
+    .map((word) => word.replace(IGNORED_AFFIX_PATTERN, ''))
     .filter(Boolean);
 }
 

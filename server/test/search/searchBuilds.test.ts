@@ -51,6 +51,9 @@ describe('matching of titles', () => {
     ['100%', '100% Original'],
     ['ac\\d', 'AC\\DC Stage'],
     ['1:8', 'Racer 1:8'],
+    ['#7', 'Racer #7'],
+    ['LEGO® Hogwarts™', 'Lego Hogwarts'],
+    ['Hogwarts™: Hall', 'Hogwarts™: Great Hall'],
     ['cafe', 'Café Corner'],
     ['CAFÉ', 'Cafe Corner'],
     ['cafe\u0301', 'Café Corner'],
@@ -118,7 +121,7 @@ describe('matching of titles', () => {
 });
 
 describe('matching of other fields', () => {
-  it.each(['7519', '75192-1', '@mira', 'mira_b', 'builds', 'zoe', 'okafor falcon star'])(
+  it.each(['7519', '#75192', '75192-1', '@mira', 'mira_b', 'builds', 'zoe', 'okafor falcon star'])(
     'finds a build by its set number, builder or theme with %j',
     async (text) => {
       const build = await createListedBuild(server, owner, {
