@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '~/atoms/IconButton';
 import { ActionSheet } from '~/components/overlays/ActionSheet';
 import { MutationSheet } from '~/components/overlays/MutationSheet';
+import { useClosePreviousScreen } from '~/hooks/app/useClosePreviousScreen';
 import { useLinkActions } from '~/hooks/sharing/useLinkActions';
 import { type Profile, useBlockUserMutation } from '~/store/api';
 
@@ -15,6 +16,7 @@ export function ProfileMenu({ profile, onBlocked }: ProfileMenuProps): ReactElem
   const { id, handle, displayName, shareUrl } = profile;
   const { copyLink } = useLinkActions({ url: shareUrl, title: displayName });
   const [blockUser] = useBlockUserMutation();
+  const closeBuilderContent = useClosePreviousScreen(['BuildDetail', 'Collection']);
   const [openSheet, setOpenSheet] = useState<'menu' | 'block' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
@@ -50,7 +52,10 @@ export function ProfileMenu({ profile, onBlocked }: ProfileMenuProps): ReactElem
           confirmIcon="account-cancel-outline"
           successMessage={t('block.done', { handle })}
           onSubmit={() => blockUser({ body: { userId: id } }).unwrap()}
-          onSuccess={onBlocked}
+          onSuccess={() => {
+            closeBuilderContent();
+            onBlocked();
+          }}
           onClose={closeSheet}
         />
       )}

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useClosePreviousScreen } from '~/hooks/app/useClosePreviousScreen';
 import { useFormScreen, type FormScreen } from '~/hooks/forms/useFormScreen';
 import { useCollectionNameSchema } from '~/hooks/library/useCollectionNameSchema';
 import {
@@ -28,7 +28,7 @@ interface CollectionEditor extends Pick<FormScreen, 'discardSheetProps'> {
 /** Edits `collection`, or creates one when it is undefined. */
 export function useCollectionEditor(collection: Collection | undefined): CollectionEditor {
   const { t } = useTranslation('library');
-  const navigation = useNavigation();
+  const closeCollectionPage = useClosePreviousScreen(['Collection']);
   const dispatch = useAppDispatch();
   const [createCollection] = useCreateCollectionMutation();
   const [updateCollection] = useUpdateCollectionMutation();
@@ -48,16 +48,7 @@ export function useCollectionEditor(collection: Collection | undefined): Collect
     dispatch(libraryFiltersChanged({ ...CLOSED_SEARCH, collectionId: id }));
   }
 
-  function closeDeletedCollection(): void {
-    const previousRoute = navigation.getState()?.routes.at(-2);
-    if (previousRoute?.name === 'Collection') {
-      navigation.dispatch({ ...CommonActions.goBack(), source: previousRoute.key });
-    }
-    closeScreen();
-  }
-
   return {
-    closeDeletedCollection,
     discardSheetProps,
     control,
     isSaving: formState.isSubmitting,
@@ -69,5 +60,9 @@ export function useCollectionEditor(collection: Collection | undefined): Collect
           )
         : saveAndClose(createAndSelectCollection(body), t('collection.created'))
     ),
+    closeDeletedCollection() {
+      closeCollectionPage();
+      closeScreen();
+    },
   };
 }

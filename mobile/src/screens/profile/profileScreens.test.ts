@@ -42,6 +42,17 @@ describe('Profile', () => {
     expect(screen.getByLabelText('5 followers')).toBeOnTheScreen();
   });
 
+  it('also closes the build that led to the profile after a block', async () => {
+    const app = await openScreen('BuildDetail', { buildId: 'build-1' }, { 'POST /blocks': null });
+    await act(async () => app.navigation.navigate('Profile', { handle: 'tomek' }));
+    await pressControl('More options');
+    await pressControl('Block');
+
+    await pressControl('Block');
+
+    await waitForRoutes(app, ['Tabs']);
+  });
+
   it('rolls a failed follow back and says why', async () => {
     await openProfile({ 'POST /follows': createFailure(429, 'rate_limited') });
 
