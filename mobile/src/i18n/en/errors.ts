@@ -47,7 +47,7 @@ export const errors = {
   draftRead: {
     title: "Your drafts didn't load",
     message:
-      'Nothing has been deleted. If this keeps happening, free up some space or restart your phone.',
+      "They're still on this phone. If this keeps happening, free up some space or restart your phone.",
   },
   crash: {
     title: 'Something came apart',
