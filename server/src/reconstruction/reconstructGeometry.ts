@@ -14,6 +14,7 @@ import { predictShape } from './shape/predictShape.js';
 import { refineVolume } from './shape/refineVolume.js';
 import { selectMirroredViews } from './shape/selectMirroredViews.js';
 import { convertVoxelToGrid } from './shape/volume.js';
+import { refineDepths } from './stereo/refineDepths.js';
 import type { BuildView } from './views/view.js';
 
 /** The shaping stage: from predicted views, front first, to a mesh with a camera for each photo used. */
@@ -22,7 +23,7 @@ export async function reconstructGeometry(
   views: BuildView[],
   maxTriangleCount: number
 ): Promise<BuildGeometry> {
-  const aligned = alignViews(views);
+  const aligned = refineDepths(alignViews(views));
   const grid = fitGrid([...aligned.views, ...aligned.mirroredViews]);
   const realViews = aligned.views.map((view) => convertViewToFrame(view, grid));
   const mirroredViews = selectMirroredViews(aligned, grid);
