@@ -3,7 +3,6 @@ import type { Vector2, Vector3 } from '../math/vector.js';
 import { computeDistanceTransform } from '../raster/distanceTransform.js';
 import { blurRaster, downsampleRaster, remapPixels } from '../raster/filters.js';
 import { mapRaster, sampleCropMap, sampleCropVector, type FloatRaster } from '../raster/raster.js';
-import { computePalette } from '../validation/comparePalettes.js';
 import { findTouchedBorders, type FrameBorder } from '../views/frameBorders.js';
 import { getOutline, getPixelCoordinates, listMaskPixels, MASK_THRESHOLD } from '../views/mask.js';
 import type { BuildView } from '../views/view.js';
@@ -40,7 +39,6 @@ export interface ViewSurface {
   outline: Vector2[];
   lines: EdgeLine[];
   touchedBorders: FrameBorder[];
-  palette: Float64Array;
 }
 
 export function createViewSurface(view: BuildView): ViewSurface {
@@ -69,7 +67,6 @@ export function createViewSurface(view: BuildView): ViewSurface {
     outline: getOutline(view.mask),
     lines,
     touchedBorders: findTouchedBorders(view),
-    palette: computePalette(view),
   };
 }
 

@@ -1,31 +1,77 @@
 import { measureAgreement } from '../alignment/measureAgreement.js';
-import { getLogMetricScale, type PosedView } from '../alignment/posedView.js';
-import { computeMean } from '../math/statistics.js';
-import { comparePalettes } from './comparePalettes.js';
+import { getLogMetricScale, getPriorDeviations, type PosedView } from '../alignment/posedView.js';
+import { computeMean, sumValues } from '../math/statistics.js';
+import { measureHistogramDistance, measureNearestColorDistance } from './compareColors.js';
 
-/** The sides of one build can have different colours, so colour alone stays below every limit. */
-const MAX_PALETTE_MISMATCH = 0.65;
-/** The value of each measure that alone gives a mismatch of 1. */
-const OUTSIDE_FRACTION_SCALE = 0.4;
-const SURFACE_COST_SCALE = 60;
-const LOG_SIZE_RATIO_SCALE = 2;
+/**
+ * Cap on a back photo's mismatch in each of colour, shape and size, so that failing takes two of them:
+ * the sides of one build can differ in colour, and the network can misjudge a shape or a size. Other
+ * photos have no cap, because a misaligned one must be left out even if its colours match.
+ */
+const MAX_PARTIAL_BACK_MISMATCH = 0.6;
+
+/** Each measure is divided by its scale. The ratios are from a logistic regression on photo pairs. */
+const SCALES = {
+  histogramDistance: 2.7,
+  nearestColorDistance: 0.38,
+  outsideFraction: 0.65,
+  surfaceCost: 110,
+  poseCorrection: 3.2,
+  sizeDifference: 6.5,
+};
+
+/** Indices of the translation and the scale in a view's parameters. */
+const PLACEMENT_INDICES = [3, 4, 5, 6];
+/** Added to the network's expected error of the log true size, which is often too low. */
+const LOG_SIZE_ERROR_OFFSET = 0.1;
 
 /**
  * Returns how badly `view` fits the views that it was aligned with, in colours, shape and true size.
- * Photos of one build give about 0.2, and photos of different builds mostly more than 1.
+ * Photos of one build give about 0.3, and photos of different builds mostly more than 1.
  */
 export function measureMismatch(view: PosedView, others: PosedView[]): number {
-  const paletteOverlap = Math.max(
-    ...others.map(({ surface }) => comparePalettes(view.surface.palette, surface.palette))
-  );
-  const shapeMismatches = [measureAgreement([view], others), measureAgreement(others, [view])].map(
-    ({ outsideFraction, cost }) =>
-      outsideFraction / OUTSIDE_FRACTION_SCALE + cost / SURFACE_COST_SCALE
-  );
-  const logSizeRatio = getLogMetricScale(view) - computeMean(others.map(getLogMetricScale));
+  const mismatches = [
+    Math.min(...others.map((other) => measureColorMismatch(view, other))),
+    measureShapeMismatch(view, others),
+    measureSizeDifference(view, others) / SCALES.sizeDifference,
+  ];
+  const cap = view.surface.view.photo.angle === 'back' ? MAX_PARTIAL_BACK_MISMATCH : Infinity;
+  return sumValues(mismatches.map((mismatch) => Math.min(mismatch, cap)));
+}
+
+function measureColorMismatch(view: PosedView, other: PosedView): number {
+  const [a, b] = [view, other].map(({ surface }) => surface.samples.map(({ color }) => color));
   return (
-    Math.min(1 - paletteOverlap, MAX_PALETTE_MISMATCH) +
-    computeMean(shapeMismatches) +
-    Math.abs(logSizeRatio) / LOG_SIZE_RATIO_SCALE
+    measureHistogramDistance(a, b) / SCALES.histogramDistance +
+    measureNearestColorDistance(a, b) / SCALES.nearestColorDistance
   );
+}
+
+function measureShapeMismatch(view: PosedView, others: PosedView[]): number {
+  const agreements = [measureAgreement([view], others), measureAgreement(others, [view])];
+  return (
+    Math.max(...agreements.map(({ outsideFraction }) => outsideFraction)) / SCALES.outsideFraction +
+    computeMean(agreements.map(({ cost }) => cost)) / SCALES.surfaceCost +
+    measurePoseCorrection([view, ...others]) / SCALES.poseCorrection
+  );
+}
+
+/**
+ * Returns the root mean square of the views' translation and scale, in prior standard deviations.
+ * Refinement can fit the silhouettes of two builds together, but only by moving or scaling one.
+ */
+function measurePoseCorrection(views: PosedView[]): number {
+  const squaredErrors = views.flatMap(({ surface, parameters }) => {
+    const deviations = getPriorDeviations(surface.view);
+    return PLACEMENT_INDICES.map((index) => (parameters[index] / deviations[index]) ** 2);
+  });
+  return Math.sqrt(computeMean(squaredErrors));
+}
+
+/** Returns the difference of the views' log true sizes, as a multiple of its expected error. */
+function measureSizeDifference(view: PosedView, others: PosedView[]): number {
+  const getError = ({ surface }: PosedView): number => surface.view.cameraErrors.logMetric;
+  const difference = getLogMetricScale(view) - computeMean(others.map(getLogMetricScale));
+  const expectedError = Math.hypot(getError(view), computeMean(others.map(getError)));
+  return Math.abs(difference) / (expectedError + LOG_SIZE_ERROR_OFFSET);
 }
