@@ -1,7 +1,7 @@
 import { ReconstructionError, type ReconstructionErrorCode } from '../ReconstructionError.js';
 import type { PhotoAngle } from '../types.js';
 
-interface LimitCheck {
+export interface LimitCheck {
   code: ReconstructionErrorCode;
   /** What `value` measures, for the error message. */
   name: string;
@@ -14,7 +14,7 @@ interface LimitCheck {
 export function checkLimits(angle: PhotoAngle, checks: LimitCheck[]): void {
   for (const { code, name, value, min = -Infinity, max = Infinity } of checks) {
     if (value < min || value > max) {
-      const limit = value < min ? `at least ${min}` : `at most ${max}`;
+      const limit = value < min ? `at least ${min.toFixed(2)}` : `at most ${max.toFixed(2)}`;
       throw new ReconstructionError(
         code,
         angle,

@@ -1,4 +1,5 @@
 import { transformVector, transposeMatrix } from '../math/matrix.js';
+import { sumValues } from '../math/statistics.js';
 import { dotVectors, type Vector3 } from '../math/vector.js';
 import { getCropToPhoto } from './cropCamera.js';
 import { getPhotoOutline, type View } from './view.js';
@@ -33,4 +34,9 @@ export function findTouchedBorders(view: View): FrameBorder[] {
         outline.filter(([x, y]) => dotVectors(line, [x, y, 1]) < 0).length / outline.length,
     }))
     .filter(({ contactFraction }) => contactFraction > 0);
+}
+
+/** Returns the fraction of the build's outline that lies on the photo's borders. */
+export function measureBorderContact(view: View): number {
+  return sumValues(findTouchedBorders(view).map(({ contactFraction }) => contactFraction));
 }

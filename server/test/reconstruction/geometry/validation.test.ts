@@ -1,12 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
-import type { Vector3 } from '../../../src/reconstruction/math/vector.js';
+import { mapRaster } from '../../../src/reconstruction/raster/raster.js';
+import { checkBorders } from '../../../src/reconstruction/validation/checkBorders.js';
 import { checkBuild } from '../../../src/reconstruction/validation/checkBuild.js';
 import { checkPhoto } from '../../../src/reconstruction/validation/checkPhoto.js';
-import {
-  comparePalettes,
-  computePalette,
-} from '../../../src/reconstruction/validation/comparePalettes.js';
 import type { Photo } from '../../../src/reconstruction/views/decodePhoto.js';
 import { findTouchedBorders } from '../../../src/reconstruction/views/frameBorders.js';
 import { createView } from './viewFactories.js';
@@ -72,15 +69,56 @@ describe('checkBuild', () => {
       expect.objectContaining({ code: 'no_build_found' })
     );
   });
+
+  it('throws build_out_of_frame when a cut-off build only just reaches the centre', () => {
+    const view = createView({ focalLengthMm: 80, aimOffset: [0.32, 0, -0.15] });
+
+    expect(() => checkBuild(view, view)).toThrow(
+      expect.objectContaining({ code: 'build_out_of_frame' })
+    );
+  });
+
+  it('accepts a build whose size is uncertain in only one of the two crops', () => {
+    const view = createView();
+    view.cameraErrors.logMetric = 0.5;
+
+    expect(() => checkBuild(createView(), view)).not.toThrow();
+  });
+
+  it.each([
+    ['build_too_small', 1],
+    ['no_build_found', 0.8],
+  ])(
+    'throws %s for a tiny, uncertain object with a mask probability of %d',
+    (code, probability) => {
+      const view = createView({ focalLengthMm: 12 });
+      view.cameraErrors.logMetric = 0.5;
+      view.mask = mapRaster(view.mask, (value) => value * probability);
+
+      expect(() => checkBuild(view, view)).toThrow(expect.objectContaining({ code }));
+    }
+  );
 });
 
-describe('comparePalettes', () => {
-  it.each<[number, string, Vector3]>([
-    [1, 'the same red in shade', [0.45, 0.05, 0.05]],
-    [0, 'green', [0.1, 0.8, 0.1]],
-  ])('returns %d for red and %s', (expected, _, color) => {
-    const red = computePalette(createView());
+describe('checkBorders', () => {
+  const centered = createView();
+  const cutOff = createView({ aimOffset: [1.1, 0, -0.51] });
 
-    expect(comparePalettes(red, computePalette(createView({ color })))).toBeCloseTo(expected);
+  it('rejects with build_out_of_frame when both crops show an object across a border', async () => {
+    const predictCrop = vi.fn().mockResolvedValue(cutOff);
+
+    await expect(checkBorders(cutOff.photo, predictCrop)).rejects.toMatchObject({
+      code: 'build_out_of_frame',
+      angle: 'front',
+    });
+  });
+
+  it.each([
+    ['padded', centered, cutOff],
+    ['confirming', cutOff, centered],
+  ])('resolves when the mask of the %s crop is off the borders', async (_, padded, confirming) => {
+    const predictCrop = vi.fn().mockResolvedValueOnce(padded).mockResolvedValueOnce(confirming);
+
+    await expect(checkBorders(cutOff.photo, predictCrop)).resolves.toBeUndefined();
   });
 });
