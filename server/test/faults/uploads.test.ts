@@ -21,6 +21,13 @@ const server = setUpTestServer({ LOG_LEVEL: 'silent' });
 const PHOTO = PHOTOS_BY_ANGLE.front;
 const FILE = { angle: 'front', uploadId: randomUUID(), totalBytes: PHOTO.length };
 
+function createHeaders({ authSubject }, contentType) {
+  return {
+    authorization: `Bearer ${signAccessToken(server.context, authSubject)}`,
+    'content-type': contentType,
+  };
+}
+
 /** Starts a chunk on a second API instance, which drops its connections before the body is whole. */
 async function sendInterruptedChunk(user, draft, offset) {
   const app = await buildApp(server.context);
@@ -33,8 +40,7 @@ async function sendInterruptedChunk(user, draft, offset) {
   const request = createRequest(`${origin}/builds/${draft.id}/photos?${query}`, {
     method: 'POST',
     headers: {
-      authorization: `Bearer ${signAccessToken(server.context, user.authSubject)}`,
-      'content-type': 'application/octet-stream',
+      ...createHeaders(user, 'application/octet-stream'),
       'content-length': PHOTO.length - offset,
     },
   });
@@ -87,5 +93,24 @@ describe('an upload', () => {
 
     expect(response.statusCode).toBe(404);
     expect(await listMediaKindsAfterCleanup(server)).toEqual([]);
+  });
+
+  it.each([
+    [415, 'image/jpeg', PHOTO],
+    [400, 'application/json', PHOTO],
+    [400, 'text/plain', 'front.jpg'],
+  ])('returns %i when its Content-Type is %s', async (expectedStatus, contentType, payload) => {
+    const user = await createUser(server);
+    const draft = await createDraft(server, user);
+
+    const response = await server.app.inject({
+      method: 'POST',
+      url: `/builds/${draft.id}/photos`,
+      query: { ...FILE, offset: 0 },
+      headers: createHeaders(user, contentType),
+      payload,
+    });
+
+    expect(response.statusCode).toBe(expectedStatus);
   });
 });
