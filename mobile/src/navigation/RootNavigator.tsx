@@ -1,4 +1,8 @@
-import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import {
+  createStackNavigator,
+  type StackNavigationOptions,
+  TransitionPresets,
+} from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 
 import { useSessionStage } from '~/hooks/session/useSessionStage';
@@ -34,7 +38,11 @@ const Stack = createStackNavigator<RootStackParamList>();
 
 /** Every screen draws its own header, and scrolls inside a card of the window's size. */
 const SCREEN_OPTIONS: StackNavigationOptions = { headerShown: false, cardStyle: { flex: 1 } };
-const STAGE_OPTIONS: StackNavigationOptions = { animation: 'fade' };
+/**
+ * Unlike `animation: 'fade'`, the preset runs only where the stack animates by default. A push
+ * without animation would stop a running fade, and leave the tabs transparent.
+ */
+const STAGE_OPTIONS: StackNavigationOptions = TransitionPresets.ModalFadeTransition;
 const MODAL_OPTIONS: StackNavigationOptions = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
