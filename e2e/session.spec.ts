@@ -23,7 +23,8 @@ test('opens a link above the tabs after a sign-in through the OpenID pages', asy
 test('signs out with a message when the session was revoked', async ({ app, backend, page }) => {
   const user = await backend.createUser();
   await app.launch({ user });
-  await backend.sendRequest(user, 'DELETE /me');
+  await expect(getExploreTab(page)).toBeVisible();
+  await backend.sendRequest(null, 'POST /auth/sign-out', { refreshToken: user.refreshToken });
 
   await app.restart();
 

@@ -45,8 +45,6 @@ test('reports a failed write of the drafts', async () => {
       throw error;
     }
   });
-  // redux-persist also logs the error outside production.
-  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
 
   await startStoreWithDraft({}, services);
 
@@ -78,7 +76,7 @@ test("deletes only the account's own drafts at sign-out", async () => {
 test('keeps the drafts when the session expires', async () => {
   const store = await startStoreWithDraft();
 
-  store.dispatch(expireSession());
+  store.dispatch(expireSession('expired'));
 
   expect(store.getState().drafts.items).toHaveLength(1);
 });
