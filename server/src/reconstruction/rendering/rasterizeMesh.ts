@@ -40,12 +40,11 @@ export function rasterizeMesh(mesh: TriangleMesh, size: number): Fragments {
   return fragments;
 }
 
-/** Returns the x at which an edge crosses the scan line `y`, or NaN if it does not cross it. */
-function intersectEdge(positions: Float32Array, first: number, second: number, y: number): number {
-  // Both triangles of an edge order its ends alike, so they compute the same x and leave no gap.
-  const top = positions[first + 1] < positions[second + 1] ? first : second;
-  const bottom = first + second - top;
-  if (y < positions[top + 1] || y >= positions[bottom + 1]) return NaN;
+/**
+ * Returns the x at which an edge crosses the scan line `y`. Both triangles of an edge pass its ends in
+ * the same order, so they compute the same x and leave no gap.
+ */
+function intersectEdge(positions: Float32Array, top: number, bottom: number, y: number): number {
   const fraction = (y - positions[top + 1]) / (positions[bottom + 1] - positions[top + 1]);
   return positions[top] + fraction * (positions[bottom] - positions[top]);
 }
@@ -71,20 +70,27 @@ function rasterizeTriangle(
   const inverseDepthA = 1 / positions[a + 2];
   const inverseDepthB = 1 / positions[b + 2];
   const inverseDepthC = 1 / positions[c + 2];
-  const startRow = Math.round(Math.min(positions[a + 1], positions[b + 1], positions[c + 1]));
-  const endRow = Math.round(Math.max(positions[a + 1], positions[b + 1], positions[c + 1]));
-  for (let row = Math.max(startRow, 0); row < Math.min(endRow, size); row++) {
+  const aX = positions[a];
+  const aY = positions[a + 1];
+  const top = abY >= 0 && acY >= 0 ? a : abY <= acY ? b : c;
+  const bottom = abY < 0 && acY < 0 ? a : abY > acY ? b : c;
+  const middle = a + b + c - top - bottom;
+  const endRow = Math.min(Math.round(positions[bottom + 1]), size);
+  for (let row = Math.max(Math.round(positions[top + 1]), 0); row < endRow; row++) {
     const y = row + 0.5;
-    const crossingAb = intersectEdge(positions, a, b, y);
-    const crossingBc = intersectEdge(positions, b, c, y);
-    const crossingCa = intersectEdge(positions, c, a, y);
-    const firstX = Number.isNaN(crossingAb) ? crossingCa : crossingAb;
-    const secondX = Number.isNaN(crossingBc) ? crossingCa : crossingBc;
+    const isAboveMiddle = y <= positions[middle + 1];
+    const firstX = intersectEdge(positions, top, bottom, y);
+    const secondX = intersectEdge(
+      positions,
+      isAboveMiddle ? top : middle,
+      isAboveMiddle ? middle : bottom,
+      y
+    );
     const startColumn = Math.max(Math.round(Math.min(firstX, secondX)), 0);
     const endColumn = Math.min(Math.round(Math.max(firstX, secondX)), size);
-    const offsetY = y - positions[a + 1];
+    const offsetY = y - aY;
     for (let column = startColumn; column < endColumn; column++) {
-      const offsetX = column + 0.5 - positions[a];
+      const offsetX = column + 0.5 - aX;
       const weightB = (offsetX * acY - offsetY * acX) * inverseDeterminant;
       const weightC = (abX * offsetY - abY * offsetX) * inverseDeterminant;
       const inverseDepth =

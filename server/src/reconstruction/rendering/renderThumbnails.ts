@@ -8,7 +8,7 @@ const THUMBNAIL_SIZE = 800;
 const SMALL_THUMBNAIL_SIZE = 400;
 /** Downscaling from this size antialiases the outline and the texture. */
 const RENDER_SIZE = 1200;
-const WEBP_OPTIONS = { quality: 86, effort: 2, smartSubsample: true };
+const WEBP_OPTIONS = { quality: 86, effort: 2 };
 
 /** Square WebP images with alpha. */
 export interface Thumbnails {
