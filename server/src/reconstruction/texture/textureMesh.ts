@@ -38,7 +38,7 @@ export async function textureMesh(
       'No photo shows any surfel of the mesh'
     );
   }
-  const correction = correctColors(surface.graph, allSources, observations);
+  const correction = correctColors(surface, allSources, observations);
   const baseColor = await bakeBaseColor({ atlas, texels, surface }, photos, sourceMap, correction);
 
   const { positions, indices, normals, uvs, tangents } = atlas;

@@ -7,6 +7,7 @@ import { multiplyMatrices, type Matrix3 } from '../../../src/reconstruction/math
 import { createProjection } from '../../../src/reconstruction/math/projection.js';
 import {
   crossVectors,
+  dotVectors,
   normalizeVector,
   readVector,
   subtractVectors,
@@ -26,7 +27,10 @@ import {
 import { createAtlas } from '../../../src/reconstruction/texture/atlas/createAtlas.js';
 import { measureTriangles } from '../../../src/reconstruction/texture/atlas/meshTopology.js';
 import { rasterizeAtlas } from '../../../src/reconstruction/texture/atlas/rasterizeAtlas.js';
-import { sampleSurface } from '../../../src/reconstruction/texture/surfels/sampleSurface.js';
+import {
+  sampleSurface,
+  type Surface,
+} from '../../../src/reconstruction/texture/surfels/sampleSurface.js';
 import { createGraph } from '../../../src/reconstruction/texture/surfels/surfelGraph.js';
 import type { TexturedMesh } from '../../../src/reconstruction/texture/texturedMesh.js';
 
@@ -76,6 +80,20 @@ export function createTexturedMesh(mesh = createCube(), normalTexel?: Vector3): 
 export function createSurface(mesh = createCube()) {
   const atlas = createAtlas(mesh);
   return sampleSurface(atlas, rasterizeAtlas(atlas, 512));
+}
+
+/** Returns the surfels of the chart that faces along `normal`. */
+export function listFaceSurfels({ charts, normals }: Surface, normal: Vector3) {
+  const chart = charts.find((_, surfel) => dotVectors(readVector(normals, surfel), normal) > 0.99);
+  return [...charts.keys()].filter((surfel) => charts[surfel] === chart);
+}
+
+/** Returns the sRGB of a glossy `color` that mirrors `mirroredColor`. */
+export function addReflection(color: Vector3, mirroredColor: Vector3, reflectance: number) {
+  const values = color.map((value, channel) =>
+    Math.sqrt((1 - reflectance) * value ** 2 + reflectance * mirroredColor[channel] ** 2)
+  );
+  return readVector(values, 0);
 }
 
 /** Surfels 0 to `count - 1` in a row. */

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { scaleVector, type Vector3 } from '../../../src/reconstruction/math/vector.js';
 import { textureMesh } from '../../../src/reconstruction/texture/textureMesh.js';
 import {
+  addReflection,
   BLUE,
   createBox,
   createCube,
@@ -10,6 +11,7 @@ import {
   matchValues,
   readTexture,
   RED,
+  TABLE_COLOR,
   weldGeometries,
   YELLOW,
 } from './sceneFactories.js';
@@ -92,6 +94,16 @@ describe('visible surfaces', () => {
     );
   });
 
+  it('removes most of the reflection of the table from a wall at a grazing angle', async () => {
+    // The reflection raises the green from 20 to 113.
+    const model = await textureScene([[0.16, 0.145, 0.365]], (_, normal) =>
+      normal[0] > 0.9 ? addReflection(RED, TABLE_COLOR, 0.19) : RED
+    );
+
+    const [, green] = readTexture(model, [0.05, 0.05, 0]);
+    expect(green).toBeLessThan(50);
+  });
+
   it('rejects with reconstruction_failed when no photo shows the mesh', async () => {
     const photo = createPhoto(createCube(), FRONT);
     photo.crop.mask.data.fill(0);
@@ -116,6 +128,15 @@ describe('hidden surfaces', () => {
   it('does not mirror a wall that an oblique photo shows in another colour', async () => {
     const model = await textureScene([[0.14, 0.05, 0.37], LEFT], (_, normal) =>
       normal[0] < -0.9 ? BLUE : RED
+    );
+
+    // The wall loses a little green, which is taken for a reflection of the table.
+    expect(readTexture(model, [0.05, 0.05, 0])).toEqual(matchValues(RED, 15));
+  });
+
+  it('mirrors a wall of which an oblique photo shows only a thin line in another colour', async () => {
+    const model = await textureScene([[0.16, 0.05, 0.37], LEFT], ([, y], normal) =>
+      normal[0] > 0.9 && Math.abs(y - 0.05) < 0.0015 ? BLUE : RED
     );
 
     expect(readTexture(model, [0.05, 0.05, 0])).toEqual(RED);

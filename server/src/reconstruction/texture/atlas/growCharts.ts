@@ -1,6 +1,6 @@
-import { transformVector } from '../../math/matrix.js';
 import { addScaledVector, scaleVector, subtractVectors } from '../../math/vector.js';
-import { computeBounds, transformMesh } from '../../mesh/triangleMesh.js';
+import { computeBounds, transformMesh, type TriangleMesh } from '../../mesh/triangleMesh.js';
+import { findMainAxis } from '../findMainAxis.js';
 import { assignSides, type Side, SIDES } from './assignSides.js';
 import { getNextCorner, getTriangle, type MeshTopology, NO_EDGE } from './meshTopology.js';
 
@@ -16,24 +16,27 @@ export interface Chart {
   triangles: number[];
 }
 
+/** Returns the mesh in cells from the centre of the grid. */
+function fitMeshToGrid(mesh: TriangleMesh): TriangleMesh {
+  const { min, max } = computeBounds(mesh.positions);
+  const extent = subtractVectors(max, min);
+  const center = addScaledVector(min, extent, 0.5);
+  const scale = GRID_RESOLUTION / Math.max(...extent);
+  return transformMesh(mesh, (point) => scaleVector(subtractVectors(point, center), scale));
+}
+
 /** The depths of the chart being grown, along its triangles' edges, where any overlap begins. */
 class DepthGrid {
   private readonly chartIds = new Int32Array(GRID_SIZE * GRID_SIZE).fill(-1);
   private readonly depths = new Float32Array(GRID_SIZE * GRID_SIZE);
-  /** x, y and depth per vertex, in cells from the centre of the grid. */
-  private readonly points: Float32Array;
+  /** The model's axes along the chart's x, y and depth. */
+  private readonly axes: number[];
 
   constructor(
-    private readonly mesh: MeshTopology,
+    private readonly mesh: TriangleMesh,
     { right, down, normal }: Side
   ) {
-    const { min, max } = computeBounds(mesh.positions);
-    const extent = subtractVectors(max, min);
-    const center = addScaledVector(min, extent, 0.5);
-    const scale = GRID_RESOLUTION / Math.max(...extent);
-    this.points = transformMesh(mesh, (point) =>
-      scaleVector(transformVector([right, down, normal], subtractVectors(point, center)), scale)
-    ).positions;
+    this.axes = [right, down, normal].map(findMainAxis);
   }
 
   addTriangle(triangle: number, chartId: number): void {
@@ -54,21 +57,23 @@ class DepthGrid {
   }
 
   private sampleEdges(triangle: number, visitSample: (cell: number, depth: number) => void): void {
-    const { points, mesh } = this;
+    const { positions, indices } = this.mesh;
+    const { axes } = this;
     for (let edge = 3 * triangle; edge < 3 * triangle + 3; edge++) {
-      const start = 3 * mesh.indices[edge];
-      const end = 3 * mesh.indices[getNextCorner(edge)];
-      const deltaX = points[end] - points[start];
-      const deltaY = points[end + 1] - points[start + 1];
+      const start = 3 * indices[edge];
+      const end = 3 * indices[getNextCorner(edge)];
+      const x = positions[start + axes[0]];
+      const y = positions[start + axes[1]];
+      const depth = positions[start + axes[2]];
+      const deltaX = positions[end + axes[0]] - x;
+      const deltaY = positions[end + axes[1]] - y;
+      const deltaDepth = positions[end + axes[2]] - depth;
       const stepCount = Math.ceil(Math.abs(deltaX) + Math.abs(deltaY));
       for (let step = 0; step < stepCount; step++) {
         const fraction = step / stepCount;
-        const column = Math.floor(points[start] + fraction * deltaX + GRID_SIZE / 2);
-        const row = Math.floor(points[start + 1] + fraction * deltaY + GRID_SIZE / 2);
-        visitSample(
-          row * GRID_SIZE + column,
-          points[start + 2] + fraction * (points[end + 2] - points[start + 2])
-        );
+        const column = Math.floor(x + fraction * deltaX + GRID_SIZE / 2);
+        const row = Math.floor(y + fraction * deltaY + GRID_SIZE / 2);
+        visitSample(row * GRID_SIZE + column, depth + fraction * deltaDepth);
       }
     }
   }
@@ -77,7 +82,8 @@ class DepthGrid {
 /** Partitions the mesh into charts by flood fill over triangles of one side. */
 export function growCharts(mesh: MeshTopology): Chart[] {
   const sides = assignSides(mesh);
-  const grids = SIDES.map((side) => new DepthGrid(mesh, side));
+  const gridMesh = fitMeshToGrid(mesh);
+  const grids = SIDES.map((side) => new DepthGrid(gridMesh, side));
   const isAssigned = new Uint8Array(sides.length);
   const charts: Chart[] = [];
   for (let seed = 0; seed < sides.length; seed++) {

@@ -11,9 +11,9 @@ export interface Footprint {
 /** Returns the index offset in the grid of each occupied cell from the footprint's origin. */
 function listCellOffsets({ width, cells }: Footprint, gridSize: number): number[] {
   const offsets: number[] = [];
-  cells.forEach((isOccupied, cell) => {
-    if (isOccupied) offsets.push(Math.floor(cell / width) * gridSize + (cell % width));
-  });
+  for (let cell = 0; cell < cells.length; cell++) {
+    if (cells[cell]) offsets.push(Math.floor(cell / width) * gridSize + (cell % width));
+  }
   return offsets;
 }
 

@@ -1,11 +1,15 @@
 import { ATLAS_GRID_SIZE } from '../atlas/atlasGrid.js';
+import { REFLECTION_SIZE } from '../color/reflection.js';
 import { NO_SURFEL, type Surfels } from '../surfels/createSurfels.js';
 
-/** Indices for `CellBlend.getValue`. Gain and displacement have 3 components, premultiplied by weight. */
+/** Indices for `CellBlend.getValue`. The values of gain and reflection are premultiplied by weight. */
 export const WEIGHT = 0;
 export const GAIN = 1;
-export const DISPLACEMENT = 4;
-const VALUE_COUNT = 7;
+export const REFLECTION = 4;
+const VALUE_COUNT = REFLECTION + REFLECTION_SIZE;
+
+/** The cells of a 3 x 3 neighbourhood: the centre, the edges, the corners. */
+const NEIGHBORHOOD_ORDER = [4, 1, 3, 5, 7, 0, 2, 6, 8];
 
 export interface SurfelAttributes {
   labels: Uint8Array;
@@ -13,6 +17,8 @@ export interface SurfelAttributes {
   gains: Float32Array;
   /** x, y, z in metres, added to a position before it is projected into the layer. */
   displacements: Float32Array;
+  /** The reflection to remove from the colour of the surfel's layer. */
+  reflections: Float32Array;
 }
 
 /**
@@ -34,26 +40,29 @@ export class CellBlend {
     private readonly cellSize: number
   ) {}
 
-  /** Returns the labels that have weight in `cell`. */
+  /** Returns for each label that has weight in `cell` its surfel that is nearest to the cell. */
   selectCell(cell: number): number[] {
     const { cellSurfels, charts } = this.surfels;
-    const labels: number[] = [];
-    for (let index = 0; index < 9; index++) {
+    const { labels } = this.attributes;
+    const foundLabels: number[] = [];
+    const nearestSurfels: number[] = [];
+    for (const index of NEIGHBORHOOD_ORDER) {
       const column = (cell % ATLAS_GRID_SIZE) + (index % 3) - 1;
       const row = Math.floor(cell / ATLAS_GRID_SIZE) + Math.floor(index / 3) - 1;
       const isInGrid = Math.min(column, row) >= 0 && Math.max(column, row) < ATLAS_GRID_SIZE;
       const surfel = isInGrid ? cellSurfels[row * ATLAS_GRID_SIZE + column] : NO_SURFEL;
       const isInChart = surfel !== NO_SURFEL && charts[surfel] === charts[cellSurfels[cell]];
       this.neighborhood[index] = isInChart ? surfel : NO_SURFEL;
-      if (isInChart && !labels.includes(this.attributes.labels[surfel]))
-        labels.push(this.attributes.labels[surfel]);
+      if (!isInChart || foundLabels.includes(labels[surfel])) continue;
+      foundLabels.push(labels[surfel]);
+      nearestSurfels.push(surfel);
     }
-    return labels;
+    return nearestSurfels;
   }
 
   selectLabel(label: number): void {
     const { corners, neighborhood } = this;
-    const { labels, gains, displacements } = this.attributes;
+    const { labels, gains, reflections } = this.attributes;
     corners.fill(0);
     for (let corner = 0; corner < 4; corner++) {
       const start = corner * VALUE_COUNT;
@@ -62,9 +71,12 @@ export class CellBlend {
           neighborhood[3 * ((corner >> 1) + (quadrant >> 1)) + (corner & 1) + (quadrant & 1)];
         if (surfel === NO_SURFEL || labels[surfel] !== label) continue;
         corners[start + WEIGHT]++;
-        for (let component = 0; component < 3; component++) {
-          corners[start + GAIN + component] += gains[3 * surfel + component];
-          corners[start + DISPLACEMENT + component] += displacements[3 * surfel + component];
+        for (let channel = 0; channel < 3; channel++) {
+          corners[start + GAIN + channel] += gains[3 * surfel + channel];
+        }
+        if (reflections[REFLECTION_SIZE * surfel] === 0) continue;
+        for (let offset = 0; offset < REFLECTION_SIZE; offset++) {
+          corners[start + REFLECTION + offset] += reflections[REFLECTION_SIZE * surfel + offset];
         }
       }
     }

@@ -40,6 +40,7 @@ export async function bakeBaseColor(
       map.labels[Math.floor(index / 3)] === HIDDEN ? fill.colors[index] : gain
     ),
     displacements: map.displacements,
+    reflections: map.reflections,
   };
   const baseColor = bakeLayers(target, attributes, layers);
   drawBrickJoints(baseColor, target, map.labels);

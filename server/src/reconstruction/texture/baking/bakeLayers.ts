@@ -8,9 +8,10 @@ import {
 } from '../../rendering/rasterizeMesh.js';
 import { getCellSize, getFirstTexel } from '../atlas/atlasGrid.js';
 import type { Atlas } from '../atlas/createAtlas.js';
+import { REFLECTION_SIZE, removeReflection } from '../color/reflection.js';
 import { NO_SURFEL } from '../surfels/createSurfels.js';
 import type { Surface } from '../surfels/sampleSurface.js';
-import { CellBlend, DISPLACEMENT, GAIN, type SurfelAttributes, WEIGHT } from './CellBlend.js';
+import { CellBlend, GAIN, REFLECTION, type SurfelAttributes, WEIGHT } from './CellBlend.js';
 
 /** A 3-channel image and the projection from the model frame to its pixels. */
 export interface Layer {
@@ -28,21 +29,46 @@ export interface BakeTarget {
 const point = new Float32Array(3);
 const uv = new Float32Array(2);
 const color = new Float32Array(3);
+const reflection = new Float32Array(REFLECTION_SIZE);
+const uvProjection = new Float64Array(12);
 
-/** Writes to `color` what `layer` shows at `point`, displaced as `blend` gives for `column`. */
-function sampleLayer({ pixels, projection }: Layer, blend: CellBlend, column: number): void {
-  const inverseWeight = 1 / blend.getValue(WEIGHT, column);
-  const x = point[0] + blend.getValue(DISPLACEMENT, column) * inverseWeight;
-  const y = point[1] + blend.getValue(DISPLACEMENT + 1, column) * inverseWeight;
-  const z = point[2] + blend.getValue(DISPLACEMENT + 2, column) * inverseWeight;
-  const depth = projection[8] * x + projection[9] * y + projection[10] * z + projection[11];
+/** Writes to `uvProjection` the projection to the uv of `layer` with the displacement of `surfel`. */
+function selectLayer(
+  { pixels, projection }: Layer,
+  displacements: Float32Array,
+  surfel: number
+): void {
+  const sides = [pixels.width, pixels.height, 1];
+  for (let row = 0; row < 3; row++) {
+    let translation = projection[4 * row + 3];
+    for (let axis = 0; axis < 3; axis++) {
+      uvProjection[4 * row + axis] = projection[4 * row + axis] / sides[row];
+      translation += projection[4 * row + axis] * displacements[3 * surfel + axis];
+    }
+    uvProjection[4 * row + 3] = translation / sides[row];
+  }
+}
+
+/** Writes to `color` what the selected layer's `pixels` show at `point`. */
+function sampleLayer(pixels: ByteRaster): void {
+  const x = point[0];
+  const y = point[1];
+  const z = point[2];
+  const scale =
+    1 / (uvProjection[8] * x + uvProjection[9] * y + uvProjection[10] * z + uvProjection[11]);
   uv[0] =
-    (projection[0] * x + projection[1] * y + projection[2] * z + projection[3]) /
-    (depth * pixels.width);
+    (uvProjection[0] * x + uvProjection[1] * y + uvProjection[2] * z + uvProjection[3]) * scale;
   uv[1] =
-    (projection[4] * x + projection[5] * y + projection[6] * z + projection[7]) /
-    (depth * pixels.height);
+    (uvProjection[4] * x + uvProjection[5] * y + uvProjection[6] * z + uvProjection[7]) * scale;
   sampleColor(pixels, uv, color);
+}
+
+function removeBlendedReflection(blend: CellBlend, column: number): void {
+  const inverseWeight = 1 / blend.getValue(WEIGHT, column);
+  for (let offset = 0; offset < REFLECTION_SIZE; offset++) {
+    reflection[offset] = blend.getValue(REFLECTION + offset, column) * inverseWeight;
+  }
+  removeReflection(color, reflection, 0);
 }
 
 /** Adds the selected label's weighted red, green, blue and weight to `sums` for each texel of a cell. */
@@ -62,7 +88,8 @@ function accumulateLayer(
       if (texels.triangles[texel] === NO_TRIANGLE) continue;
       if (layer) {
         interpolateAttribute(texels, texel, atlas.indices, atlas.positions, point);
-        sampleLayer(layer, blend, column);
+        sampleLayer(layer.pixels);
+        if (blend.getValue(REFLECTION, column) > 0) removeBlendedReflection(blend, column);
       }
       // Cubing the weight narrows the band in which two photos overlap and could ghost.
       const weight = blend.getValue(WEIGHT, column);
@@ -114,9 +141,12 @@ export function bakeLayers(
     if (surfel === NO_SURFEL) return;
     const firstTexel = getFirstTexel(cell, size);
     sums.fill(0);
-    for (const label of blend.selectCell(cell)) {
+    for (const nearestSurfel of blend.selectCell(cell)) {
+      const label = attributes.labels[nearestSurfel];
+      const layer = layers.at(label);
       blend.selectLabel(label);
-      accumulateLayer(target, firstTexel, blend, layers.at(label), sums);
+      if (layer) selectLayer(layer, attributes.displacements, nearestSurfel);
+      accumulateLayer(target, firstTexel, blend, layer, sums);
     }
     writeCell(sums, firstTexel, size, output);
   });

@@ -1,7 +1,7 @@
 import type { CalibratedPhoto, CropMaps } from '../../buildGeometry.js';
-import { transformProjection } from '../../math/projection.js';
 import type { ByteRaster } from '../../raster/raster.js';
 import { interpolateAttribute, NO_TRIANGLE } from '../../rendering/rasterizeMesh.js';
+import { getMapProjection } from '../getMapProjection.js';
 import { type MirrorPlane, mirrorProjection } from '../sources/mirrorPlane.js';
 import { HIDDEN, type SourceMap } from '../sources/sourceMap.js';
 import { bakeLayers, type BakeTarget, type Layer } from './bakeLayers.js';
@@ -18,16 +18,12 @@ const MIN_OUTWARD_COMPONENT = 0.8;
 const GROOVE_SLOPE = 3.5;
 
 /** Encodes a photo's predicted normals in the model frame. */
-function createNormalLayer(
-  { normal, projection }: CropMaps,
-  mirrorPlane: MirrorPlane | null
-): Layer {
+function createNormalLayer(crop: CropMaps, mirrorPlane: MirrorPlane | null): Layer {
+  const { normal } = crop;
   const encoded = normal.data.map(
     (value, index) => ZERO_BYTE * (1 + (index % 3 === mirrorPlane?.axis ? -value : value))
   );
-  // Crop coordinates span -1..1, so a pixel coordinate is (coordinate + 1) * size / 2.
-  const halfSize = [normal.width / 2, normal.height / 2] as const;
-  const pixelProjection = transformProjection(projection, halfSize, halfSize);
+  const pixelProjection = getMapProjection(crop, normal);
   return {
     pixels: { ...normal, data: new Uint8Array(encoded) },
     projection: mirrorPlane ? mirrorProjection(mirrorPlane, pixelProjection) : pixelProjection,
@@ -86,7 +82,11 @@ export async function bakeNormalMap(
   const gains = map.colors.map((_, index) =>
     map.labels[Math.floor(index / 3)] === HIDDEN ? ZERO_BYTE : 1
   );
-  const normalMap = bakeLayers(target, { ...map, gains }, layers);
+  const normalMap = bakeLayers(
+    target,
+    { ...map, gains, reflections: new Float32Array(map.reflections.length) },
+    layers
+  );
   convertToTangentSpace(normalMap, target, grooveDepths);
   fillGutters(normalMap, target.texels);
   return normalMap;

@@ -2,22 +2,15 @@ import { clampValue } from '../../math/scalar.js';
 import type { ByteRaster } from '../../raster/raster.js';
 import { type Fragments, NO_TRIANGLE } from '../../rendering/rasterizeMesh.js';
 
-/** Pixels further than this from every valid one keep their colour. */
-const MAX_DISTANCE = 255;
+/** Gutter texels further than this from every chart stay black. */
+const MAX_GUTTER_DISTANCE = 255;
 
 /**
- * Gives each pixel of a 3-channel image the colour of the nearest valid pixel, in place.
- * It is a two-pass city-block distance transform.
+ * Gives each pixel of a 3-channel image the colour of the nearest valid pixel, by a two-pass city-block
+ * distance transform. `distances` is 0 for a valid pixel, and for the others the distance beyond which
+ * they keep their colour. It changes both arguments in place.
  */
-export function extendPixels(
-  image: ByteRaster,
-  isValid: Uint8Array,
-  maxDistance = MAX_DISTANCE
-): void {
-  const distances = new Uint8Array(isValid.length);
-  for (let pixel = 0; pixel < distances.length; pixel++) {
-    distances[pixel] = isValid[pixel] ? 0 : maxDistance;
-  }
+export function extendPixels(image: ByteRaster, distances: Uint8Array): void {
   for (let row = 0; row < image.height; row++) extendRow(image, distances, row, 1);
   for (let row = image.height - 1; row >= 0; row--) extendRow(image, distances, row, -1);
 }
@@ -49,9 +42,9 @@ export function fillGutters(
   texture: ByteRaster,
   { triangles }: Pick<Fragments, 'triangles'>
 ): void {
-  const isInChart = new Uint8Array(triangles.length);
+  const distances = new Uint8Array(triangles.length);
   for (let texel = 0; texel < triangles.length; texel++) {
-    if (triangles[texel] !== NO_TRIANGLE) isInChart[texel] = 1;
+    if (triangles[texel] === NO_TRIANGLE) distances[texel] = MAX_GUTTER_DISTANCE;
   }
-  extendPixels(texture, isInChart);
+  extendPixels(texture, distances);
 }

@@ -2,9 +2,11 @@ import type { CropMaps } from '../../buildGeometry.js';
 import { type Matrix3, multiplyMatrices, transposeMatrix } from '../../math/matrix.js';
 import { type Projection, transformProjection } from '../../math/projection.js';
 import { clampValue } from '../../math/scalar.js';
-import { crossVectors, readVector } from '../../math/vector.js';
+import { crossVectors, dotVectors, readVector, type Vector3 } from '../../math/vector.js';
+import type { FloatRaster } from '../../raster/raster.js';
 import { applyHomography } from '../../views/cropCamera.js';
 import { getOutline } from '../../views/mask.js';
+import { getMapProjection } from '../getMapProjection.js';
 import type { Layer } from './bakeLayers.js';
 import { extendPixels } from './extendPixels.js';
 
@@ -26,20 +28,26 @@ function createHomography(source: Projection, target: Projection): Matrix3 {
   return multiplyMatrices(dropTranslation(target), adjugate);
 }
 
-function markBuildPixels({ pixels, projection }: Layer, crop: CropMaps): Uint8Array {
-  const [toU, toV, toDepth] = createHomography(projection, crop.projection);
-  const maskSize = crop.mask.width;
-  const isBuild = new Uint8Array(pixels.width * pixels.height);
-  for (let y = 0.5, pixel = 0; y < pixels.height; y++) {
-    for (let x = 0.5; x < pixels.width; x++, pixel++) {
-      const scale = maskSize / 2 / (toDepth[0] * x + toDepth[1] * y + toDepth[2]);
-      const column = Math.floor((toU[0] * x + toU[1] * y + toU[2]) * scale + maskSize / 2);
-      const row = Math.floor((toV[0] * x + toV[1] * y + toV[2]) * scale + maskSize / 2);
-      if (column < 0 || row < 0 || column >= maskSize || row >= maskSize) continue;
-      if (crop.mask.data[row * maskSize + column] > MIN_MASK_PROBABILITY) isBuild[pixel] = 1;
-    }
+/** Sets the element of `distances` to 0 for each pixel of a photo's `row` that shows the build. */
+function markBuildPixels(
+  [toU, toV, toDepth]: Matrix3,
+  { width, height, data }: FloatRaster,
+  row: number,
+  distances: Uint8Array
+): void {
+  const firstPixel: Vector3 = [0.5, row + 0.5, 1];
+  let u = dotVectors(toU, firstPixel);
+  let v = dotVectors(toV, firstPixel);
+  let depth = dotVectors(toDepth, firstPixel);
+  for (let column = 0; column < distances.length; column++) {
+    const x = u / depth;
+    const y = v / depth;
+    const isInMask = x >= 0 && y >= 0 && x < width && y < height;
+    if (isInMask && data[(y | 0) * width + (x | 0)] > MIN_MASK_PROBABILITY) distances[column] = 0;
+    u += toU[0];
+    v += toV[0];
+    depth += toDepth[0];
   }
-  return isBuild;
 }
 
 /** Returns the part of the photo that shows the build and the EXTENSION_PIXELS around it. */
@@ -66,6 +74,17 @@ function cropToBuild({ pixels, projection }: Layer, crop: CropMaps): Layer {
 /** Returns the build's part of the photo, with the table replaced by the build's nearest colours. */
 export function removeBackground(photo: Layer, crop: CropMaps): Layer {
   const layer = cropToBuild(photo, crop);
-  extendPixels(layer.pixels, markBuildPixels(layer, crop), EXTENSION_PIXELS);
+  const { width, height } = layer.pixels;
+  const photoToMask = createHomography(layer.projection, getMapProjection(crop, crop.mask));
+  const distances = new Uint8Array(width * height).fill(EXTENSION_PIXELS);
+  for (let row = 0; row < height; row++) {
+    markBuildPixels(
+      photoToMask,
+      crop.mask,
+      row,
+      distances.subarray(row * width, (row + 1) * width)
+    );
+  }
+  extendPixels(layer.pixels, distances);
   return layer;
 }

@@ -10,23 +10,42 @@ const TARGET_HIGHLIGHT = 232;
 const MAX_EXPOSURE_GAIN = 1.28;
 /** White and grey bricks under room light are less saturated than this; tan bricks are more. */
 const MAX_NEUTRAL_SATURATION = 0.22;
+/** White bricks under a warm lamp that the camera has not corrected for are less saturated than this. */
+const MAX_LAMP_SATURATION = 0.36;
+/** Hues from 0 for red to 1 for yellow. Tan bricks are yellower than a lamp, and pink ones redder. */
+const MIN_LAMP_HUE = 0.3;
+const MAX_LAMP_HUE = 0.58;
+/** Lamp colours count as white if they outnumber the neutral ones by this factor, unlike a figure's skin. */
+const MIN_LAMP_PER_NEUTRAL_COLOR = 4;
 const MIN_NEUTRAL_BRIGHTNESS = 100;
 /** With this fraction of neutral surfels or more, the cast is reduced by `MAX_CAST_REDUCTION`. */
 const FULL_EVIDENCE_FRACTION = 0.08;
-const MAX_CAST_REDUCTION = 0.7;
+const MAX_CAST_REDUCTION = 0.8;
 
 function getBrightness(color: Vector3): number {
   return Math.max(color[0], color[1], color[2]);
 }
 
-function isNeutral(color: Vector3): boolean {
+function isPale(color: Vector3, maxSaturation: number): boolean {
   const brightness = getBrightness(color);
   const saturation = 1 - Math.min(color[0], color[1], color[2]) / brightness;
-  return brightness > MIN_NEUTRAL_BRIGHTNESS && saturation < MAX_NEUTRAL_SATURATION;
+  return brightness > MIN_NEUTRAL_BRIGHTNESS && saturation < maxSaturation;
+}
+
+function isLampColor(color: Vector3): boolean {
+  const hue = (color[1] - color[2]) / Math.max(color[0] - color[2], 1);
+  return hue > MIN_LAMP_HUE && hue < MAX_LAMP_HUE && isPale(color, MAX_LAMP_SATURATION);
+}
+
+/** Returns those of `colors` that are probably white or grey bricks. */
+function listNeutralColors(colors: Vector3[]): Vector3[] {
+  const neutrals = colors.filter((color) => isPale(color, MAX_NEUTRAL_SATURATION));
+  const lampColors = colors.filter(isLampColor);
+  return lampColors.length > MIN_LAMP_PER_NEUTRAL_COLOR * neutrals.length ? lampColors : neutrals;
 }
 
 function computeWhiteBalance(colors: Vector3[]): Vector3 {
-  const neutrals = colors.filter(isNeutral);
+  const neutrals = listNeutralColors(colors);
   if (neutrals.length === 0) return [1, 1, 1];
   const cast = computeMedianVector(
     neutrals.map((color) => scaleVector(color, 3 / (color[0] + color[1] + color[2])))
@@ -41,9 +60,13 @@ function computeWhiteBalance(colors: Vector3[]): Vector3 {
  * own sRGB `colors`. A camera exposes for the whole scene, which is mostly table.
  */
 export function balanceLight(colors: Vector3[]): Vector3 {
-  const [highlight] = computeQuantiles(colors.map(getBrightness), [HIGHLIGHT_QUANTILE]);
+  const [red, green, blue] = computeWhiteBalance(colors);
+  const [highlight] = computeQuantiles(
+    colors.map((color) => Math.max(red * color[0], green * color[1], blue * color[2])),
+    [HIGHLIGHT_QUANTILE]
+  );
   return scaleVector(
-    computeWhiteBalance(colors),
+    [red, green, blue],
     clampValue(TARGET_HIGHLIGHT / highlight, 1, MAX_EXPOSURE_GAIN)
   );
 }

@@ -1,8 +1,8 @@
-import { readVector, type Vector3, writeVector } from '../../math/vector.js';
+import { writeVector } from '../../math/vector.js';
 import type { Observation } from '../sources/observeSurfels.js';
 import { HIDDEN, type SourceMap } from '../sources/sourceMap.js';
-import type { SurfelGraph } from '../surfels/surfelGraph.js';
-import { balanceLight } from './balanceLight.js';
+import type { Surface } from '../surfels/sampleSurface.js';
+import { balanceFaces } from './balanceFaces.js';
 import { equalizePhotos } from './equalizePhotos.js';
 import { levelSeams } from './levelSeams.js';
 
@@ -13,32 +13,28 @@ export interface ColorCorrection {
   colors: Float32Array;
 }
 
-function listVisibleColors(labels: Uint8Array, colors: Float32Array): Vector3[] {
-  const visibleColors: Vector3[] = [];
-  labels.forEach((label, surfel) => {
-    if (label !== HIDDEN) visibleColors.push(readVector(colors, surfel));
-  });
-  return visibleColors;
+function multiplyValues(first: Float32Array, second: Float32Array): Float32Array {
+  const products = new Float32Array(first.length);
+  for (let index = 0; index < products.length; index++)
+    products[index] = first[index] * second[index];
+  return products;
 }
 
-/** Corrects the light between photos, then along seams, then of the whole build. */
+/** Corrects the light between photos, then along seams, then on the tops and the walls. */
 export function correctColors(
-  graph: SurfelGraph,
-  map: SourceMap,
+  { graph, normals }: Surface,
+  { sources, labels, colors }: SourceMap,
   observations: Observation[]
 ): ColorCorrection {
-  const applyGains = (gains: Float32Array): Float32Array =>
-    map.colors.map((value, index) => value * gains[index]);
-
   const photoGains = equalizePhotos(observations);
-  const equalizingGains = new Float32Array(map.colors.length);
-  map.labels.forEach((label, surfel) => {
+  const equalizingGains = new Float32Array(colors.length);
+  labels.forEach((label, surfel) => {
     if (label !== HIDDEN)
-      writeVector(equalizingGains, surfel, photoGains[map.sources[label].photoIndex]);
+      writeVector(equalizingGains, surfel, photoGains[sources[label].photoIndex]);
   });
-  const seamGains = levelSeams(graph, map.labels, applyGains(equalizingGains));
-  const levelingGains = equalizingGains.map((gain, index) => gain * seamGains[index]);
-  const buildGain = balanceLight(listVisibleColors(map.labels, applyGains(levelingGains)));
-  const gains = levelingGains.map((gain, index) => gain * buildGain[index % 3]);
-  return { gains, colors: applyGains(gains) };
+  const seamGains = levelSeams(graph, labels, multiplyValues(colors, equalizingGains));
+  const levelingGains = multiplyValues(equalizingGains, seamGains);
+  const faceGains = balanceFaces(normals, labels, multiplyValues(colors, levelingGains));
+  const gains = multiplyValues(levelingGains, faceGains);
+  return { gains, colors: multiplyValues(colors, gains) };
 }

@@ -1,64 +1,81 @@
 import { sumValues } from '../../math/statistics.js';
-import { normalizeVector, readVector, subtractVectors } from '../../math/vector.js';
 import { NO_PALETTE_ENTRY } from '../color/findPalette.js';
 import { HIDDEN } from '../sources/sourceMap.js';
-import { extendValues } from '../surfels/extendValues.js';
 import type { Surface } from '../surfels/sampleSurface.js';
 import { selectLabels } from '../surfels/selectLabels.js';
-import { mapLinks, smoothValues } from '../surfels/surfelGraph.js';
+import { smoothValues } from '../surfels/surfelGraph.js';
+import { getCourse } from './brickPattern.js';
+import { findSegments, NO_SEGMENT } from './findSegments.js';
 
-/** Widens each vote, so that a thin rim does not decide the colour of the face beyond it. */
+/** Carries votes into the hidden areas, from further than the thin rim beside them. */
 const VOTE_SMOOTHING_PASS_COUNT = 3;
-/** A hidden face more likely has one of the build's main colours than an accent colour. */
-const FREQUENCY_EXPONENT = 0.25;
-/** Relative to a horizontal link. Bricks lie in courses, so colours mostly continue sideways. */
-const VERTICAL_LINK_WEIGHT = 0.15;
-/** Weak against the seam costs, so that borders come out short and straight or follow creases. */
-const HIDDEN_VOTE_WEIGHT = 0.18;
+/** Votes per surfel, in the unit of the seam costs. */
+const VISIBLE_VOTE_WEIGHT = 6;
 /** For a surfel that a photo shows too obliquely to paint it. */
-const GRAZING_VOTE_WEIGHT = 1;
-const VISIBLE_VOTE_WEIGHT = 30;
+const GRAZING_VOTE_WEIGHT = 1.5;
+/** The votes that each hidden surfel takes from the walls in its course, and from the whole build. */
+const COURSE_VOTE_WEIGHT = 0.4;
+const BUILD_VOTE_WEIGHT = 0.25;
+/** In surfels. A course with less visible wall than this has fewer votes. */
+const MIN_WALL_AREA = 30;
+/** Of `selectLabels`. The segments are few, and a colour must spread over many charts. */
+const SWEEP_COUNT = 20;
 
-function weighLinks({ graph, positions, seamCosts }: Surface): Float32Array {
-  return mapLinks(graph, (surfel, neighbor, link) => {
-    const direction = normalizeVector(
-      subtractVectors(readVector(positions, surfel), readVector(positions, neighbor))
-    );
-    return seamCosts[link] * (1 - (1 - VERTICAL_LINK_WEIGHT) * Math.abs(direction[1]));
+/** Returns per brick course and palette entry the votes for a hidden surfel in that course. */
+function countCourseVotes(
+  { count, positions, normals, modelSize }: Surface,
+  labels: Uint8Array,
+  knownEntries: Uint8Array,
+  entryCount: number
+): Float32Array[] {
+  const wallAreas = Array.from(
+    { length: getCourse(modelSize) + 2 },
+    () => new Float32Array(entryCount)
+  );
+  const buildAreas = new Float32Array(entryCount);
+  for (let surfel = 0; surfel < count; surfel++) {
+    const entry = knownEntries[surfel];
+    if (entry === NO_PALETTE_ENTRY || labels[surfel] === HIDDEN) continue;
+    wallAreas[getCourse(positions[3 * surfel + 1])][entry] += 1 - Math.abs(normals[3 * surfel + 1]);
+    buildAreas[entry]++;
+  }
+  const buildWeight = BUILD_VOTE_WEIGHT / Math.max(sumValues(buildAreas), 1);
+  return wallAreas.map((areas) => {
+    const wallWeight = COURSE_VOTE_WEIGHT / Math.max(sumValues(areas), MIN_WALL_AREA);
+    return areas.map((area, entry) => wallWeight * area + buildWeight * buildAreas[entry]);
   });
 }
 
-/** Returns a palette entry for every surfel: a few clean areas that continue `knownEntries`. */
+/**
+ * Returns `knownEntries` with a palette entry for every hidden surfel. Each segment takes the entry
+ * that is most frequent around it and in its brick course.
+ */
 export function continueColors(
   surface: Surface,
   labels: Uint8Array,
   knownEntries: Uint8Array,
   entryCount: number
 ): Uint8Array {
-  const { graph, count } = surface;
-  const isKnown = knownEntries.map((entry) => Number(entry !== NO_PALETTE_ENTRY));
-  const ownVotes = new Float32Array(count * entryCount);
-  const knownCount = sumValues(isKnown);
-  const entryVotes = Array.from({ length: entryCount }, (_, entry) => {
-    const frequency = knownEntries.filter((known) => known === entry).length / knownCount;
-    return frequency ** FREQUENCY_EXPONENT;
-  });
+  const ownVotes = new Float32Array(surface.count * entryCount);
   knownEntries.forEach((entry, surfel) => {
-    if (isKnown[surfel]) ownVotes[surfel * entryCount + entry] = entryVotes[entry];
+    if (entry === NO_PALETTE_ENTRY) return;
+    const weight = labels[surfel] === HIDDEN ? GRAZING_VOTE_WEIGHT : VISIBLE_VOTE_WEIGHT;
+    ownVotes[surfel * entryCount + entry] = weight;
   });
-  const linkWeights = weighLinks(surface);
-  const votes = extendValues(
-    graph,
-    smoothValues(graph, ownVotes, VOTE_SMOOTHING_PASS_COUNT),
-    isKnown,
-    linkWeights
-  );
-  const voteWeights = new Float32Array(isKnown).map((known, surfel) => {
-    if (!known) return HIDDEN_VOTE_WEIGHT;
-    return labels[surfel] === HIDDEN ? GRAZING_VOTE_WEIGHT : VISIBLE_VOTE_WEIGHT;
+  const votes = smoothValues(surface.graph, ownVotes, VOTE_SMOOTHING_PASS_COUNT);
+  const courseVotes = countCourseVotes(surface, labels, knownEntries, entryCount);
+
+  const { count, surfelSegments, graph, seamCosts } = findSegments(surface, labels);
+  const costs = Array.from({ length: entryCount }, () => new Float32Array(count));
+  surfelSegments.forEach((segment, surfel) => {
+    if (segment === NO_SEGMENT) return;
+    const priorVotes = courseVotes[getCourse(surface.positions[3 * surfel + 1])];
+    for (let entry = 0; entry < entryCount; entry++) {
+      costs[entry][segment] -= votes[surfel * entryCount + entry] + priorVotes[entry];
+    }
   });
-  const costs = Array.from({ length: entryCount }, (_, entry) =>
-    voteWeights.map((weight, surfel) => -weight * votes[surfel * entryCount + entry])
+  const segmentEntries = selectLabels(graph, costs, seamCosts, SWEEP_COUNT);
+  return knownEntries.map((entry, surfel) =>
+    labels[surfel] === HIDDEN ? segmentEntries[surfelSegments[surfel]] : entry
   );
-  return selectLabels(graph, costs, linkWeights);
 }

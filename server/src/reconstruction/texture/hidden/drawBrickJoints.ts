@@ -4,10 +4,11 @@ import type { ByteRaster } from '../../raster/raster.js';
 import { interpolateAttribute, NO_TRIANGLE } from '../../rendering/rasterizeMesh.js';
 import { getCellSize, getFirstTexel } from '../atlas/atlasGrid.js';
 import type { BakeTarget } from '../baking/bakeLayers.js';
+import { findMainAxis } from '../findMainAxis.js';
 import { HIDDEN } from '../sources/sourceMap.js';
 import { NO_SURFEL } from '../surfels/createSurfels.js';
 import { smoothValues } from '../surfels/surfelGraph.js';
-import { findMainAxis, locateBrick } from './brickPattern.js';
+import { measureJointDistance } from './brickPattern.js';
 
 const JOINT_HALF_WIDTH_TEXELS = 1.5;
 const JOINT_DARKENING = 0.3;
@@ -15,8 +16,8 @@ const JOINT_DARKENING = 0.3;
 const FADE_PASS_COUNT = 5;
 
 /** Returns 1 for a flat wall or top, falling to 0 for a slope, a curve or an underside. */
-function measureSquareness([x, y, z]: Vector3): number {
-  return computeRamp(Math.max(Math.abs(x), y, Math.abs(z)), 0.85, 0.95);
+function measureAxisAlignment([x, y, z]: Vector3): number {
+  return computeRamp(Math.max(Math.abs(x), y, Math.abs(z)), 0.96, 0.99);
 }
 
 /** Draws faint joints on large hidden walls and tops, in place, so that they read as bricks. */
@@ -35,15 +36,17 @@ export function drawBrickJoints(
     const normal = readVector(surface.normals, surfel);
     const axis = findMainAxis(normal);
     const darkening =
-      JOINT_DARKENING * computeRamp(hiddenFractions[surfel], 0.6, 0.85) * measureSquareness(normal);
+      JOINT_DARKENING *
+      computeRamp(hiddenFractions[surfel], 0.6, 0.85) *
+      measureAxisAlignment(normal) *
+      surface.flatness[surfel];
     if (darkening === 0) return;
     const firstTexel = getFirstTexel(cell, texels.size);
     for (let index = 0; index < cellSize * cellSize; index++) {
       const texel = firstTexel + Math.floor(index / cellSize) * texels.size + (index % cellSize);
       if (texels.triangles[texel] === NO_TRIANGLE) continue;
       interpolateAttribute(texels, texel, atlas.indices, atlas.positions, point);
-      const factor =
-        1 - darkening * computeRamp(locateBrick(point, axis).jointDistance, halfWidth, 0);
+      const factor = 1 - darkening * computeRamp(measureJointDistance(point, axis), halfWidth, 0);
       for (let channel = 0; channel < 3; channel++) data[3 * texel + channel] *= factor;
     }
   });

@@ -7,14 +7,15 @@ import {
   writeVector,
 } from '../../math/vector.js';
 import { measureLightStep } from '../color/measureLightStep.js';
+import { copyReflection } from '../color/reflection.js';
 import { NO_SURFEL } from '../surfels/createSurfels.js';
 import type { Surface } from '../surfels/sampleSurface.js';
 import { selectLabels } from '../surfels/selectLabels.js';
-import { smoothValues } from '../surfels/surfelGraph.js';
+import { smoothValues, type SurfelGraph } from '../surfels/surfelGraph.js';
 import { type Counterparts, findCounterparts } from './findCounterparts.js';
 import type { Symmetry } from './findSymmetries.js';
 import { type MirrorPlane, mirrorPoint } from './mirrorPlane.js';
-import { convertScoreToCost, MIN_SCORE } from './selectPhotos.js';
+import { convertScoresToCosts, MIN_SCORE } from './selectPhotos.js';
 import { HIDDEN, type SourceMap } from './sourceMap.js';
 
 // Distances are fractions of the model's longest side.
@@ -22,18 +23,34 @@ import { HIDDEN, type SourceMap } from './sourceMap.js';
 const EXACT_MATCH_DISTANCE = 0.015;
 const MAX_MATCH_DISTANCE = 0.035;
 /** A mirror image is a guess, so at best it competes with a photo of this score. */
-const MAX_MIRROR_SCORE = 0.29;
+const MAX_MIRROR_SCORE = 0.4;
 const MIRROR_SCORE_FACTOR = 0.8;
 /** A surfel with a higher score keeps its photo even where that costs a seam. */
-const MAX_REPLACEABLE_SCORE = 0.45;
+const MAX_REPLACEABLE_SCORE = 0.55;
 /** Below `MIN_SCORE`, so that whatever is good enough on one side is mirrored to the other. */
 const HIDDEN_SCORE = MIRROR_SCORE_FACTOR * MIN_SCORE;
 /** A photo of this score or more is evidence of a surfel's true colour. */
 const MIN_EVIDENCE_SCORE = 0.17;
-/** Scores are smoothed, so that a narrow ledge is no evidence. */
-const EVIDENCE_SMOOTHING_PASS_COUNT = 4;
+/** Evidence counts where most of an area agrees, so that a ledge or a displaced edge does not. */
+const EVIDENCE_SMOOTHING_PASS_COUNT = 8;
+const MIN_CONTRADICTED_FRACTION = 0.5;
 /** Applies where that evidence differs: a symmetric shape need not have symmetric colours. */
 const CONTRADICTION_FACTOR = 0.15;
+
+/** Returns the fraction of the area around each surfel that a photo shows unlike its mirror image. */
+function measureContradiction(
+  graph: SurfelGraph,
+  { scores, colors }: SourceMap,
+  counterparts: Counterparts
+): Float32Array {
+  const isContradicted = new Float32Array(scores.length);
+  counterparts.surfels.forEach((counterpart, surfel) => {
+    if (counterpart === NO_SURFEL || scores[surfel] < MIN_EVIDENCE_SCORE) return;
+    const step = measureLightStep(readVector(colors, surfel), readVector(colors, counterpart));
+    isContradicted[surfel] = Number(step === null);
+  });
+  return smoothValues(graph, isContradicted, EVIDENCE_SMOOTHING_PASS_COUNT);
+}
 
 function scoreMirrorImages(
   { graph, positions, modelSize }: Surface,
@@ -41,8 +58,8 @@ function scoreMirrorImages(
   plane: MirrorPlane,
   counterparts: Counterparts
 ): Float32Array {
-  const smoothScores = smoothValues(graph, map.scores, EVIDENCE_SMOOTHING_PASS_COUNT);
-  return map.scores.map((ownScore, surfel) => {
+  const contradictions = measureContradiction(graph, map, counterparts);
+  return contradictions.map((contradiction, surfel) => {
     const counterpart = counterparts.surfels[surfel];
     if (counterpart === NO_SURFEL) return 0;
     const label = map.labels[counterpart];
@@ -61,10 +78,7 @@ function scoreMirrorImages(
       EXACT_MATCH_DISTANCE
     );
     const score = map.scores[counterpart];
-    const isContradicted =
-      Math.min(ownScore, smoothScores[surfel]) >= MIN_EVIDENCE_SCORE &&
-      !measureLightStep(readVector(map.colors, surfel), readVector(map.colors, counterpart));
-    const colorFactor = isContradicted ? CONTRADICTION_FACTOR : 1;
+    const colorFactor = contradiction > MIN_CONTRADICTED_FRACTION ? CONTRADICTION_FACTOR : 1;
     return (
       match *
       colorFactor *
@@ -84,7 +98,7 @@ export function mirrorSources(surface: Surface, map: SourceMap, symmetry: Symmet
   const ownScores = map.scores.map((score, surfel) =>
     map.labels[surfel] === HIDDEN ? HIDDEN_SCORE : score
   );
-  const costs = [ownScores, mirrorScores].map((scores) => scores.map(convertScoreToCost));
+  const costs = [ownScores, mirrorScores].map((scores) => convertScoresToCosts(scores));
 
   const mirrored = structuredClone(map);
   for (const source of map.sources) {
@@ -96,6 +110,7 @@ export function mirrorSources(surface: Surface, map: SourceMap, symmetry: Symmet
     mirrored.labels[surfel] = map.sources.length + map.labels[counterpart];
     mirrored.scores[surfel] = map.scores[counterpart];
     writeVector(mirrored.colors, surfel, readVector(map.colors, counterpart));
+    copyReflection(map.reflections, counterpart, mirrored.reflections, surfel);
     writeVector(mirrored.displacements, surfel, readVector(counterparts.displacements, surfel));
   });
   return mirrored;

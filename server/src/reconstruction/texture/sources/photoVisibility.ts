@@ -1,10 +1,11 @@
 import type { CalibratedPhoto } from '../../buildGeometry.js';
-import { projectPoint, transformProjection } from '../../math/projection.js';
+import { projectPoint } from '../../math/projection.js';
 import { computeRamp } from '../../math/scalar.js';
 import { dotVectors, normalizeVector, subtractVectors, type Vector3 } from '../../math/vector.js';
 import type { TriangleMesh } from '../../mesh/triangleMesh.js';
 import { type FloatRaster, sampleCropMap } from '../../raster/raster.js';
 import { rasterizeProjection } from '../../rendering/rasterizeMesh.js';
+import { getMapProjection } from '../getMapProjection.js';
 
 // Distances are fractions of the model's longest side.
 /** A point further than this behind the mesh's visible surface is occluded. */
@@ -56,9 +57,8 @@ export function computeVisibility(
   mesh: TriangleMesh,
   modelSize: number
 ): PhotoVisibility {
-  const { mask, projection } = photo.crop;
-  const halfSize = [mask.width / 2, mask.height / 2] as const;
-  const pixelProjection = transformProjection(projection, halfSize, halfSize);
+  const { mask } = photo.crop;
+  const pixelProjection = getMapProjection(photo.crop, mask);
   const { inverseDepths } = rasterizeProjection(mesh, pixelProjection, mask.width);
   const depths = inverseDepths.map((value) => 1 / value);
   return {

@@ -4,6 +4,7 @@ import { NO_SURFEL, type Surfels } from './createSurfels.js';
 /** Cell coordinates wrap around at this power of two. */
 const GRID_SIZE = 64;
 const MIN_NORMAL_COSINE = 0.4;
+const CELLS_PER_RADIUS = 2;
 
 function getCell(x: number, y: number, z: number): number {
   const mask = GRID_SIZE - 1;
@@ -15,12 +16,14 @@ export class SurfelIndex {
   /** A linked list of surfels per cell. */
   private readonly firstSurfels = new Int32Array(GRID_SIZE ** 3).fill(NO_SURFEL);
   private readonly nextSurfels: Int32Array;
+  private readonly cellSize: number;
 
   constructor(
     private readonly surfels: Pick<Surfels, 'count' | 'positions' | 'normals'>,
-    private readonly radius: number
+    radius: number
   ) {
-    const coordinates = surfels.positions.map((value) => Math.floor(value / radius));
+    this.cellSize = radius / CELLS_PER_RADIUS;
+    const coordinates = surfels.positions.map((value) => Math.floor(value / this.cellSize));
     this.nextSurfels = new Int32Array(surfels.count);
     for (let surfel = 0; surfel < surfels.count; surfel++) {
       const cell = getCell(
@@ -35,18 +38,28 @@ export class SurfelIndex {
 
   /** Returns the surfel nearest to `point` that faces roughly along `normal`, or `NO_SURFEL`. */
   findNearest(point: Vector3, normal: Vector3): number {
-    const { radius, firstSurfels, nextSurfels } = this;
+    // Most points lie on the surface, where the smallest block is enough.
+    const nearest = this.searchBlock(point, normal, 2);
+    return nearest === NO_SURFEL
+      ? this.searchBlock(point, normal, 2 * CELLS_PER_RADIUS + 1)
+      : nearest;
+  }
+
+  /** Searches the sphere around `point` that a block of `side` cells along each axis always holds. */
+  private searchBlock(point: Vector3, normal: Vector3, side: number): number {
+    const { cellSize, firstSurfels, nextSurfels } = this;
     const { positions, normals } = this.surfels;
-    const firstX = Math.floor(point[0] / radius) - 1;
-    const firstY = Math.floor(point[1] / radius) - 1;
-    const firstZ = Math.floor(point[2] / radius) - 1;
+    const radiusInCells = (side - 1) / 2;
+    const firstX = Math.floor(point[0] / cellSize - radiusInCells);
+    const firstY = Math.floor(point[1] / cellSize - radiusInCells);
+    const firstZ = Math.floor(point[2] / cellSize - radiusInCells);
     let nearest = NO_SURFEL;
-    let minSquaredDistance = radius * radius;
-    for (let step = 0; step < 27; step++) {
+    let minSquaredDistance = radiusInCells * cellSize * radiusInCells * cellSize;
+    for (let step = 0; step < side * side * side; step++) {
       const cell = getCell(
-        firstX + Math.floor(step / 9),
-        firstY + (Math.floor(step / 3) % 3),
-        firstZ + (step % 3)
+        firstX + Math.floor(step / (side * side)),
+        firstY + (Math.floor(step / side) % side),
+        firstZ + (step % side)
       );
       for (let surfel = firstSurfels[cell]; surfel !== NO_SURFEL; surfel = nextSurfels[surfel]) {
         const index = 3 * surfel;

@@ -1,6 +1,7 @@
 import { computeRamp } from '../../math/scalar.js';
 import {
   dotVectors,
+  getLength,
   normalizeVector,
   readVector,
   subtractVectors,
@@ -18,11 +19,16 @@ const CREASE_SEAM_COST = 0.5;
 const CREASE_COSINE = 0.85;
 /** A photo that shows a face also paints the small bumps on it. */
 const NORMAL_SMOOTHING_PASS_COUNT = 1;
+/** Lengths of the mean normal of a surfel and its neighbours. */
+const CURVED_NORMAL_LENGTH = 0.97;
+const FLAT_NORMAL_LENGTH = 0.995;
 
 export interface Surface extends Surfels {
   graph: SurfelGraph;
   /** Per link, how conspicuous a change of photo or colour is there. */
   seamCosts: Float32Array;
+  /** Per surfel, from 0 on a crease, a bump or a tight curve to 1 on a plane. */
+  flatness: Float32Array;
   /** Longest side of the bounding box, in metres. */
   modelSize: number;
 }
@@ -40,8 +46,11 @@ export function sampleSurface(atlas: Atlas, texels: Fragments): Surface {
     );
   });
   const normals = smoothValues(graph, surfels.normals, NORMAL_SMOOTHING_PASS_COUNT);
+  const flatness = new Float32Array(surfels.count);
   for (let surfel = 0; surfel < surfels.count; surfel++) {
-    writeVector(normals, surfel, normalizeVector(readVector(normals, surfel)));
+    const meanNormal = readVector(normals, surfel);
+    flatness[surfel] = computeRamp(getLength(meanNormal), CURVED_NORMAL_LENGTH, FLAT_NORMAL_LENGTH);
+    writeVector(normals, surfel, normalizeVector(meanNormal));
   }
   const { min, max } = computeBounds(atlas.positions);
   return {
@@ -49,6 +58,7 @@ export function sampleSurface(atlas: Atlas, texels: Fragments): Surface {
     normals,
     graph,
     seamCosts,
+    flatness,
     modelSize: Math.max(...subtractVectors(max, min)),
   };
 }

@@ -9,6 +9,8 @@ export interface SurfelGraph {
   offsets: Int32Array;
   /** Per link, the surfel that it leads to. */
   neighbors: Int32Array;
+  /** Per link, the link that leads back. */
+  reverseLinks: Int32Array;
 }
 
 export function createGraph(adjacencyLists: number[][]): SurfelGraph {
@@ -17,8 +19,15 @@ export function createGraph(adjacencyLists: number[][]): SurfelGraph {
     offsets[surfel + 1] = offsets[surfel] + list.length;
   });
   const neighbors = new Int32Array(offsets[adjacencyLists.length]);
-  adjacencyLists.forEach((list, surfel) => neighbors.set(list, offsets[surfel]));
-  return { offsets, neighbors };
+  const reverseLinks = new Int32Array(neighbors.length);
+  for (let surfel = 0; surfel < adjacencyLists.length; surfel++) {
+    for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
+      const neighbor = adjacencyLists[surfel][link - offsets[surfel]];
+      neighbors[link] = neighbor;
+      reverseLinks[link] = offsets[neighbor] + adjacencyLists[neighbor].indexOf(surfel);
+    }
+  }
+  return { offsets, neighbors, reverseLinks };
 }
 
 function locateCell([u, v]: Vector2): number {
@@ -59,38 +68,42 @@ export function linkSurfels(atlas: Atlas, { count, charts, cellSurfels }: Surfel
 /** Returns one value per link. */
 export function mapLinks(
   { offsets, neighbors }: SurfelGraph,
-  getValue: (surfel: number, neighbor: number, link: number) => number
+  getValue: (surfel: number, neighbor: number) => number
 ): Float32Array {
   const values = new Float32Array(neighbors.length);
   for (let surfel = 0; surfel < offsets.length - 1; surfel++) {
     for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
-      values[link] = getValue(surfel, neighbors[link], link);
+      values[link] = getValue(surfel, neighbors[link]);
     }
   }
   return values;
 }
 
+function averageNeighbors({ offsets, neighbors }: SurfelGraph, input: Float32Array): Float32Array {
+  const surfelCount = offsets.length - 1;
+  const channelCount = input.length / surfelCount;
+  const output = new Float32Array(input.length);
+  for (let surfel = 0; surfel < surfelCount; surfel++) {
+    const firstLink = offsets[surfel];
+    const endLink = offsets[surfel + 1];
+    for (let channel = 0; channel < channelCount; channel++) {
+      let sum = input[surfel * channelCount + channel];
+      for (let link = firstLink; link < endLink; link++) {
+        sum += input[neighbors[link] * channelCount + channel];
+      }
+      output[surfel * channelCount + channel] = sum / (1 + endLink - firstLink);
+    }
+  }
+  return output;
+}
+
 /** Replaces each surfel's interleaved `values` by their mean with its neighbours', `passCount` times. */
 export function smoothValues(
-  { offsets, neighbors }: SurfelGraph,
+  graph: SurfelGraph,
   values: Float32Array,
   passCount: number
 ): Float32Array {
-  const surfelCount = offsets.length - 1;
-  const channelCount = values.length / surfelCount;
-  let input = values.slice();
-  let output = values.slice();
-  for (let pass = 0; pass < passCount; pass++) {
-    for (let surfel = 0; surfel < surfelCount; surfel++) {
-      for (let channel = 0; channel < channelCount; channel++) {
-        let sum = input[surfel * channelCount + channel];
-        for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) {
-          sum += input[neighbors[link] * channelCount + channel];
-        }
-        output[surfel * channelCount + channel] = sum / (1 + offsets[surfel + 1] - offsets[surfel]);
-      }
-    }
-    [input, output] = [output, input];
-  }
-  return input;
+  let smoothed = values;
+  for (let pass = 0; pass < passCount; pass++) smoothed = averageNeighbors(graph, smoothed);
+  return smoothed;
 }
