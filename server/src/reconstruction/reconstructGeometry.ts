@@ -17,13 +17,17 @@ import { convertVoxelToGrid } from './shape/volume.js';
 import { refineDepths } from './stereo/refineDepths.js';
 import type { BuildView } from './views/view.js';
 
+/** Front and back alone overlap too little for stereo matching to improve the shape. */
+const MIN_STEREO_VIEW_COUNT = 3;
+
 /** The shaping stage: from predicted views, front first, to a mesh with a camera for each photo used. */
 export async function reconstructGeometry(
   runNetwork: NetworkRunner,
   views: BuildView[],
   maxTriangleCount: number
 ): Promise<BuildGeometry> {
-  const aligned = refineDepths(alignViews(views));
+  let aligned = alignViews(views);
+  if (aligned.views.length >= MIN_STEREO_VIEW_COUNT) aligned = refineDepths(aligned);
   const grid = fitGrid([...aligned.views, ...aligned.mirroredViews]);
   const realViews = aligned.views.map((view) => convertViewToFrame(view, grid));
   const mirroredViews = selectMirroredViews(aligned, grid);

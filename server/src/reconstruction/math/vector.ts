@@ -30,6 +30,11 @@ export function getLength(vector: Vector3): number {
   return Math.sqrt(dotVectors(vector, vector));
 }
 
+/** In radians, 0..pi. */
+export function measureAngle(a: Vector3, b: Vector3): number {
+  return Math.atan2(getLength(crossVectors(a, b)), dotVectors(a, b));
+}
+
 /** Returns the zero vector for the zero vector. */
 export function normalizeVector(vector: Vector3): Vector3 {
   return scaleVector(vector, 1 / (getLength(vector) || 1));

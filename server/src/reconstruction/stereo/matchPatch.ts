@@ -1,9 +1,10 @@
 import { getCameraDepth, type PosedView } from '../alignment/posedView.js';
 import { projectPoint } from '../math/projection.js';
-import { computeRamp } from '../math/scalar.js';
+import { computeRamp, convertToRadians } from '../math/scalar.js';
 import {
   addScaledVector,
   dotVectors,
+  measureAngle,
   normalizeVector,
   subtractVectors,
   type Vector3,
@@ -21,7 +22,12 @@ const FULL_WEIGHT_COSINE = 0.3;
 /** Between these distances behind a view's depth map, in world units, a patch turns from visible to hidden. */
 const VISIBLE_DISTANCE = 0.04;
 const HIDDEN_DISTANCE = 0.1;
-const MIN_VISIBILITY = 0.1;
+/**
+ * Between these angles of two rays, a target turns from useless to useful. With less parallax, as between
+ * a square-on photo and its mirror image, a small error of pose looks like a large one of depth.
+ */
+const PARALLAX_RANGE = [convertToRadians(10), convertToRadians(25)] as const;
+const MIN_TARGET_WEIGHT = 0.1;
 
 export interface StereoView {
   pose: PosedView;
@@ -49,13 +55,13 @@ export function matchPatch(patch: Patch, source: StereoView, targets: StereoView
   const sourceColors = createSampler(patch, source)(patch.center);
   const scores = new Float64Array(DEPTH_OFFSETS.length);
   for (const target of targets) {
-    const visibility = measureVisibility(patch, target.pose);
-    if (visibility < MIN_VISIBILITY) continue;
+    const parallax = measureAngle(ray, subtractVectors(patch.center, target.pose.position));
+    const weight = measureVisibility(patch, target.pose) * computeRamp(parallax, ...PARALLAX_RANGE);
+    if (weight < MIN_TARGET_WEIGHT) continue;
     const sampleColors = createSampler(patch, target);
     centers.forEach((center, index) => {
       // A reflection or an occluder gives no correlation at any offset, so it does not vote.
-      scores[index] +=
-        visibility * Math.max(correlateColors(sourceColors, sampleColors(center)), 0);
+      scores[index] += weight * Math.max(correlateColors(sourceColors, sampleColors(center)), 0);
     });
   }
   return scores;

@@ -80,6 +80,15 @@ describe('refineDepths', () => {
     ]);
   });
 
+  it('ignores a photo from almost the same direction', () => {
+    const { views } = refineDepths({
+      views: [biasedView, createPaintedView(15)],
+      mirroredViews: [],
+    });
+
+    expect(measureMedianChange(biasedView, views[0])).toBeCloseTo(0, 4);
+  });
+
   it('keeps the predicted depth of a build of one uniform colour', () => {
     const plainViews = [20, -25].map((azimuthDegrees) =>
       createPaintedView(azimuthDegrees, DEPTH_BIAS, () => [1, 1, 1])
