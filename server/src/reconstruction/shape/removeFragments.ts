@@ -11,9 +11,10 @@ import {
 /** Fractions of the solid's volume. Smaller parts are noise; larger ones are kept even if detached. */
 const MIN_PART_FRACTION = 0.0003;
 const MAX_FRAGMENT_FRACTION = 0.04;
-const MAX_BRIDGE_VOXELS = 14;
 /** A bridge crosses only voxels that the network is not sure are empty. */
-const MIN_BRIDGE_LOGIT = -4.5;
+const BRIDGE_LIMITS = { maxVoxelCount: 14, minLogit: -4.5 };
+/** A large part in the air must have a support, however unlikely the network finds it. */
+const SUPPORT_LIMITS = { maxVoxelCount: 28, minLogit: -9 };
 const BRIDGE_LOGIT = 0.7;
 /** A part this close to the lowest voxel of the main body stands on the table. */
 const MAX_TABLE_GAP_VOXELS = 2;
@@ -36,11 +37,13 @@ export function removeFragments(volume: Volume): Volume {
   for (const part of parts) {
     const fraction = part.length / voxelCount;
     const isMainBody = part === parts[0];
-    const bridge =
-      !isMainBody && fraction >= MIN_PART_FRACTION ? findBridge(volume, part, isKept) : [];
+    const isLarge = fraction > MAX_FRAGMENT_FRACTION;
     const isStanding =
       fraction >= MIN_STANDING_FRACTION && getBottom(part) <= tableHeight + MAX_TABLE_GAP_VOXELS;
-    if (isMainBody || isStanding || bridge.length > 0 || fraction > MAX_FRAGMENT_FRACTION) {
+    const limits = isLarge && !isStanding ? SUPPORT_LIMITS : BRIDGE_LIMITS;
+    const bridge =
+      !isMainBody && fraction >= MIN_PART_FRACTION ? findBridge(volume, part, isKept, limits) : [];
+    if (isMainBody || isStanding || isLarge || bridge.length > 0) {
       for (const voxel of part) isKept[voxel] = 1;
     } else {
       for (const voxel of part) if (!isKept[voxel]) logits[voxel] *= -1;
@@ -62,13 +65,18 @@ function listParts(volume: Volume): number[][] {
 }
 
 /** Breadth-first search for the shortest path from `part` to a kept voxel. Empty if there is none. */
-function findBridge({ side, logits }: Volume, part: number[], isKept: Uint8Array): number[] {
+function findBridge(
+  { side, logits }: Volume,
+  part: number[],
+  isKept: Uint8Array,
+  { maxVoxelCount, minLogit }: typeof BRIDGE_LIMITS
+): number[] {
   const paths = new Map(part.map((voxel) => [voxel, [voxel]]));
   for (const [voxel, path] of paths) {
     if (isKept[voxel]) return path;
-    if (path.length > MAX_BRIDGE_VOXELS + 1) continue;
+    if (path.length > maxVoxelCount + 1) continue;
     for (const neighbor of listAdjacentVoxels(voxel, side)) {
-      if (logits[neighbor] > MIN_BRIDGE_LOGIT && !paths.has(neighbor))
+      if (logits[neighbor] > minLogit && !paths.has(neighbor))
         paths.set(neighbor, [...path, neighbor]);
     }
   }

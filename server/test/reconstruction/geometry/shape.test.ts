@@ -107,7 +107,8 @@ describe('removeFragments', () => {
     ['removes a small part that floats far away', [40, 40, 24], 2.5, false, 1],
     ['joins a small part that floats nearby', [31, 20, 24], 2.5, true, 1],
     ['keeps a small part that stands on the table', [42, 6, 24], 2.5, true, 2],
-    ['keeps a large detached part', [39, 39, 24], 6, true, 2],
+    ['joins a large part that floats far away', [39, 39, 24], 6, true, 1],
+    ['keeps a large part that stands on the table detached', [41, 10, 24], 6, true, 2],
   ])('%s', (_, center, radius, isKept, partCount) => {
     const volume = removeFragments(createVolume([body, createSphere(center, radius)]));
 
