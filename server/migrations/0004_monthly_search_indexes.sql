@@ -30,8 +30,57 @@ END $$;
 ALTER FUNCTION list_search_prefixes COST 10000;
 --> statement-breakpoint
 
--- With fastupdate, every search would also scan the list of pending insertions. The tables are locked
--- in the order of refresh_user_search_documents, or a concurrent profile change causes a deadlock.
+-- The words of `source` with an inner hyphen, full stop or apostrophe, without those characters.
+-- 'Luke’s red X-Wing' gives 'Lukes XWing'.
+CREATE FUNCTION join_compound_words(source text) RETURNS text
+LANGUAGE plpgsql IMMUTABLE STRICT AS $$
+DECLARE
+  joiners CONSTANT text := '-‐‑‒–.''‘’ʼ´';
+BEGIN
+  RETURN (
+    SELECT string_agg(translate(word, joiners, ''), ' ') FROM string_to_table(source, ' ') AS word
+    WHERE word ~ ('.[' || joiners || '].')
+  );
+END $$;
+--> statement-breakpoint
+
+-- A trigger locks these tables in this order, and each before its view. Any other order can deadlock.
+LOCK user_search_documents, build_search_documents IN SHARE MODE;
+--> statement-breakpoint
+
+-- A set number is not joined, because 6020-1 would be found as set 60201.
+CREATE OR REPLACE VIEW build_search_source AS
+SELECT builds.id AS build_id, owner_id, published_at, theme,
+  fold_search_text(concat_ws(
+    ' ', title, replace(theme::text, '-', ' '), set_number, handle, display_name,
+    join_compound_words(title), join_compound_words(display_name)
+  )) AS folded_text
+FROM builds JOIN users ON users.id = builds.owner_id
+WHERE is_published AND NOT hidden;
+--> statement-breakpoint
+
+CREATE OR REPLACE VIEW user_search_source AS
+SELECT id AS user_id, created_at,
+  fold_search_text(concat_ws(' ', handle, display_name, join_compound_words(display_name)))
+    AS folded_text
+FROM users
+WHERE handle IS NOT NULL;
+--> statement-breakpoint
+
+-- The pattern avoids folding the documents that cannot change.
+UPDATE user_search_documents AS documents SET folded_text = source.folded_text
+FROM user_search_source AS source
+WHERE documents.user_id = source.user_id
+  AND documents.folded_text ~ '[-.'']' AND documents.folded_text <> source.folded_text;
+--> statement-breakpoint
+
+UPDATE build_search_documents AS documents SET folded_text = source.folded_text
+FROM build_search_source AS source
+WHERE documents.build_id = source.build_id
+  AND documents.folded_text ~ '[-.'']' AND documents.folded_text <> source.folded_text;
+--> statement-breakpoint
+
+-- With fastupdate, every search would also scan the list of pending insertions.
 CREATE INDEX user_search_documents_monthly_prefix_index ON user_search_documents USING gin (
   append_month(list_search_prefixes(folded_text), get_month_number(created_at)) COLLATE "C"
 ) WITH (fastupdate = off);

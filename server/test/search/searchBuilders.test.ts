@@ -32,6 +32,12 @@ describe('GET /search?type=builders', () => {
     expect(await searchBuilderIds(text)).toEqual([]);
   });
 
+  it('finds a display name without its hyphen and apostrophe', async () => {
+    const { id } = await createUser(server, { displayName: 'Anne-Marie O’Brien' });
+
+    expect(await searchBuilderIds('annemarie obrien')).toEqual([id]);
+  });
+
   it('ignores the theme chip', async () => {
     expect(await searchBuilderIds('mira', { theme: 'technic' })).toEqual([builder.id]);
   });

@@ -45,6 +45,14 @@ describe('matching of titles', () => {
     ['x-wing', 'X-Wing'],
     ['x wing', 'X-Wing'],
     ['x-wi', 'X–Wing'],
+    ['xwing', 'X-wing'],
+    ['xwi', 'X–Wing'],
+    ['r2d2', 'R2-D2'],
+    ['atat', 'Walker (AT-AT)'],
+    ['lukes', "Luke's Landspeeder"],
+    ['lukes fighter xwing', 'Luke’s X-Wing Fighter'],
+    ['shield', 'S.H.I.E.L.D. Helicarrier'],
+    ['spiderman', 'Spider-Man™'],
     ['ucs', 'Falcon (UCS)'],
     ['poe’s', "Poe's Fighter"],
     ['"big"', 'The “Big” One'],
@@ -81,6 +89,7 @@ describe('matching of titles', () => {
     ['falcon crane', 'Millennium Falcon'],
     ['millennial', 'Millennium Falcon'],
     ['x-wing', 'X-Ray Wing'],
+    ['xwing', 'X - Wing'],
     ['%', 'Millennium Falcon'],
     ['f%n', 'Millennium Falcon'],
     ['f_lcon', 'Millennium Falcon'],
@@ -133,6 +142,12 @@ describe('matching of other fields', () => {
       expect(await searchBuildIds(text)).toEqual([build.id]);
     }
   );
+
+  it('does not find set 6020-1 as set 60201', async () => {
+    await createListedBuild(server, owner, { setNumber: '6020-1' });
+
+    expect(await searchBuildIds('60201')).toEqual([]);
+  });
 
   it.each(Object.entries(THEME_NAMES))('finds the theme %s by the name %j', async (theme, name) => {
     const build = await createListedBuild(server, owner, { theme });

@@ -40,11 +40,12 @@ async function createFirstReleaseContext(databaseSuffix) {
   await applyFirstReleaseMigrations(context.database);
   await context.database.execute(`
     insert into users (id, auth_subject, handle, display_name, created_at)
-    values ('${userId}', 'subject', 'mira_builds', 'Zoë Okafor', '2025-12-31T23:59:59Z');
+    values ('${userId}', 'subject', 'mira_builds', 'Zoë O’Brien', '2025-12-31T23:59:59Z');
     insert into sessions (id, user_id, token_hash, expires_at)
     values ('${sessionId}', '${userId}', '${hashToken(refreshToken)}', '2100-01-01T00:00Z');
     insert into builds (id, owner_id, title, theme, status, model_key, is_published, published_at)
-    values ('${buildId}', '${userId}', 'Café', 'city', 'ready', 'key', true, '2026-01-01T00:00Z')`);
+    values ('${buildId}', '${userId}', 'R2-D2 Café', 'city', 'ready', 'key', true,
+      '2026-01-01T00:00Z')`);
   return context;
 }
 
@@ -101,11 +102,22 @@ describe('a migrated database of release 1.0.0', () => {
 
   it.each([
     ['builds', 'cafe zoe', buildId],
-    ['builders', 'oka', userId],
-  ])('finds the existing %s by search', async (type, q, expectedId) => {
+    ['builds', 'r2d2 obrien', buildId],
+    ['builders', 'bri', userId],
+    ['builders', 'obrien', userId],
+  ])('finds the existing %s with %j', async (type, q, expectedId) => {
     const results = await getSearchResults(context, userId, { q, type });
 
     expect(getIds(results[type])).toEqual([expectedId]);
+  });
+
+  it('matches a rewritten document with the search conditions of 1.0.0', async () => {
+    const { rows } = await context.database.execute(`
+      select build_id as id from build_search_documents
+      where list_search_prefixes(folded_text) @> list_search_keys(fold_search_text('r2-d2'))
+        and folded_text like '%' || fold_search_text('r2-d2') || '%'`);
+
+    expect(getIds(rows)).toEqual([buildId]);
   });
 
   it('refreshes an existing session', async () => {
