@@ -59,6 +59,14 @@ describe('a launch with unreadable storage', () => {
     expect(screen.getByText("Your drafts didn't load")).toBeOnTheScreen();
   });
 
+  it('opens the app after "Continue without them"', async () => {
+    await launchWithUnreadableSlice('drafts');
+
+    await pressControl('Continue without them');
+
+    expect(await screen.findByRole('tab', { name: 'Capture' })).toBeOnTheScreen();
+  });
+
   it('opens the app without the library, which the server can replace', async () => {
     await launchWithUnreadableSlice('library');
 

@@ -1,7 +1,9 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
 import { configure, waitFor } from '@testing-library/react-native';
 
 import { api } from '~/store/api';
 import { type AppStore, createAppStore } from '~/store/createAppStore';
+import { selectHasDraftReadFailed } from '~/store/drafts/draftSelectors';
 import { selectSessionStatus } from '~/store/sessionSlice';
 
 import type { FakeServices } from './fakeServices';
@@ -14,12 +16,21 @@ const startedStores: AppStore[] = [];
 // Cancels the polling and cache timers, which would keep Jest running.
 afterAll(() => startedStores.forEach((store) => store.dispatch(api.util.resetApiState())));
 
+interface StartOptions {
+  /** Dispatched once the read of the stored drafts has failed. */
+  draftReadDecision?: UnknownAction;
+}
+
 /** Creates a store as a launch does. Call it again with the same services to simulate a restart. */
-export async function startStore(services: FakeServices) {
+export async function startStore(services: FakeServices, { draftReadDecision }: StartOptions = {}) {
   const store = createAppStore(services);
   startedStores.push(store);
   const getStatus = () => selectSessionStatus(store.getState());
 
+  if (draftReadDecision) {
+    await waitFor(() => expect(selectHasDraftReadFailed(store.getState())).toBe(true));
+    store.dispatch(draftReadDecision);
+  }
   await new Promise<void>((resolve) => {
     store.subscribe(() => getStatus() !== 'restoring' && resolve());
   });

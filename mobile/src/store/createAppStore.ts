@@ -1,11 +1,12 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
-import { PERSIST, persistStore, REHYDRATE } from 'redux-persist';
+import { FLUSH, PERSIST, persistStore, REHYDRATE } from 'redux-persist';
 
 import type { Services } from '~/services/Services';
 import { createResponseCache } from '~/services/storage/responseCache';
 
 import { api } from './api';
 import { addDraftListeners } from './drafts/draftListeners';
+import { restoreDraftBackups } from './drafts/restoreDraftBackups';
 import { addLibraryListeners } from './library/libraryListeners';
 import { addRemovalListeners } from './offlineCache/removalListeners';
 import { addResponseListeners } from './offlineCache/responseListeners';
@@ -38,7 +39,7 @@ export function createAppStore(services: Services): AppStore {
         // Immer already freezes the state of every slice.
         immutableCheck: false,
         serializableCheck: {
-          ignoredActions: [PERSIST, REHYDRATE],
+          ignoredActions: [FLUSH, PERSIST, REHYDRATE],
           // The API state is large, and holds nothing but parsed JSON.
           ignoredPaths: [api.reducerPath],
           warnAfter: 500,
@@ -49,6 +50,9 @@ export function createAppStore(services: Services): AppStore {
   });
 
   services.api.setSessionExpiredListener((reason) => store.dispatch(expireSession(reason)));
-  persistStore(store, null, () => store.dispatch(restoreSession()));
+  const persistor = persistStore(store, null, () => {
+    void store.dispatch(restoreSession());
+    store.dispatch(restoreDraftBackups(persistor)).catch(services.crashReporting.reportError);
+  });
   return store;
 }

@@ -1,23 +1,20 @@
 import type { Reducer } from '@reduxjs/toolkit';
-import { createMigrate, type MigrationManifest, persistReducer } from 'redux-persist';
+import { KEY_PREFIX, type PersistedState, persistReducer } from 'redux-persist';
 
 import type { Services } from '~/services/Services';
+import { addSliceBackup } from '~/services/storage/sliceBackups';
 
-interface PersistOptions<State> {
-  /**
-   * Increment it, and add a migration, when a stored field changes its name or type. A new
-   * top-level field needs neither: it starts with its initial value.
-   */
-  version: number;
-  /** Keyed by the version that each one produces. Keep every migration that has been released. */
-  migrations?: MigrationManifest;
+import { parseStoredSlice, type StoredFormat } from './parseStoredSlice';
+
+interface PersistOptions<State> extends StoredFormat {
   /** The top-level fields to store. Defaults to all. */
   whitelist?: (keyof State & string)[];
   /**
-   * Resolves when a failed read is to be repeated, which delays the launch until then. Without it
-   * the slice starts with its initial state, and that overwrites the stored one.
+   * Delays the launch when the stored value cannot be read, parsed or migrated. After `skip` the
+   * slice starts with its initial state, and the value is backed up before the first write. Without
+   * this option the value is overwritten.
    */
-  waitForReadRetry?: () => Promise<void>;
+  waitForReadDecision?: () => Promise<'retry' | 'skip'>;
   onWriteEnd?: (result: { hasFailed: boolean }) => void;
 }
 
@@ -25,24 +22,29 @@ interface PersistOptions<State> {
 export function persistSlice<State extends object>(
   slice: { name: string; reducer: Reducer<State> },
   { crashReporting, storage }: Services,
-  { migrations = {}, waitForReadRetry, onWriteEnd, ...options }: PersistOptions<State>
+  { whitelist, waitForReadDecision, onWriteEnd, ...format }: PersistOptions<State>
 ): Reducer<State> {
-  async function getItem(key: string): Promise<string | null> {
+  let isBackupPending = false;
+  let lastWrite = Promise.resolve();
+
+  async function getStoredState(): Promise<PersistedState> {
     try {
-      return await storage.getItem(key);
+      return await parseStoredSlice(await storage.getItem(`${KEY_PREFIX}${slice.name}`), format);
     } catch (error) {
       crashReporting.reportError(error);
-      if (!waitForReadRetry) {
-        return null;
-      }
-      await waitForReadRetry();
-      return getItem(key);
+      const decision = await waitForReadDecision?.();
+      isBackupPending = decision === 'skip';
+      return decision === 'retry' ? getStoredState() : undefined;
     }
   }
 
   // redux-persist has a callback for a failed write, but none for a successful one.
   async function setItem(key: string, value: string): Promise<void> {
     try {
+      if (isBackupPending) {
+        await addSliceBackup(storage, slice.name, await storage.getItem(key));
+        isBackupPending = false;
+      }
       await storage.setItem(key, value);
       onWriteEnd?.({ hasFailed: false });
     } catch (error) {
@@ -53,10 +55,16 @@ export function persistSlice<State extends object>(
 
   const reducer = persistReducer(
     {
-      ...options,
       key: slice.name,
-      storage: { ...storage, getItem, setItem },
-      migrate: createMigrate(migrations),
+      version: format.version,
+      whitelist,
+      // A write must not overtake one that is waiting for the backup.
+      storage: {
+        ...storage,
+        setItem: (key: string, value: string) =>
+          (lastWrite = lastWrite.then(() => setItem(key, value))),
+      },
+      getStoredState,
       // After a timeout redux-persist would overwrite the stored state with the initial state.
       timeout: 0,
     },

@@ -5,9 +5,9 @@ import type { Services } from '~/services/Services';
 import { api } from './api';
 import { deepLinkSlice } from './deepLinkSlice';
 import { recentSearchesSlice } from './discover/recentSearchesSlice';
-import { draftsSlice, draftWriteEnded } from './drafts/draftsSlice';
+import { DRAFTS_FORMAT, draftsSlice, draftWriteEnded } from './drafts/draftsSlice';
 import { uploadQueueSlice } from './drafts/uploadQueueSlice';
-import { waitForDraftReadRetry } from './drafts/waitForDraftReadRetry';
+import { waitForDraftReadDecision } from './drafts/waitForDraftReadDecision';
 import { libraryFiltersSlice } from './library/libraryFiltersSlice';
 import { librarySlice } from './library/librarySlice';
 import { networkSlice } from './networkSlice';
@@ -36,9 +36,9 @@ export function createRootReducer(services: Services, dispatch: Dispatch): Reduc
   return combineReducers({
     ...reducers,
     drafts: persistSlice(draftsSlice, services, {
-      version: 1,
+      ...DRAFTS_FORMAT,
       whitelist: ['items', 'activeDraftId', 'deletions'],
-      waitForReadRetry: () => waitForDraftReadRetry(dispatch),
+      waitForReadDecision: () => waitForDraftReadDecision(dispatch),
       onWriteEnd: bindActionCreators(draftWriteEnded, dispatch),
     }),
     library: persistSlice(librarySlice, services, {

@@ -47,7 +47,8 @@ export const errors = {
   draftRead: {
     title: "Your drafts didn't load",
     message:
-      "They're still on this phone. If this keeps happening, free up some space or restart your phone.",
+      'They stay on this phone until you sign out, and come back once Brickorbit can read them.',
+    skip: 'Continue without them',
   },
   crash: {
     title: 'Something came apart',

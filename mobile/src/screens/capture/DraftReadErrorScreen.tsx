@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '~/atoms/Button';
 import { Screen } from '~/components/layout/Screen';
 import { EmptyState } from '~/components/states/EmptyState';
-import { draftReadRetryRequested } from '~/store/drafts/draftsSlice';
+import { draftReadRetryRequested, draftReadSkipped } from '~/store/drafts/draftsSlice';
 import { useAppDispatch } from '~/store/hooks';
 
 export function DraftReadErrorScreen(): ReactElement {
@@ -22,8 +23,13 @@ export function DraftReadErrorScreen(): ReactElement {
           icon: 'refresh',
           variant: 'filled',
           onPress: () => dispatch(draftReadRetryRequested()),
-        }}
-      />
+        }}>
+        <Button
+          variant="text"
+          label={t('draftRead.skip')}
+          onPress={() => dispatch(draftReadSkipped())}
+        />
+      </EmptyState>
     </Screen>
   );
 }

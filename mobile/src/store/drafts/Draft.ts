@@ -2,7 +2,7 @@ import type { BuildDetails, BuildDetailsValues } from '~/utils/capture/buildDeta
 
 import type { Angle, ApiErrorCode, BuildStatus } from '../api';
 
-// These types are persisted. A change needs a new version and a migration in rootReducer.ts.
+// These types are persisted. A change needs a new version and a migration in DRAFTS_FORMAT.
 
 export interface DraftPhoto {
   /** Identifies the file to the server, which restarts a slot whose `uploadId` has changed. */

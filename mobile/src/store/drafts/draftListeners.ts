@@ -1,6 +1,9 @@
+import { removeSliceBackups } from '~/services/storage/sliceBackups';
+
 import { selectDrafts } from './draftSelectors';
-import { draftCompleted } from './draftsSlice';
+import { draftCompleted, draftsSlice } from './draftsSlice';
 import { libraryPageReceived } from '../library/libraryApi';
+import { sessionEnded } from '../sessionSlice';
 import type { AppStartListening, RootState } from '../types';
 
 function listPhotoFileNames({ drafts }: RootState): string[] {
@@ -19,6 +22,16 @@ export function addDraftListeners(startListening: AppStartListening): void {
         (fileName) => !fileNames.has(fileName)
       );
       await Promise.all(unusedFileNames.map((fileName) => files.documents.deleteFile(fileName)));
+    },
+  });
+
+  // Backups are deleted with the account's drafts. They cannot be parsed, so their text is searched.
+  startListening({
+    actionCreator: sessionEnded,
+    effect: async ({ payload: { accountId, reason } }, { extra: { storage } }) => {
+      if (reason !== 'expired' && accountId) {
+        await removeSliceBackups(storage, draftsSlice.name, (backup) => backup.includes(accountId));
+      }
     },
   });
 

@@ -10,6 +10,7 @@ import {
   type QueuedDeletion,
 } from './Draft';
 import type { Angle } from '../api';
+import type { StoredFormat } from '../parseStoredSlice';
 import { sessionEnded } from '../sessionSlice';
 
 /** Holds every account's drafts. Read it through draftSelectors.ts, which filters by account. */
@@ -21,9 +22,13 @@ interface DraftsState {
   deletions: QueuedDeletion[];
   /** The fields above differ from their stored copy, and a restart would lose the changes. */
   hasWriteFailed: boolean;
-  /** The stored copy could not be read, and the launch waits for a retry. */
+  /** The stored copy could not be read, and the launch waits for the user's decision. */
   hasReadFailed: boolean;
 }
+
+export type StoredDrafts = Pick<DraftsState, 'items' | 'deletions'>;
+
+export const DRAFTS_FORMAT: StoredFormat = { version: 1, migrations: {} };
 
 const initialState: DraftsState = {
   items: [],
@@ -140,6 +145,14 @@ export const draftsSlice = createSlice({
     draftReadRetryRequested(state) {
       state.hasReadFailed = false;
     },
+    draftReadSkipped(state) {
+      state.hasReadFailed = false;
+    },
+    draftsRestored(state, { payload: { items, deletions } }: PayloadAction<StoredDrafts>) {
+      const existingIds = new Set(state.items.map(({ id }) => id));
+      state.items.unshift(...items.filter(({ id }) => !existingIds.has(id)));
+      state.deletions.push(...deletions);
+    },
     draftWriteEnded(state, { payload }: PayloadAction<{ hasFailed: boolean }>) {
       state.hasWriteFailed = payload.hasFailed;
     },
@@ -171,6 +184,8 @@ export const {
   draftMoved,
   draftReadFailed,
   draftReadRetryRequested,
+  draftReadSkipped,
+  draftsRestored,
   draftSubmitted,
   draftValuesChanged,
   draftWriteEnded,
