@@ -63,7 +63,8 @@ export const settings = {
       'Brickorbit is independent of every brick maker. Theme names belong to their owners.',
   },
   licenses: {
-    title: 'Open-source licences',
+    label: 'Open-source licences',
+    title: 'Licences',
     note: 'Brickorbit is built with this software. Thank you to everyone who made it.',
     published: 'Published under the {{license}} licence.',
     read: 'Read the licence',

@@ -50,7 +50,7 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
           ))}
           <ListRow
             icon="code-tags"
-            label={t('licenses.title')}
+            label={t('licenses.label')}
             onPress={() => navigation.navigate('Licenses')}
           />
         </ListGroup>
