@@ -122,6 +122,7 @@ export const build = {
     failedLabel: '{{angle}} photo, needs retaking',
     title: '{{angle}} · {{position}} of {{total}}',
     hint: 'Pinch or double-tap to zoom',
+    loadFailed: "The full-size photo didn't load.",
     unavailable: { title: 'No photos to show', message: 'They have been removed or made private.' },
   },
   publish: {

@@ -26,6 +26,7 @@ export function PhotoGalleryScreen({
           <PhotoGalleryView
             photos={photos}
             initialIndex={params.initialIndex}
+            onRefresh={query.refresh}
             onClose={navigation.goBack}
           />
         </Screen>

@@ -1,6 +1,6 @@
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import {
   fitContainer,
@@ -8,15 +8,18 @@ import {
   type GalleryRefType,
   type VerticalPullOptions,
 } from 'react-native-zoom-toolkit';
-import { styled } from 'styled-components/native';
+import { styled, useTheme } from 'styled-components/native';
 
 import { AppText } from '~/atoms/AppText';
 import { Fill } from '~/atoms/Flex';
+import { Icon } from '~/atoms/Icon';
 import { RemoteImage } from '~/atoms/RemoteImage';
 import { PhotoStrip } from '~/components/buildDetail/PhotoStrip';
 import { ScreenFooter } from '~/components/layout/ScreenFooter';
 import { ScreenHeader } from '~/components/layout/ScreenHeader';
-import type { BuildPhoto } from '~/store/api';
+import { HEADER_NOTICE_STYLE } from '~/components/states/Notice';
+import { RetryNote } from '~/components/states/RetryNote';
+import type { Angle, BuildPhoto } from '~/store/api';
 import { spacing } from '~/styles/theme';
 
 const MAX_ZOOM = 4;
@@ -27,23 +30,46 @@ const THUMBNAIL_PITCH = 62;
 
 type Size = { width: number; height: number };
 
-type PhotoGalleryViewProps = { photos: BuildPhoto[]; initialIndex: number; onClose: () => void };
+type LoadResult = 'loaded' | 'failed';
+
+type PhotoGalleryViewProps = {
+  photos: BuildPhoto[];
+  initialIndex: number;
+  /** Requests `photos` again, since their signed URLs may have expired. */
+  onRefresh: () => void;
+  onClose: () => void;
+};
 
 export function PhotoGalleryView({
   photos,
   initialIndex,
+  onRefresh,
   onClose,
 }: PhotoGalleryViewProps): ReactElement {
   const { t } = useTranslation(['build', 'common']);
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const [stageSize, setStageSize] = useState<Size>({ width: 0, height: 0 });
+  const [loadResults, setLoadResults] = useState<Partial<Record<Angle, LoadResult>>>({});
+  const [retryCount, setRetryCount] = useState(0);
   const angle = photos[index]?.angle ?? 'front';
 
-  const renderPhoto = useCallback(
-    (photo: BuildPhoto) => <FittedPhoto photo={photo} stageSize={stageSize} />,
-    [stageSize]
+  // Not memoized: Gallery renders a changed item only when `renderItem` has changed too.
+  const renderPhoto = (photo: BuildPhoto): ReactElement => (
+    <FittedPhoto
+      key={retryCount}
+      photo={photo}
+      stageSize={stageSize}
+      loadResult={loadResults[photo.angle]}
+      onLoadEnd={(result) => setLoadResults((results) => ({ ...results, [photo.angle]: result }))}
+    />
   );
+
+  function handleRetry(): void {
+    setLoadResults({});
+    setRetryCount(retryCount + 1);
+    onRefresh();
+  }
 
   const handleVerticalPull = ({ translateY }: VerticalPullOptions): void => {
     'worklet';
@@ -63,6 +89,13 @@ export function PhotoGalleryView({
         })}
         onBack={onClose}
       />
+      {loadResults[angle] === 'failed' && (
+        <RetryNote
+          message={t('photos.loadFailed')}
+          onRetry={handleRetry}
+          style={HEADER_NOTICE_STYLE}
+        />
+      )}
       <Fill onLayout={({ nativeEvent }) => setStageSize(nativeEvent.layout)}>
         <Gallery
           ref={galleryRef}
@@ -93,11 +126,18 @@ export function PhotoGalleryView({
   );
 }
 
-type FittedPhotoProps = { photo: BuildPhoto; stageSize: Size };
+type FittedPhotoProps = {
+  photo: BuildPhoto;
+  stageSize: Size;
+  /** Of the full-size image. Undefined while it loads. */
+  loadResult?: LoadResult;
+  onLoadEnd: (result: LoadResult) => void;
+};
 
 /** Has the photo's own proportions, which bound the panning. The small copy shows first, and offline. */
-function FittedPhoto({ photo, stageSize }: FittedPhotoProps): ReactElement {
+function FittedPhoto({ photo, stageSize, loadResult, onLoadEnd }: FittedPhotoProps): ReactElement {
   const { t } = useTranslation(['build', 'common']);
+  const { colors } = useTheme();
   const [aspectRatio, setAspectRatio] = useState(1);
 
   return (
@@ -106,6 +146,10 @@ function FittedPhoto({ photo, stageSize }: FittedPhotoProps): ReactElement {
       role="img"
       aria-label={t('photos.label', { angle: t(`common:angles.${photo.angle}`) })}
       style={fitContainer(aspectRatio, stageSize)}>
+      <Placeholder style={StyleSheet.absoluteFill}>
+        {!loadResult && <ActivityIndicator color={colors.accent} />}
+        {loadResult === 'failed' && <Icon name="image-off-outline" size={48} color="textMuted" />}
+      </Placeholder>
       {[photo.smallUrl, photo.url].map((url, layerIndex) => (
         <RemoteImage
           key={layerIndex}
@@ -113,12 +157,23 @@ function FittedPhoto({ photo, stageSize }: FittedPhotoProps): ReactElement {
           contentFit="contain"
           allowDownscaling={false}
           style={StyleSheet.absoluteFill}
-          onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+          onLoad={({ source }) => {
+            setAspectRatio(source.width / source.height);
+            if (url === photo.url) {
+              onLoadEnd('loaded');
+            }
+          }}
+          onError={url === photo.url ? () => onLoadEnd('failed') : undefined}
         />
       ))}
     </View>
   );
 }
+
+const Placeholder = styled.View`
+  align-items: center;
+  justify-content: center;
+`;
 
 const Footer = styled(ScreenFooter)`
   align-items: center;
