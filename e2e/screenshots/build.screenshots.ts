@@ -7,6 +7,7 @@ import { getButton } from '../support/locators';
 import { waitForModel } from '../support/viewer';
 
 const SAMPLE = { sample: 'cement-mixer' };
+const PHOTO_PATH_PREFIX = '/media/photo/';
 
 test('own build', async ({ app, backend, page }) => {
   const user = await backend.createUser({
@@ -51,6 +52,44 @@ test('menu, editor and gallery', async ({ app, backend, page }) => {
   await getButton(page, 'Front photo').click();
   await expect(page.getByText('Front · 1 of 4')).toBeVisible();
   await app.saveScreenshots('build/gallery');
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('build/gallery-offline');
+  await backend.sendRequest(user, `DELETE /builds/${build.id}`);
+  await app.setControls({ isOnline: true });
+  await expect(page.getByText('Front · 1 of 4')).toBeHidden();
+  await app.saveScreenshots('build/gallery-not-found');
+});
+
+test('gallery without its images', async ({ app, backend, page }) => {
+  const user = await backend.createUser({ plan: 'master' });
+  const build = await backend.createReadyBuild(user, SAMPLE);
+  await app.failRequests(PHOTO_PATH_PREFIX);
+  await app.launch({ user, path: `/b/${build.id}` });
+  await getButton(page, 'Front photo').click();
+  await expect(getButton(page, 'Retry').first()).toBeVisible();
+  await app.saveScreenshots('build/gallery-error');
+  await app.stallRequests(PHOTO_PATH_PREFIX);
+  await getButton(page, 'Retry').first().click();
+  await expect(page.getByRole('progressbar').first()).toBeVisible();
+  await app.saveScreenshots('build/gallery-loading');
+});
+
+test('editor without its build', async ({ app, backend, page }) => {
+  const user = await backend.createUser();
+  const build = await backend.createReadyBuild(user, SAMPLE);
+  await app.failRequests(`/builds/${build.id}`);
+  await launchMyBuilds(app, user);
+  await getButton(page, 'Options for Cement Mixer').click();
+  await getButton(page, 'Edit details').click();
+  await expect(page.getByText("That didn't load")).toBeVisible();
+  await app.saveScreenshots('build/edit-error');
+  await app.stallRequests(`/builds/${build.id}`);
+  await getButton(page, 'Retry').click();
+  await app.saveScreenshots('build/edit-loading');
+  await backend.sendRequest(user, `DELETE /builds/${build.id}`);
+  await app.restoreRequests();
+  await expect(page.getByText('Build not found')).toBeVisible();
+  await app.saveScreenshots('build/edit-not-found');
 });
 
 test('unfinished builds', async ({ app, backend, page }) => {

@@ -147,6 +147,21 @@ test('Draft that cannot be stored', async ({ app, backend, page }) => {
   await app.saveScreenshots('capture/draft-unsaved');
 });
 
+test('Drafts that cannot be read', async ({ app, backend, page }) => {
+  await app.launch({ user: await backend.createUser() });
+  await page.addInitScript(() => {
+    // The preview logs the crash report of this failure as a console error.
+    console.error = () => undefined;
+    localStorage.setItem('persist:drafts', '{"items":');
+  });
+  await app.restart();
+  await expect(page.getByText("Your drafts didn't load")).toBeVisible();
+  await app.saveScreenshots('capture/drafts-unreadable');
+
+  await getButton(page, 'Continue without them').click();
+  await expect(page.getByRole('heading', { name: 'Explore' })).toBeVisible();
+});
+
 test('Drafts', async ({ app, backend, page }) => {
   const user = await backend.createUser();
   await app.launch({ user });

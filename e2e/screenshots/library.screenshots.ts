@@ -90,6 +90,24 @@ test('collections', async ({ app, backend, page }) => {
   await app.saveScreenshots('library/collection-add');
 });
 
+test('collection editor without its collection', async ({ app, backend, page }) => {
+  const listPattern = /^\/collections$/;
+  const user = await backend.createUser();
+  const collection = await createCollection(backend, user, 'Vehicles', 'public');
+  await app.failRequests(listPattern);
+  await app.launch({ user, path: `/c/${collection.id}` });
+  await getButton(page, 'Edit collection').click();
+  await expect(page.getByText("That didn't load")).toBeVisible();
+  await app.saveScreenshots('library/collection-editor-error');
+  await app.stallRequests(listPattern);
+  await getButton(page, 'Retry').click();
+  await app.saveScreenshots('library/collection-editor-loading');
+  await backend.sendRequest(user, `DELETE /collections/${collection.id}`);
+  await app.restoreRequests();
+  await expect(getButton(page, 'Go back')).toBeVisible();
+  await app.saveScreenshots('library/collection-editor-not-found');
+});
+
 test('My Builds without builds', async ({ app, backend, page }) => {
   await app.failRequests('/builds');
   await launchMyBuilds(app, await backend.createUser());

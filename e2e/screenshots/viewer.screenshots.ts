@@ -121,6 +121,8 @@ test('AR without a session', async ({ app, backend, page }) => {
     await getButton(page, 'Close').click();
   }
 
+  await app.failRequests(`/builds/${buildId}/ar`);
+  await saveArState('ar/error', 'Retry');
   await app.stallRequests(`/builds/${buildId}/ar`);
   await saveArState('ar/loading', 'Loading the model');
   await app.setControls({ arAvailability: 'unsupported' });
@@ -159,6 +161,12 @@ test('shared links', async ({ app, backend, page }) => {
   await app.saveScreenshots('sharing/link-ar-locked');
   await app.restart('/s/revoked');
   await saveState(app, 'sharing/link-not-found', 'This link no longer works');
+  await app.failRequests('/share-links');
+  await app.restart('/s/failed');
+  await saveState(app, 'sharing/link-error', "That didn't load");
+  await app.setControls({ isOnline: false });
+  await app.saveScreenshots('sharing/link-offline');
+  await app.setControls({ isOnline: true });
   await app.stallRequests('/share-links');
   await app.restart('/s/pending');
   await saveState(app, 'sharing/link-opening', 'Opening the link');

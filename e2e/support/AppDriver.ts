@@ -10,6 +10,9 @@ declare function setPreviewControls(changes: Partial<PreviewControls>): void;
 
 type TabName = 'Explore' | 'Search' | 'Capture' | 'My Builds' | 'Profile';
 
+/** A prefix of an API request's path, or a pattern for its path and query. */
+type PathMatcher = string | RegExp;
+
 export interface LaunchOptions {
   /** Launches signed out when absent. */
   user?: TestUser;
@@ -72,17 +75,17 @@ export class AppDriver {
     await this.page.getByRole('tab', { name, exact: true }).click();
   }
 
-  /** Answers API requests whose path starts with `pathPrefix` with status 500. */
-  async failRequests(pathPrefix: string): Promise<void> {
+  /** Answers the matching API requests with status 500. */
+  async failRequests(pathMatcher: PathMatcher): Promise<void> {
     const json = { code: 'internal_error', message: 'Failed by the test' };
-    await this.interceptRequests(pathPrefix, (route) => route.fulfill({ status: 500, json }));
+    await this.interceptRequests(pathMatcher, (route) => route.fulfill({ status: 500, json }));
   }
 
-  /** Leaves API requests whose path starts with `pathPrefix` pending, without a timeout. */
-  async stallRequests(pathPrefix: string): Promise<void> {
+  /** Leaves the matching API requests pending, without a timeout. */
+  async stallRequests(pathMatcher: PathMatcher): Promise<void> {
     await this.page.addInitScript(disableRequestTimeout);
     await this.page.evaluate(disableRequestTimeout);
-    await this.interceptRequests(pathPrefix, (route) => this.stalledRoutes.push(route));
+    await this.interceptRequests(pathMatcher, (route) => this.stalledRoutes.push(route));
   }
 
   /** Undoes `failRequests` and `stallRequests`, and sends the stalled requests to the server. */
@@ -96,16 +99,24 @@ export class AppDriver {
     return this.page.getByRole('dialog', { name: 'System share sheet' });
   }
 
-  /** Writes the current state to `screenshots/<name>.<scheme>.<size>.png`, four files in all. */
-  async saveScreenshots(name: string): Promise<void> {
-    await saveVariants(this.page, name);
+  /**
+   * Writes the current state to `screenshots/<name>.<scheme>.<size>.png`, four files in all.
+   * `prepareViewport` runs at each size, for example to scroll.
+   */
+  async saveScreenshots(name: string, prepareViewport?: () => Promise<void>): Promise<void> {
+    await saveVariants(this.page, name, prepareViewport);
   }
 
   private async interceptRequests(
-    pathPrefix: string,
+    pathMatcher: PathMatcher,
     handler: (route: Route) => unknown
   ): Promise<void> {
-    await this.page.route(({ href }) => href.startsWith(`${this.apiUrl}${pathPrefix}`), handler);
+    const isMatch = (path: string): boolean =>
+      typeof pathMatcher === 'string' ? path.startsWith(pathMatcher) : pathMatcher.test(path);
+    await this.page.route(
+      ({ origin, pathname, search }) => origin === this.apiUrl && isMatch(`${pathname}${search}`),
+      handler
+    );
   }
 
   private async clearAppData(): Promise<void> {

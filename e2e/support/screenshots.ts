@@ -20,10 +20,15 @@ async function saveStableScreenshot(page: Page, fileName: string): Promise<void>
 }
 
 /** Saves one screenshot per phone and colour scheme, and ends on the default phone and scheme. */
-export async function saveVariants(page: Page, name: string): Promise<void> {
+export async function saveVariants(
+  page: Page,
+  name: string,
+  prepareViewport?: () => Promise<void>
+): Promise<void> {
   // The default phone comes first, since a resize can clamp the scroll offset.
   for (const phone of [LARGE_PHONE, SMALL_PHONE]) {
     await emulatePhone(page, phone);
+    await prepareViewport?.();
     const size = `${phone.viewport.width}x${phone.viewport.height}`;
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
