@@ -62,8 +62,9 @@ function addRowSamples(
       }
       const column = Math.min((x - 0.5) | 0, width - 2);
       const row = Math.min((y - 0.5) | 0, height - 2);
-      const fractionX = x - 0.5 - column;
-      const fractionY = y - 0.5 - row;
+      // Extrapolating in the outer half pixel can give negative values, for which the network returns NaN.
+      const fractionX = clampValue(x - 0.5 - column, 0, 1);
+      const fractionY = clampValue(y - 0.5 - row, 0, 1);
       const index = 3 * (row * width + column);
       red += interpolateChannel(data, index, 3 * width, fractionX, fractionY);
       green += interpolateChannel(data, index + 1, 3 * width, fractionX, fractionY);

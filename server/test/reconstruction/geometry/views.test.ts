@@ -108,6 +108,15 @@ describe('aimCropCamera', () => {
 });
 
 describe('warpCrop', () => {
+  it('stays within 0..1 at a border pixel that differs from its neighbour', () => {
+    const data = new Uint8Array(12).fill(255, 6);
+    const photo = { width: 2, height: 2, channelCount: 3, data };
+
+    const crop = warpCrop(photo, createFullFrameCamera(photo, 26), 8);
+
+    expect([Math.min(...crop.data), Math.max(...crop.data)]).toEqual([0, 1]);
+  });
+
   it('letterboxes a wide photo with grey', () => {
     const photo = { width: 16, height: 8, channelCount: 3, data: new Uint8Array(384).fill(255) };
 
