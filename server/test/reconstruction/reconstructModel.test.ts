@@ -95,6 +95,20 @@ describe('reconstructModel with unusable input', () => {
     ).rejects.toMatchObject({ code: 'no_build_found', angle: 'front' });
   });
 
+  it('rejects with build_out_of_frame when only one end of the build is in the photo', async () => {
+    const sample = sharp(front.image);
+    const { width, height } = await sample.metadata();
+    const shift = Math.round(0.6 * width);
+    const image = await sample
+      .extract({ left: shift, top: 0, width: width - shift, height })
+      .extend({ right: shift, background: '#c8beb4' })
+      .toBuffer();
+
+    await expect(
+      reconstructModel({ photos: [{ angle: 'front', image }, back], quality: 'standard' })
+    ).rejects.toMatchObject({ code: 'build_out_of_frame', angle: 'front' });
+  });
+
   it('rejects with a RangeError when the back photo is missing', async () => {
     await expect(reconstructModel({ photos: [front], quality: 'standard' })).rejects.toThrow(
       RangeError

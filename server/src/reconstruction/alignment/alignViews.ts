@@ -10,9 +10,8 @@ import { createViewSurface, type ViewSurface } from './viewSurface.js';
 const QUADRANTS = [0, 1, 2, 3];
 /** Quadrants with a higher `computeAngleCost` are not tried. */
 const MAX_ANGLE_COST = 18;
-/** Limits of `measureMismatch`. Leaving a photo out loses less than failing, so it takes less evidence. */
-const MAX_BACK_MISMATCH = 1;
-const MAX_OPTIONAL_MISMATCH = 0.8;
+/** Limit of `measureMismatch`. */
+const MAX_MISMATCH = 1;
 /** On a nearly square build the costs of the quadrants differ by up to this much through noise alone. */
 const MIN_COST_MARGIN = 20;
 
@@ -28,13 +27,13 @@ export function alignViews(views: BuildView[]): AlignedViews {
       code: 'different_builds',
       name: 'mismatch with the front photo',
       value: measureLastMismatch(aligned),
-      max: MAX_BACK_MISMATCH,
+      max: MAX_MISMATCH,
     },
   ]);
   for (const surface of others) {
     const extended = addView(aligned, surface);
 
-    if (!extended.isAmbiguous && measureLastMismatch(extended.views) <= MAX_OPTIONAL_MISMATCH) {
+    if (!extended.isAmbiguous && measureLastMismatch(extended.views) <= MAX_MISMATCH) {
       aligned = extended.views;
     }
   }

@@ -2,6 +2,8 @@ import { findBuildSegments } from '../lattice/findBuildSegments.js';
 import { refineFocalLength } from '../lattice/refineFocalLength.js';
 import type { NetworkRunner } from '../networks/networkRunner.js';
 import { runViewNetwork, runViewNetworkWithMirror } from '../networks/viewNetwork.js';
+import { ReconstructionError } from '../ReconstructionError.js';
+import { checkBorders } from '../validation/checkBorders.js';
 import { checkBuild } from '../validation/checkBuild.js';
 import { checkPhoto } from '../validation/checkPhoto.js';
 import { aimCropCamera, createFullFrameCamera, type CropCamera } from './cropCamera.js';
@@ -41,11 +43,18 @@ async function locateBuild(runNetwork: NetworkRunner, photo: Photo): Promise<Bui
   const predictCrop = (crop: CropCamera): Promise<View> =>
     predictView(photo, crop, (image) => runViewNetwork(runNetwork, image));
   const fullFrame = createFullFrameCamera(photo.pixels, MAIN_CAMERA_FOCAL_LENGTH_MM);
-  const fullFrameView = await predictCrop(fullFrame);
-  const crop = aimAtBuild(fullFrameView, MAIN_CAMERA_FOCAL_LENGTH_MM, INITIAL_CROP_MARGIN);
-  const view = await predictCrop(crop);
-  checkBuild(fullFrameView, view);
-  return { ...view, segments: findBuildSegments(view) };
+  try {
+    const fullFrameView = await predictCrop(fullFrame);
+    const crop = aimAtBuild(fullFrameView, MAIN_CAMERA_FOCAL_LENGTH_MM, INITIAL_CROP_MARGIN);
+    const view = await predictCrop(crop);
+    checkBuild(fullFrameView, view);
+    return { ...view, segments: findBuildSegments(view) };
+  } catch (error) {
+    if (error instanceof ReconstructionError && error.code === 'no_build_found') {
+      await checkBorders(photo, predictCrop);
+    }
+    throw error;
+  }
 }
 
 function aimAtBuild(view: View, focalLengthMm: number, margin: number): CropCamera {
