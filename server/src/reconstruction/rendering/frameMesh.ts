@@ -1,5 +1,5 @@
-import { type Matrix3, multiplyMatrices } from '../math/matrix.js';
-import { createProjection, type Projection, projectPoint } from '../math/projection.js';
+import type { Matrix3 } from '../math/matrix.js';
+import { createProjection } from '../math/projection.js';
 import { convertToRadians } from '../math/scalar.js';
 import {
   addScaledVector,
@@ -9,7 +9,8 @@ import {
   subtractVectors,
   type Vector3,
 } from '../math/vector.js';
-import { computeBounds, transformMesh, type TriangleMesh } from '../mesh/triangleMesh.js';
+import { computeBounds, type TriangleMesh } from '../mesh/triangleMesh.js';
+import { projectMesh } from './rasterizeMesh.js';
 
 /** In bounding-box diagonals: a mild perspective, as from a portrait lens. */
 const CAMERA_DISTANCE = 2;
@@ -22,11 +23,11 @@ export interface Viewpoint {
   elevationDegrees: number;
 }
 
-export interface Camera {
+export interface FramedMesh {
   /** Rows: right, up and the direction towards the camera. */
   axes: Matrix3;
-  /** Model frame to pixels. */
-  projection: Projection;
+  /** The mesh in pixel x, pixel y and depth, for `rasterizeMesh`. */
+  projectedMesh: TriangleMesh;
 }
 
 function createCameraAxes({ azimuthDegrees, elevationDegrees }: Viewpoint): Matrix3 {
@@ -41,8 +42,8 @@ function createCameraAxes({ azimuthDegrees, elevationDegrees }: Viewpoint): Matr
   return [right, crossVectors(backward, right), backward];
 }
 
-/** Returns a camera at `viewpoint` whose square image the mesh's outline fills, centred. */
-export function frameMesh(mesh: TriangleMesh, viewpoint: Viewpoint, size: number): Camera {
+/** Projects the mesh from `viewpoint` so that its outline fills a square image, centred. */
+export function frameMesh(mesh: TriangleMesh, viewpoint: Viewpoint, size: number): FramedMesh {
   const axes = createCameraAxes(viewpoint);
   const [right, up, backward] = axes;
   const bounds = computeBounds(mesh.positions);
@@ -51,15 +52,15 @@ export function frameMesh(mesh: TriangleMesh, viewpoint: Viewpoint, size: number
   const position = addScaledVector(center, backward, CAMERA_DISTANCE * getLength(diagonal));
   const rotation: Matrix3 = [right, scaleVector(up, -1), scaleVector(backward, -1)];
 
-  const unitProjection = createProjection(rotation, position);
-  const { min, max } = computeBounds(
-    transformMesh(mesh, (point) => projectPoint(unitProjection, point)).positions
-  );
+  const projectedMesh = projectMesh(mesh, createProjection(rotation, position));
+  const { positions } = projectedMesh;
+  const { min, max } = computeBounds(positions);
   const focalLength = (FRAME_FILL * size) / Math.max(max[0] - min[0], max[1] - min[1]);
-  const intrinsics: Matrix3 = [
-    [focalLength, 0, (size - focalLength * (min[0] + max[0])) / 2],
-    [0, focalLength, (size - focalLength * (min[1] + max[1])) / 2],
-    [0, 0, 1],
-  ];
-  return { axes, projection: createProjection(multiplyMatrices(intrinsics, rotation), position) };
+  for (const axis of [0, 1]) {
+    const offset = (size - focalLength * (min[axis] + max[axis])) / 2;
+    for (let index = axis; index < positions.length; index += 3) {
+      positions[index] = focalLength * positions[index] + offset;
+    }
+  }
+  return { axes, projectedMesh };
 }

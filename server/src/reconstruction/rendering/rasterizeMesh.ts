@@ -1,5 +1,5 @@
 import { type Projection, projectPoint } from '../math/projection.js';
-import { transformMesh, type TriangleMesh } from '../mesh/triangleMesh.js';
+import type { TriangleMesh } from '../mesh/triangleMesh.js';
 
 export const NO_TRIANGLE = -1;
 
@@ -15,15 +15,31 @@ export interface Fragments {
   weights: Float32Array;
 }
 
+/** Returns the mesh in u, v and depth. Unlike `transformMesh`, it has no callback per vertex. */
+export function projectMesh(
+  { positions, indices }: TriangleMesh,
+  projection: Projection
+): TriangleMesh {
+  const projected = new Float32Array(positions.length);
+  for (let index = 0; index < positions.length; index += 3) {
+    const point = projectPoint(projection, [
+      positions[index],
+      positions[index + 1],
+      positions[index + 2],
+    ]);
+    projected[index] = point[0];
+    projected[index + 1] = point[1];
+    projected[index + 2] = point[2];
+  }
+  return { positions: projected, indices };
+}
+
 export function rasterizeProjection(
   mesh: TriangleMesh,
   projection: Projection,
   size: number
 ): Fragments {
-  return rasterizeMesh(
-    transformMesh(mesh, (point) => projectPoint(projection, point)),
-    size
-  );
+  return rasterizeMesh(projectMesh(mesh, projection), size);
 }
 
 /** Rasterises both faces of a mesh whose positions are pixel x, pixel y and a positive depth. */
@@ -62,6 +78,12 @@ function rasterizeTriangle(
   const abY = positions[b + 1] - positions[a + 1];
   const acX = positions[c] - positions[a];
   const acY = positions[c + 1] - positions[a + 1];
+  const top = abY >= 0 && acY >= 0 ? a : abY <= acY ? b : c;
+  const bottom = abY < 0 && acY < 0 ? a : abY > acY ? b : c;
+  const middle = a + b + c - top - bottom;
+  const startRow = Math.max(Math.round(positions[top + 1]), 0);
+  const endRow = Math.min(Math.round(positions[bottom + 1]), size);
+  if (startRow >= endRow) return;
   const determinant = abX * acY - abY * acX;
   if (determinant === 0 || Math.min(positions[a + 2], positions[b + 2], positions[c + 2]) <= 0)
     return;
@@ -72,11 +94,7 @@ function rasterizeTriangle(
   const inverseDepthC = 1 / positions[c + 2];
   const aX = positions[a];
   const aY = positions[a + 1];
-  const top = abY >= 0 && acY >= 0 ? a : abY <= acY ? b : c;
-  const bottom = abY < 0 && acY < 0 ? a : abY > acY ? b : c;
-  const middle = a + b + c - top - bottom;
-  const endRow = Math.min(Math.round(positions[bottom + 1]), size);
-  for (let row = Math.max(Math.round(positions[top + 1]), 0); row < endRow; row++) {
+  for (let row = startRow; row < endRow; row++) {
     const y = row + 0.5;
     const isAboveMiddle = y <= positions[middle + 1];
     const firstX = intersectEdge(positions, top, bottom, y);

@@ -2,9 +2,9 @@ import { transformVector, transposeMatrix } from '../math/matrix.js';
 import { normalizeVector, type Vector3 } from '../math/vector.js';
 import type { ByteRaster } from '../raster/raster.js';
 import { sampleColor } from '../raster/sampleColor.js';
-import type { TexturedMesh } from '../texture/texturedMesh.js';
+import { NORMAL_BIAS, type TexturedMesh } from '../texture/texturedMesh.js';
 import { frameMesh, type Viewpoint } from './frameMesh.js';
-import { interpolateAttribute, NO_TRIANGLE, rasterizeProjection } from './rasterizeMesh.js';
+import { interpolateAttribute, NO_TRIANGLE, rasterizeMesh } from './rasterizeMesh.js';
 
 // The app viewer's lights, as factors on linear colour. They are soft and sum to about 1 on a face
 // turned to the camera, because the texture already holds the photos' lighting.
@@ -21,11 +21,13 @@ const GAMMA_TABLE = new Float32Array(2 * GAMMA_TABLE_RESOLUTION).map(
 );
 
 /** Returns the factor on sRGB colour for a `normal` of any length. */
-function computeShading(normal: Float32Array, key: Vector3): number {
+function computeShading(normal: Float32Array, keyDirection: Vector3): number {
   const length =
     Math.sqrt(normal[0] * normal[0] + normal[1] * normal[1] + normal[2] * normal[2]) || 1;
   const skyFraction = (1 + normal[1] / length) / 2;
-  const keyCosine = (normal[0] * key[0] + normal[1] * key[1] + normal[2] * key[2]) / length;
+  const keyCosine =
+    (normal[0] * keyDirection[0] + normal[1] * keyDirection[1] + normal[2] * keyDirection[2]) /
+    length;
   const ambient = GROUND_INTENSITY + (SKY_INTENSITY - GROUND_INTENSITY) * skyFraction;
   const irradiance = ambient + KEY_INTENSITY * Math.max(keyCosine, 0);
   return GAMMA_TABLE[Math.floor(irradiance * GAMMA_TABLE_RESOLUTION)];
@@ -36,9 +38,9 @@ function perturbNormal(normal: Float32Array, tangent: Float32Array, texel: Float
   const x = normal[0];
   const y = normal[1];
   const z = normal[2];
-  const alongTangent = texel[0] - 127.5;
-  const alongBitangent = (texel[1] - 127.5) * tangent[3];
-  const alongNormal = texel[2] - 127.5;
+  const alongTangent = texel[0] - NORMAL_BIAS;
+  const alongBitangent = (texel[1] - NORMAL_BIAS) * tangent[3];
+  const alongNormal = texel[2] - NORMAL_BIAS;
   normal[0] =
     alongTangent * tangent[0] +
     alongBitangent * (y * tangent[2] - z * tangent[1]) +
@@ -55,9 +57,9 @@ function perturbNormal(normal: Float32Array, tangent: Float32Array, texel: Float
 
 /** Renders a square RGBA image with a transparent background, at one sample per pixel. */
 export function renderModel(mesh: TexturedMesh, viewpoint: Viewpoint, size: number): ByteRaster {
-  const camera = frameMesh(mesh, viewpoint, size);
-  const fragments = rasterizeProjection(mesh, camera.projection, size);
-  const keyDirection = transformVector(transposeMatrix(camera.axes), KEY_DIRECTION);
+  const { axes, projectedMesh } = frameMesh(mesh, viewpoint, size);
+  const fragments = rasterizeMesh(projectedMesh, size);
+  const keyDirection = transformVector(transposeMatrix(axes), KEY_DIRECTION);
   const pixels = new Uint8ClampedArray(4 * size * size);
   const uv = new Float32Array(2);
   const normal = new Float32Array(3);

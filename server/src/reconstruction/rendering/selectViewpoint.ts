@@ -9,7 +9,7 @@ import {
 import type { TriangleMesh } from '../mesh/triangleMesh.js';
 import { measureTriangles } from '../texture/atlas/meshTopology.js';
 import { frameMesh, type Viewpoint } from './frameMesh.js';
-import { NO_TRIANGLE, rasterizeProjection } from './rasterizeMesh.js';
+import { NO_TRIANGLE, rasterizeMesh } from './rasterizeMesh.js';
 
 /** Each is 35 degrees off a lattice axis, so that two sides of the build show. */
 const CANDIDATE_AZIMUTHS_DEGREES = [-35, 35, -55, 55];
@@ -38,8 +38,8 @@ export function selectViewpoint(mesh: TriangleMesh, cameraPositions: Vector3[]):
     elevationDegrees: ELEVATION_DEGREES,
   }));
   return findMinimum(candidates, (viewpoint) => {
-    const { projection } = frameMesh(mesh, viewpoint, PREVIEW_SIZE);
-    const { triangles } = rasterizeProjection(mesh, projection, PREVIEW_SIZE);
+    const { projectedMesh } = frameMesh(mesh, viewpoint, PREVIEW_SIZE);
+    const { triangles } = rasterizeMesh(projectedMesh, PREVIEW_SIZE);
     const visible = triangles.filter((triangle) => triangle !== NO_TRIANGLE);
     return -visible.reduce((sum, triangle) => sum + coverage[triangle], 0) / visible.length;
   });

@@ -7,7 +7,7 @@ import { bakeBaseColor } from './baking/bakeBaseColor.js';
 import { bakeNormalMap } from './baking/bakeNormalMap.js';
 import { correctColors } from './color/correctColors.js';
 import { assignSources } from './sources/assignSources.js';
-import { hideStreaks } from './sources/hideStreaks.js';
+import { hideGrazingSurfels } from './sources/hideGrazingSurfels.js';
 import { observeSurfels } from './sources/observeSurfels.js';
 import { computeVisibility } from './sources/photoVisibility.js';
 import { HIDDEN } from './sources/sourceMap.js';
@@ -30,7 +30,7 @@ export async function textureMesh(
     observeSurfels(surface, computeVisibility(photo, mesh, surface.modelSize))
   );
   const allSources = assignSources(surface, observations);
-  const sourceMap = hideStreaks(surface, allSources);
+  const sourceMap = hideGrazingSurfels(surface, allSources);
   if (sourceMap.labels.every((label) => label === HIDDEN)) {
     throw new ReconstructionError(
       'reconstruction_failed',

@@ -1,6 +1,9 @@
 import type { TriangleMesh } from '../mesh/triangleMesh.js';
 import type { ByteRaster } from '../raster/raster.js';
 
+/** The byte of a normal map that encodes a component of 0; -1 is 0 and 1 is 255. */
+export const NORMAL_BIAS = 127.5;
+
 export interface NormalMap<Image> {
   /** Tangent-space normals in glTF's convention: red is right and green is up in the image. */
   image: Image;

@@ -6,7 +6,7 @@ import { readVector } from '../../../src/reconstruction/math/vector.js';
 import type { TriangleMesh } from '../../../src/reconstruction/mesh/triangleMesh.js';
 import { findCounterparts } from '../../../src/reconstruction/texture/sources/findCounterparts.js';
 import { findSymmetries } from '../../../src/reconstruction/texture/sources/findSymmetries.js';
-import { hideStreaks } from '../../../src/reconstruction/texture/sources/hideStreaks.js';
+import { hideGrazingSurfels } from '../../../src/reconstruction/texture/sources/hideGrazingSurfels.js';
 import { mirrorProjection } from '../../../src/reconstruction/texture/sources/mirrorPlane.js';
 import {
   computeVisibility,
@@ -125,14 +125,14 @@ describe('findCounterparts', () => {
   });
 });
 
-describe('hideStreaks', () => {
+describe('hideGrazingSurfels', () => {
   /** Returns the labels on the cube's front face when only that face has a score. */
   function listFrontLabels(frontScore: number) {
     const surface = createSurface();
     const frontSurfels = listFaceSurfels(surface, [0, 0, 1]);
     const scores = new Float32Array(surface.count);
     for (const surfel of frontSurfels) scores[surfel] = frontScore;
-    const { labels } = hideStreaks(surface, {
+    const { labels } = hideGrazingSurfels(surface, {
       sources: [{ photoIndex: 0, mirrorPlane: null }],
       labels: Uint8Array.from(scores, (score) => (score > 0 ? 0 : HIDDEN)),
       scores,

@@ -27,10 +27,10 @@ export interface SurfelAttributes {
  */
 export class CellBlend {
   /** The values at the first texel of the selected row, and their change per texel. */
-  private readonly values = new Float32Array(VALUE_COUNT);
-  private readonly increments = new Float32Array(VALUE_COUNT);
+  private readonly values = new Float64Array(VALUE_COUNT);
+  private readonly increments = new Float64Array(VALUE_COUNT);
   /** Top left, top right, bottom left, bottom right. */
-  private readonly corners = new Float32Array(4 * VALUE_COUNT);
+  private readonly corners = new Float64Array(4 * VALUE_COUNT);
   /** The 3 x 3 surfels around the cell. */
   private readonly neighborhood = new Int32Array(9);
 

@@ -1,4 +1,5 @@
 import type { CalibratedPhoto } from '../../buildGeometry.js';
+import { readVector, writeVector } from '../../math/vector.js';
 import type { ByteRaster } from '../../raster/raster.js';
 import type { ColorCorrection } from '../color/correctColors.js';
 import { drawBrickJoints } from '../hidden/drawBrickJoints.js';
@@ -31,18 +32,15 @@ export async function bakeBaseColor(
   });
 
   const fill = fillHiddenSurfels(target.surface, map, correction.colors);
-  const attributes = {
-    // Each plain colour is a label of its own, without a layer, so that its border is crisp.
-    labels: map.labels.map((label, surfel) =>
-      label === HIDDEN ? layers.length + fill.entries[surfel] : label
-    ),
-    gains: correction.gains.map((gain, index) =>
-      map.labels[Math.floor(index / 3)] === HIDDEN ? fill.colors[index] : gain
-    ),
-    displacements: map.displacements,
-    reflections: map.reflections,
-  };
-  const baseColor = bakeLayers(target, attributes, layers);
+  // Each plain colour is a label of its own, without a layer, so that its border is sharp.
+  const labels = map.labels.slice();
+  const gains = correction.gains.slice();
+  map.labels.forEach((label, surfel) => {
+    if (label !== HIDDEN) return;
+    labels[surfel] = layers.length + fill.entries[surfel];
+    writeVector(gains, surfel, readVector(fill.colors, surfel));
+  });
+  const baseColor = bakeLayers(target, { ...map, labels, gains }, layers);
   drawBrickJoints(baseColor, target, map.labels);
   fillGutters(baseColor, target.texels);
   return baseColor;

@@ -77,7 +77,7 @@ function accumulateLayer(
   firstTexel: number,
   blend: CellBlend,
   layer: Layer | undefined,
-  sums: Float32Array
+  sums: Float64Array
 ): void {
   const cellSize = getCellSize(texels.size);
   if (!layer) color.fill(1);
@@ -104,7 +104,7 @@ function accumulateLayer(
 }
 
 function writeCell(
-  sums: Float32Array,
+  sums: Float64Array,
   firstTexel: number,
   size: number,
   output: Uint8ClampedArray
@@ -135,7 +135,7 @@ export function bakeLayers(
   const { size } = target.texels;
   const cellSize = getCellSize(size);
   const blend = new CellBlend(target.surface, attributes, cellSize);
-  const sums = new Float32Array(4 * cellSize * cellSize);
+  const sums = new Float64Array(4 * cellSize * cellSize);
   const output = new Uint8ClampedArray(3 * size * size);
   target.surface.cellSurfels.forEach((surfel, cell) => {
     if (surfel === NO_SURFEL) return;

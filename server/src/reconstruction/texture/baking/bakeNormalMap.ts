@@ -4,12 +4,11 @@ import { interpolateAttribute, NO_TRIANGLE } from '../../rendering/rasterizeMesh
 import { getMapProjection } from '../getMapProjection.js';
 import { type MirrorPlane, mirrorProjection } from '../sources/mirrorPlane.js';
 import { HIDDEN, type SourceMap } from '../sources/sourceMap.js';
+import { NORMAL_BIAS } from '../texturedMesh.js';
 import { bakeLayers, type BakeTarget, type Layer } from './bakeLayers.js';
 import { fillGutters } from './extendPixels.js';
 import { measureGrooves } from './measureGrooves.js';
 
-/** The byte that encodes a component of 0; -1 is 0 and 1 is 255. */
-const ZERO_BYTE = 127.5;
 /** Relative to the predicted normal, which is crisp but can be wrong. */
 const MESH_NORMAL_WEIGHT = 0.6;
 /** Keeps a normal in front of the surface. */
@@ -21,7 +20,7 @@ const GROOVE_SLOPE = 3.5;
 function createNormalLayer(crop: CropMaps, mirrorPlane: MirrorPlane | null): Layer {
   const { normal } = crop;
   const encoded = normal.data.map(
-    (value, index) => ZERO_BYTE * (1 + (index % 3 === mirrorPlane?.axis ? -value : value))
+    (value, index) => NORMAL_BIAS * (1 + (index % 3 === mirrorPlane?.axis ? -value : value))
   );
   const pixelProjection = getMapProjection(crop, normal);
   return {
@@ -50,7 +49,7 @@ function convertToTangentSpace(
       : 0;
     let outward = MESH_NORMAL_WEIGHT;
     for (let axis = 0; axis < 3; axis++) {
-      const predicted = data[3 * texel + axis] / ZERO_BYTE - 1;
+      const predicted = data[3 * texel + axis] / NORMAL_BIAS - 1;
       const second = (axis + 1) % 3;
       const third = (axis + 2) % 3;
       right += predicted * tangent[axis];
@@ -58,10 +57,10 @@ function convertToTangentSpace(
       outward += predicted * normal[axis];
     }
     outward = Math.max(outward, MIN_OUTWARD_COMPONENT);
-    const scale = ZERO_BYTE / Math.sqrt(right * right + up * up + outward * outward);
-    data[3 * texel] = Math.round(ZERO_BYTE + right * scale);
-    data[3 * texel + 1] = Math.round(ZERO_BYTE + up * scale);
-    data[3 * texel + 2] = Math.round(ZERO_BYTE + outward * scale);
+    const scale = NORMAL_BIAS / Math.sqrt(right * right + up * up + outward * outward);
+    data[3 * texel] = Math.round(NORMAL_BIAS + right * scale);
+    data[3 * texel + 1] = Math.round(NORMAL_BIAS + up * scale);
+    data[3 * texel + 2] = Math.round(NORMAL_BIAS + outward * scale);
   }
 }
 
@@ -79,14 +78,12 @@ export async function bakeNormalMap(
   const layers = map.sources.map(({ photoIndex, mirrorPlane }) =>
     createNormalLayer(photos[photoIndex].crop, mirrorPlane)
   );
-  const gains = map.colors.map((_, index) =>
-    map.labels[Math.floor(index / 3)] === HIDDEN ? ZERO_BYTE : 1
-  );
-  const normalMap = bakeLayers(
-    target,
-    { ...map, gains, reflections: new Float32Array(map.reflections.length) },
-    layers
-  );
+  const gains = new Float32Array(map.colors.length);
+  map.labels.forEach((label, surfel) => {
+    gains.fill(label === HIDDEN ? NORMAL_BIAS : 1, 3 * surfel, 3 * surfel + 3);
+  });
+  const reflections = new Float32Array(map.reflections.length);
+  const normalMap = bakeLayers(target, { ...map, gains, reflections }, layers);
   convertToTangentSpace(normalMap, target, grooveDepths);
   fillGutters(normalMap, target.texels);
   return normalMap;

@@ -17,7 +17,7 @@ import type { Surface } from '../surfels/sampleSurface.js';
 export const REFLECTION_SIZE = 4;
 
 /** Relative to a polished plane. Less than 1, because removing too much shifts the hue. */
-const GLOSS_FACTOR = 0.9;
+const GLOSS_FACTOR = 0.85;
 /** A face that is seen more squarely reflects less than 1 % more than it does square-on. */
 const MAX_GRAZING_COSINE = 0.6;
 /** Beyond this, a small error of the normal would change the colour too much. */
@@ -92,6 +92,7 @@ export function removeReflection(
   for (let channel = 0; channel < 3; channel++) {
     const light = color[channel] * color[channel];
     const decrease = reflections[start + 1 + channel] - strength * light;
-    color[channel] = Math.sqrt(light - fraction * decrease);
+    // Brightening the other channels would oversaturate a face whose normal is inexact.
+    if (decrease > 0) color[channel] = Math.sqrt(light - fraction * decrease);
   }
 }

@@ -10,12 +10,12 @@ import { findSegments, NO_SEGMENT } from './findSegments.js';
 /** Carries votes into the hidden areas, from further than the thin rim beside them. */
 const VOTE_SMOOTHING_PASS_COUNT = 3;
 /** Votes per surfel, in the unit of the seam costs. */
-const VISIBLE_VOTE_WEIGHT = 6;
+const VISIBLE_VOTE_WEIGHT = 8;
 /** For a surfel that a photo shows too obliquely to paint it. */
-const GRAZING_VOTE_WEIGHT = 1.5;
+const GRAZING_VOTE_WEIGHT = 2;
 /** The votes that each hidden surfel takes from the walls in its course, and from the whole build. */
-const COURSE_VOTE_WEIGHT = 0.4;
-const BUILD_VOTE_WEIGHT = 0.25;
+const COURSE_VOTE_WEIGHT = 0.3;
+const BUILD_VOTE_WEIGHT = 0.15;
 /** In surfels. A course with less visible wall than this has fewer votes. */
 const MIN_WALL_AREA = 30;
 /** Of `selectLabels`. The segments are few, and a colour must spread over many charts. */

@@ -18,12 +18,12 @@ import { mirrorDirection, type MirrorPlane, mirrorPoint } from './mirrorPlane.js
 // Distances are fractions of the model's longest side.
 /** The shape counts as symmetric where its mirror image is this near to it. */
 const SYMMETRY_TOLERANCE = 0.035;
-/** Without global symmetry, most of a chart must match this closely: a cab is not a tailgate. */
+/** Without global symmetry, most of a chart must match its mirror image this closely. */
 const CLOSE_MATCH_DISTANCE = 0.02;
 const CLOSE_MATCH_COSINE = 0.93;
 const MIN_CLOSE_MATCH_FRACTION = 0.55;
 /** A narrow ledge has no counterpart of its own, and is mirrored with the wall around it. */
-const SPREAD_PASS_COUNT = 2;
+const PROPAGATION_PASS_COUNT = 2;
 
 export interface Counterparts {
   /** Per surfel, the surfel at its mirror image, or `NO_SURFEL`. */
@@ -71,7 +71,7 @@ function findNearestMirrorImages(
 }
 
 /** Gives each unpaired candidate the counterpart of a paired neighbour, in place. */
-function spreadCounterparts(
+function propagateCounterparts(
   { offsets, neighbors }: SurfelGraph,
   { surfels, displacements }: Counterparts,
   candidates: number[]
@@ -108,7 +108,7 @@ export function findCounterparts(
     const median = computeMedianVector(paired.map((surfel) => readVector(displacements, surfel)));
     for (const surfel of paired) writeVector(displacements, surfel, median);
   }
-  for (let pass = 0; pass < SPREAD_PASS_COUNT; pass++)
-    spreadCounterparts(surface.graph, counterparts, candidates);
+  for (let pass = 0; pass < PROPAGATION_PASS_COUNT; pass++)
+    propagateCounterparts(surface.graph, counterparts, candidates);
   return counterparts;
 }

@@ -5,7 +5,7 @@ import { selectLabels } from '../surfels/selectLabels.js';
 import type { Observation } from './observeSurfels.js';
 import { HIDDEN, type SourceMap } from './sourceMap.js';
 
-/** Below this score a photo does not even hint at a surfel's colour. */
+/** Below this score a photo is no evidence of a surfel's colour. */
 export const MIN_SCORE = 0.025;
 /** From above, studs are faint circles. An oblique photo shows their sides, as a viewer sees them. */
 const TOP_PHOTO_FACTOR = 0.55;

@@ -4,7 +4,7 @@ import { NO_SURFEL, type Surfels } from './createSurfels.js';
 /** Cell coordinates wrap around at this power of two. */
 const GRID_SIZE = 64;
 const MIN_NORMAL_COSINE = 0.4;
-const CELLS_PER_RADIUS = 2;
+const CELLS_PER_RADIUS = 1.5;
 
 function getCell(x: number, y: number, z: number): number {
   const mask = GRID_SIZE - 1;

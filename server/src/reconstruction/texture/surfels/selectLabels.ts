@@ -16,13 +16,13 @@ interface Labeling {
 /** Whether one label is so much cheaper that no neighbour can change the surfel or its messages. */
 function isDecided({ graph, costs, seamCosts }: Labeling, surfel: number): boolean {
   const { offsets } = graph;
-  let lowest = Infinity;
-  let secondLowest = Infinity;
+  let minCost = Infinity;
+  let secondMinCost = Infinity;
   for (const labelCosts of costs) {
-    secondLowest = Math.min(secondLowest, Math.max(lowest, labelCosts[surfel]));
-    lowest = Math.min(lowest, labelCosts[surfel]);
+    secondMinCost = Math.min(secondMinCost, Math.max(minCost, labelCosts[surfel]));
+    minCost = Math.min(minCost, labelCosts[surfel]);
   }
-  let margin = secondLowest - lowest;
+  let margin = secondMinCost - minCost;
   for (let link = offsets[surfel]; link < offsets[surfel + 1]; link++) margin -= seamCosts[link];
   return margin > 0;
 }

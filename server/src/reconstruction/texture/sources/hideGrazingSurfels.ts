@@ -7,7 +7,10 @@ import { HIDDEN, type SourceMap } from './sourceMap.js';
 const MIN_PAINT_SCORE = 0.13;
 
 /** Labels as hidden the regions that their source shows too obliquely; they keep their score and colour. */
-export function hideStreaks({ count, graph, seamCosts }: Surface, map: SourceMap): SourceMap {
+export function hideGrazingSurfels(
+  { count, graph, seamCosts }: Surface,
+  map: SourceMap
+): SourceMap {
   const costs = [
     convertScoresToCosts(map.scores),
     convertScoresToCosts(new Float32Array(count).fill(MIN_PAINT_SCORE)),
