@@ -7,14 +7,25 @@ import { startPreviewServer } from './previewServer';
  */
 export default async function startServers(): Promise<() => Promise<void>> {
   const metroUrl = process.env.E2E_PREVIEW_URL;
-  const preview = metroUrl ? { url: metroUrl, stop: undefined } : await startPreviewServer();
-  const api = await startApiServer(preview.url);
+  const preview = metroUrl
+    ? { url: metroUrl, publishPreview: undefined, stop: undefined }
+    : await startPreviewServer();
+  const apiStart = startApiServer(preview.url);
+
+  async function stopServers(): Promise<void> {
+    await Promise.all([apiStart.then((api) => api.stop()), preview.stop?.()]);
+  }
+
+  try {
+    await Promise.all([apiStart, preview.publishPreview?.()]);
+  } catch (error) {
+    await stopServers();
+    throw error;
+  }
 
   // Workers read the addresses from their environment.
   process.env.E2E_PREVIEW_URL = preview.url;
-  process.env.E2E_API_URL = api.url;
+  process.env.E2E_API_URL = (await apiStart).url;
 
-  return async () => {
-    await Promise.all([api.stop(), preview.stop?.()]);
-  };
+  return stopServers;
 }

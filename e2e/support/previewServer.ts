@@ -8,9 +8,12 @@ import sirv from 'sirv';
 
 import { listenOnFreePort, REPOSITORY_DIRECTORY, type RunningServer } from './servers';
 
-/** Exports the browser preview of mobile/dev, and serves it. */
-export async function startPreviewServer(): Promise<RunningServer> {
-  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'brickorbit-preview-'));
+interface PreviewServer extends RunningServer {
+  /** Exports the browser preview of mobile/dev. Requests get no response until it resolves. */
+  publishPreview: () => Promise<void>;
+}
+
+async function exportPreview(outputDirectory: string): Promise<void> {
   const exportOptions = [
     `--output-dir=${outputDirectory}`,
     // Metro's default is a single worker on two cores.
@@ -23,11 +26,18 @@ export async function startPreviewServer(): Promise<RunningServer> {
     ['--workspace', 'mobile', 'run', 'export:preview', '--', ...exportOptions],
     { cwd: REPOSITORY_DIRECTORY }
   );
+}
 
-  // `single` answers a deep link's path with index.html.
-  const server = createServer(sirv(outputDirectory, { single: true }));
+export async function startPreviewServer(): Promise<PreviewServer> {
+  const outputDirectory = await mkdtemp(path.join(tmpdir(), 'brickorbit-preview-'));
+  const server = createServer();
   return {
     url: `http://localhost:${await listenOnFreePort(server)}`,
+    async publishPreview() {
+      await exportPreview(outputDirectory);
+      // `single` answers a deep link's path with index.html.
+      server.on('request', sirv(outputDirectory, { single: true }));
+    },
     async stop() {
       server.close();
       await rm(outputDirectory, { recursive: true });

@@ -2,6 +2,9 @@ import { setUpTests } from 'react-native-reanimated';
 
 import { DEFAULT_PREVIEW_CONTROLS, setPreviewControls } from '../dev/previewControls';
 
+// React and Reanimated capture a stack trace for each element and worklet. Jest's limit is 100.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 
 beforeEach(() => setPreviewControls(DEFAULT_PREVIEW_CONTROLS));
