@@ -1,5 +1,5 @@
 import { checkLimits } from '../validation/checkLimits.js';
-import { measureMismatch } from '../validation/measureMismatch.js';
+import { measureColorMismatch, measureMismatch } from '../validation/measureMismatch.js';
 import type { BuildView } from '../views/view.js';
 import { computeAngleCost } from './anglePrior.js';
 import { createPosedView, type PosedView } from './posedView.js';
@@ -22,10 +22,12 @@ const MIN_COST_MARGIN = 20;
 export function alignViews(views: BuildView[]): AlignedViews {
   const [front, back, ...others] = views.map(createViewSurface);
   let aligned = addView([createPosedView(front, 0)], back).views;
-  checkLimits('back', [
+  // The other photos tell which of the two shows another build. Without any, the error names the back.
+  const isFrontOutlier = measureColorMismatch(front, others) > measureColorMismatch(back, others);
+  checkLimits(isFrontOutlier ? 'front' : 'back', [
     {
       code: 'different_builds',
-      name: 'mismatch with the front photo',
+      name: 'mismatch of the front and back photos',
       value: measureLastMismatch(aligned),
       max: MAX_MISMATCH,
     },

@@ -1,5 +1,6 @@
 import { measureAgreement } from '../alignment/measureAgreement.js';
 import { getLogMetricScale, getPriorDeviations, type PosedView } from '../alignment/posedView.js';
+import type { ViewSurface } from '../alignment/viewSurface.js';
 import { computeMean, sumValues } from '../math/statistics.js';
 import { measureHistogramDistance, measureNearestColorDistance } from './compareColors.js';
 
@@ -20,8 +21,8 @@ const SCALES = {
   sizeDifference: 6.5,
 };
 
-/** Indices of the translation and the scale in a view's parameters. */
-const PLACEMENT_INDICES = [3, 4, 5, 6];
+/** Indices into a view's `parameters`. */
+const TRANSLATION_AND_SCALE_INDICES = [3, 4, 5, 6];
 /** Added to the network's expected error of the log true size, which is often too low. */
 const LOG_SIZE_ERROR_OFFSET = 0.1;
 
@@ -31,7 +32,10 @@ const LOG_SIZE_ERROR_OFFSET = 0.1;
  */
 export function measureMismatch(view: PosedView, others: PosedView[]): number {
   const mismatches = [
-    Math.min(...others.map((other) => measureColorMismatch(view, other))),
+    measureColorMismatch(
+      view.surface,
+      others.map(({ surface }) => surface)
+    ),
     measureShapeMismatch(view, others),
     measureSizeDifference(view, others) / SCALES.sizeDifference,
   ];
@@ -39,12 +43,16 @@ export function measureMismatch(view: PosedView, others: PosedView[]): number {
   return sumValues(mismatches.map((mismatch) => Math.min(mismatch, cap)));
 }
 
-function measureColorMismatch(view: PosedView, other: PosedView): number {
-  const [a, b] = [view, other].map(({ surface }) => surface.samples.map(({ color }) => color));
-  return (
-    measureHistogramDistance(a, b) / SCALES.histogramDistance +
-    measureNearestColorDistance(a, b) / SCALES.nearestColorDistance
-  );
+/** Returns the mismatch in colours with the most similar of `others`, or Infinity if there is none. */
+export function measureColorMismatch(surface: ViewSurface, others: ViewSurface[]): number {
+  const mismatches = others.map((other) => {
+    const [a, b] = [surface, other].map(({ samples }) => samples.map(({ color }) => color));
+    return (
+      measureHistogramDistance(a, b) / SCALES.histogramDistance +
+      measureNearestColorDistance(a, b) / SCALES.nearestColorDistance
+    );
+  });
+  return Math.min(...mismatches);
 }
 
 function measureShapeMismatch(view: PosedView, others: PosedView[]): number {
@@ -63,7 +71,9 @@ function measureShapeMismatch(view: PosedView, others: PosedView[]): number {
 function measurePoseCorrection(views: PosedView[]): number {
   const squaredErrors = views.flatMap(({ surface, parameters }) => {
     const deviations = getPriorDeviations(surface.view);
-    return PLACEMENT_INDICES.map((index) => (parameters[index] / deviations[index]) ** 2);
+    return TRANSLATION_AND_SCALE_INDICES.map(
+      (index) => (parameters[index] / deviations[index]) ** 2
+    );
   });
   return Math.sqrt(computeMean(squaredErrors));
 }

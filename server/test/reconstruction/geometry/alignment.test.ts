@@ -83,6 +83,19 @@ describe('alignViews', () => {
     );
   });
 
+  it.each(['front', 'back'])(
+    'names the %s photo when the other two show another build',
+    (outlierAngle) => {
+      const views = (['front', 'back', 'left'] as const).map((angle) =>
+        createView(angle === outlierAngle ? { angle, boxes: TOWER, color: BLUE } : { angle })
+      );
+
+      expect(() => alignViews(views)).toThrow(
+        expect.objectContaining({ code: 'different_builds', angle: outlierAngle })
+      );
+    }
+  );
+
   it('accepts a build whose back has another colour', () => {
     expect(alignViews([front, createView({ angle: 'back', color: BLUE })]).views).toHaveLength(2);
   });
