@@ -4,6 +4,7 @@ import { writeModelFiles } from './modelFiles/writeModelFiles.js';
 import { withNetworkRunner } from './networks/networkRunner.js';
 import { QUALITY_SETTINGS } from './qualitySettings.js';
 import { reconstructGeometry } from './reconstructGeometry.js';
+import { ReconstructionError } from './ReconstructionError.js';
 import { textureMesh } from './texture/textureMesh.js';
 import {
   PHOTO_ANGLES,
@@ -27,7 +28,9 @@ export async function reconstructModel({
   const settings = QUALITY_SETTINGS[quality];
 
   onStage?.('locating');
-  const decodedPhotos = await Promise.all(sortPhotos(photos).map(decodePhoto));
+  const sortedPhotos = sortPhotos(photos);
+  const decodedPhotos = await Promise.all(sortedPhotos.map(decodePhoto));
+  checkDuplicates(sortedPhotos);
   const views = await withNetworkRunner(
     (runNetwork) => predictViews(runNetwork, decodedPhotos),
     networkDirectory
@@ -66,4 +69,17 @@ function sortPhotos(photos: InputPhoto[]): InputPhoto[] {
     );
   }
   return photos.toSorted((a, b) => PHOTO_ANGLES.indexOf(a.angle) - PHOTO_ANGLES.indexOf(b.angle));
+}
+
+/** A photo has no mismatch with itself, so alignment would accept it as a view of another side. */
+function checkDuplicates(photos: InputPhoto[]): void {
+  photos.forEach(({ angle, image }, index) => {
+    const original = photos.slice(0, index).find((other) => other.image.equals(image));
+    if (!original) return;
+    throw new ReconstructionError(
+      'reconstruction_failed',
+      angle,
+      `The ${angle} photo duplicates the ${original.angle} photo; expected a different photo for each angle`
+    );
+  });
 }

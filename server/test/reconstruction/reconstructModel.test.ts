@@ -109,6 +109,16 @@ describe('reconstructModel with unusable input', () => {
     ).rejects.toMatchObject({ code: 'build_out_of_frame', angle: 'front' });
   });
 
+  it('names both angles when the same photo is used twice', async () => {
+    const photos = [front, back, { angle: 'top' as const, image: front.image }];
+
+    await expect(reconstructModel({ photos, quality: 'standard' })).rejects.toMatchObject({
+      code: 'reconstruction_failed',
+      angle: 'top',
+      message: expect.stringContaining('duplicates the front photo'),
+    });
+  });
+
   it('rejects with a RangeError when the back photo is missing', async () => {
     await expect(reconstructModel({ photos: [front], quality: 'standard' })).rejects.toThrow(
       RangeError
