@@ -23,7 +23,7 @@ const FULL_WEIGHT_COSINE = 0.3;
 const VISIBLE_DISTANCE = 0.04;
 const HIDDEN_DISTANCE = 0.1;
 /**
- * Between these angles of two rays, a target turns from useless to useful. With less parallax, as between
+ * Between these angles of two rays, a target's weight rises from 0 to 1. With less parallax, as between
  * a square-on photo and its mirror image, a small error of pose looks like a large one of depth.
  */
 const PARALLAX_RANGE = [convertToRadians(10), convertToRadians(25)] as const;

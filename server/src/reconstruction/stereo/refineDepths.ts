@@ -16,7 +16,7 @@ const OFFSET_BLUR_PIXELS = 2;
 /**
  * Corrects each view's `depth` by stereo matching with the other views, mirrored ones included. The view
  * network sees one photo at a time, so it cannot use this evidence. `depthError` is not lowered: the
- * shape network would then lose thin parts.
+ * shape network would then lose thin parts. The surfaces' `maps` and `samples` keep the predicted depth.
  */
 export function refineDepths({ views, mirroredViews }: AlignedViews): AlignedViews {
   const stereoViews = [...views, ...mirroredViews].map(createStereoView);

@@ -14,7 +14,7 @@ const MIN_EXTENT = 0.25;
 /** Limits of `measureBorderContact`. A centred build that touches the borders is tightly framed. */
 const MAX_CENTERED_CONTACT = 0.45;
 const MAX_OFF_CENTER_CONTACT = 0.12;
-/** Centre offsets between which the limit falls from the first to the second. */
+/** Centre offsets between which the limit falls from MAX_CENTERED_CONTACT to MAX_OFF_CENTER_CONTACT. */
 const CENTER_OFFSET_RANGE = [0.1, 0.25] as const;
 const MIN_BUILD_SHARPNESS = 0.45;
 
@@ -22,7 +22,7 @@ const MIN_BUILD_SHARPNESS = 0.45;
 interface Framing {
   /** Its longer side over the shorter side of the photo. */
   extent: number;
-  /** Of its centre from the photo's, as a fraction of the photo's width or height, whichever is more. */
+  /** The larger of its centre's x and y offsets from the photo's centre, as fractions of the photo's sides. */
   centerOffset: number;
 }
 

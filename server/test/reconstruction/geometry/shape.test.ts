@@ -114,6 +114,12 @@ describe('removeFragments', () => {
 
     expect([isSolid(volume, center), countParts(volume)]).toEqual([isKept, partCount]);
   });
+
+  it('keeps a large floating part that no bridge can reach', () => {
+    const volume = removeFragments(createVolume([body, createSphere([55, 55, 24], 6)], SIDE));
+
+    expect(countParts(volume)).toBe(2);
+  });
 });
 
 describe('fillCavities', () => {

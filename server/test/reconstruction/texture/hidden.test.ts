@@ -5,7 +5,7 @@ import { NO_PALETTE_ENTRY } from '../../../src/reconstruction/texture/color/find
 import { measureJointDistance } from '../../../src/reconstruction/texture/hidden/brickPattern.js';
 import { continueColors } from '../../../src/reconstruction/texture/hidden/continueColors.js';
 import { diffuseShades } from '../../../src/reconstruction/texture/hidden/diffuseShades.js';
-import { findSegments } from '../../../src/reconstruction/texture/hidden/findSegments.js';
+import { findHiddenRegions } from '../../../src/reconstruction/texture/hidden/findHiddenRegions.js';
 import { HIDDEN } from '../../../src/reconstruction/texture/sources/sourceMap.js';
 import { createChain, createSurface, listFaceSurfels } from './sceneFactories.js';
 
@@ -27,19 +27,21 @@ describe('measureJointDistance', () => {
   });
 });
 
-describe('findSegments', () => {
+describe('findHiddenRegions', () => {
   it('splits a hidden wall of 0.1 m into a chain of 11 courses', () => {
-    expect(findSegments(surface, createLabels(frontSurfels)).graph).toEqual(createChain(11));
+    expect(findHiddenRegions(surface, createLabels(frontSurfels)).graph).toEqual(createChain(11));
   });
 
   it('keeps a hidden top whole', () => {
-    expect(findSegments(surface, createLabels(listFaceSurfels(surface, [0, 1, 0]))).count).toBe(1);
+    expect(
+      findHiddenRegions(surface, createLabels(listFaceSurfels(surface, [0, 1, 0]))).count
+    ).toBe(1);
   });
 
   it('splits each course at a visible column', () => {
     const hiddenSurfels = frontSurfels.filter((surfel) => Math.abs(getPoint(surfel)[0]) > 0.01);
 
-    expect(findSegments(surface, createLabels(hiddenSurfels)).count).toBe(22);
+    expect(findHiddenRegions(surface, createLabels(hiddenSurfels)).count).toBe(22);
   });
 });
 

@@ -26,7 +26,7 @@ function getBrightness(color: Vector3): number {
   return Math.max(color[0], color[1], color[2]);
 }
 
-function isPale(color: Vector3, maxSaturation: number): boolean {
+function isNearWhite(color: Vector3, maxSaturation: number): boolean {
   const brightness = getBrightness(color);
   const saturation = 1 - Math.min(color[0], color[1], color[2]) / brightness;
   return brightness > MIN_NEUTRAL_BRIGHTNESS && saturation < maxSaturation;
@@ -34,12 +34,12 @@ function isPale(color: Vector3, maxSaturation: number): boolean {
 
 function isLampColor(color: Vector3): boolean {
   const hue = (color[1] - color[2]) / Math.max(color[0] - color[2], 1);
-  return hue > MIN_LAMP_HUE && hue < MAX_LAMP_HUE && isPale(color, MAX_LAMP_SATURATION);
+  return hue > MIN_LAMP_HUE && hue < MAX_LAMP_HUE && isNearWhite(color, MAX_LAMP_SATURATION);
 }
 
 /** Returns those of `colors` that are probably white or grey bricks. */
 function listNeutralColors(colors: Vector3[]): Vector3[] {
-  const neutrals = colors.filter((color) => isPale(color, MAX_NEUTRAL_SATURATION));
+  const neutrals = colors.filter((color) => isNearWhite(color, MAX_NEUTRAL_SATURATION));
   const lampColors = colors.filter(isLampColor);
   return lampColors.length > MIN_LAMP_PER_NEUTRAL_COLOR * neutrals.length ? lampColors : neutrals;
 }

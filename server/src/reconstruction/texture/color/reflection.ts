@@ -18,14 +18,14 @@ export const REFLECTION_SIZE = 4;
 
 /** Relative to a polished plane. Less than 1, because removing too much shifts the hue. */
 const GLOSS_FACTOR = 0.85;
-/** A face that is seen more squarely reflects less than 1 % more than it does square-on. */
+/** Above this cosine of incidence, the reflectance is within 0.01 of that at normal incidence. */
 const MAX_GRAZING_COSINE = 0.6;
 /** Beyond this, a small error of the normal would change the colour too much. */
 const MAX_REFLECTANCE = 0.35;
 // Limits for a matt face, or one that mirrors something darker than the table.
-/** Of a channel's light. */
+/** Fraction of a channel's linear value. */
 const MAX_REMOVED_FRACTION = 0.85;
-/** Of the brightest channel's light, per unit of strength. */
+/** Fraction of the brightest channel's linear value, per unit of strength. */
 const MAX_REMOVED_FRACTION_PER_STRENGTH = 2.2;
 
 /** Returns per surfel with a positive score the reflection of the table that `photo` shows on it. */

@@ -5,7 +5,7 @@ import type { Surface } from '../surfels/sampleSurface.js';
 import { selectLabels } from '../surfels/selectLabels.js';
 import { smoothValues } from '../surfels/surfelGraph.js';
 import { getCourse } from './brickPattern.js';
-import { findSegments, NO_SEGMENT } from './findSegments.js';
+import { findHiddenRegions, NO_REGION } from './findHiddenRegions.js';
 
 /** Carries votes into the hidden areas, from further than the thin rim beside them. */
 const VOTE_SMOOTHING_PASS_COUNT = 3;
@@ -18,7 +18,7 @@ const COURSE_VOTE_WEIGHT = 0.3;
 const BUILD_VOTE_WEIGHT = 0.15;
 /** In surfels. A course with less visible wall than this has fewer votes. */
 const MIN_WALL_AREA = 30;
-/** Of `selectLabels`. The segments are few, and a colour must spread over many charts. */
+/** The `sweepCount` of `selectLabels`. The regions are few, and a colour must spread over many charts. */
 const SWEEP_COUNT = 20;
 
 /** Returns per brick course and palette entry the votes for a hidden surfel in that course. */
@@ -47,7 +47,7 @@ function countCourseVotes(
 }
 
 /**
- * Returns `knownEntries` with a palette entry for every hidden surfel. Each segment takes the entry
+ * Returns `knownEntries` with a palette entry for every hidden surfel. Each region takes the entry
  * that is most frequent around it and in its brick course.
  */
 export function continueColors(
@@ -65,17 +65,17 @@ export function continueColors(
   const votes = smoothValues(surface.graph, ownVotes, VOTE_SMOOTHING_PASS_COUNT);
   const courseVotes = countCourseVotes(surface, labels, knownEntries, entryCount);
 
-  const { count, surfelSegments, graph, seamCosts } = findSegments(surface, labels);
+  const { count, surfelRegions, graph, seamCosts } = findHiddenRegions(surface, labels);
   const costs = Array.from({ length: entryCount }, () => new Float32Array(count));
-  surfelSegments.forEach((segment, surfel) => {
-    if (segment === NO_SEGMENT) return;
+  surfelRegions.forEach((region, surfel) => {
+    if (region === NO_REGION) return;
     const priorVotes = courseVotes[getCourse(surface.positions[3 * surfel + 1])];
     for (let entry = 0; entry < entryCount; entry++) {
-      costs[entry][segment] -= votes[surfel * entryCount + entry] + priorVotes[entry];
+      costs[entry][region] -= votes[surfel * entryCount + entry] + priorVotes[entry];
     }
   });
-  const segmentEntries = selectLabels(graph, costs, seamCosts, SWEEP_COUNT);
+  const regionEntries = selectLabels(graph, costs, seamCosts, SWEEP_COUNT);
   return knownEntries.map((entry, surfel) =>
-    labels[surfel] === HIDDEN ? segmentEntries[surfelSegments[surfel]] : entry
+    labels[surfel] === HIDDEN ? regionEntries[surfelRegions[surfel]] : entry
   );
 }

@@ -18,7 +18,7 @@ export interface SourceMap {
   scores: Float32Array;
   /** The source's sRGB in 0..255. */
   colors: Float32Array;
-  /** The reflection that the source shows on the surfel, and that `colors` is without. */
+  /** The reflection that the source shows on the surfel. It is already removed from `colors`. */
   reflections: Float32Array;
   /** x, y, z in metres by which to move the surfel so that its mirror image lies on the mesh. */
   displacements: Float32Array;
