@@ -20,7 +20,7 @@ const NORMAL_MAP_SIZE = 1024;
 /** Unwraps the mesh and paints it from the photos. `textureSize` must be a multiple of 512. */
 export async function textureMesh(
   { mesh, photos }: BuildGeometry,
-  settings: Pick<QualitySettings, 'textureSize' | 'hasNormalMap'>
+  settings: Omit<QualitySettings, 'maxTriangleCount'>
 ): Promise<TexturedMesh> {
   const atlas = createAtlas(mesh);
   const texels = rasterizeAtlas(atlas, settings.textureSize);
@@ -39,7 +39,13 @@ export async function textureMesh(
     );
   }
   const correction = correctColors(surface, allSources, observations);
-  const baseColor = await bakeBaseColor({ atlas, texels, surface }, photos, sourceMap, correction);
+  const baseColor = await bakeBaseColor(
+    { atlas, texels, surface },
+    photos,
+    sourceMap,
+    correction,
+    settings.sharpeningAmount
+  );
 
   const { positions, indices, normals, uvs, tangents } = atlas;
   const texturedMesh = { positions, indices, normals, uvs, baseColor, normalMap: null };

@@ -16,7 +16,7 @@ import {
   YELLOW,
 } from './sceneFactories.js';
 
-const SETTINGS = { textureSize: 1024, hasNormalMap: false };
+const SETTINGS = { textureSize: 1024, sharpeningAmount: 0, hasNormalMap: false };
 const FRONT: Vector3 = [0, 0.05, 0.4];
 const BACK: Vector3 = [0, 0.05, -0.4];
 const LEFT: Vector3 = [-0.4, 0.05, 0];
@@ -165,6 +165,29 @@ describe('hidden surfaces', () => {
   });
 });
 
+describe('sharpening', () => {
+  function textureSharpenedCube(getColor: (point: Vector3) => Vector3) {
+    const mesh = createCube();
+    const photos = [createPhoto(mesh, FRONT, getColor)];
+    return textureMesh({ mesh, photos }, { ...SETTINGS, sharpeningAmount: 2 });
+  }
+
+  it('raises the contrast of a faint joint by more than half', async () => {
+    const model = await textureSharpenedCube(([x]) =>
+      Math.abs(x) < 0.0007 ? [210, 210, 210] : [230, 230, 230]
+    );
+
+    const [joint, brick] = [0, 0.02].map((x) => readTexture(model, [x, 0.05, 0.05])[0]);
+    expect(brick - joint).toBeGreaterThan(30);
+  });
+
+  it('leaves no halo where the build meets the background', async () => {
+    const model = await textureSharpenedCube(() => RED);
+
+    expect(readTexture(model, [0.049, 0.05, 0.05])).toEqual(matchValues(RED, 2));
+  });
+});
+
 describe('normal map', () => {
   async function readNormals(photo: ReturnType<typeof createPhoto>, points: Vector3[]) {
     const model = await textureMesh(
@@ -189,7 +212,7 @@ describe('normal map', () => {
   it('encodes a predicted normal that tilts up and left as more green and less red', async () => {
     const [texel] = await readNormals(createTiltedPhoto([-0.36, 0.48, 0.8]), [[0, 0.05, 0.05]]);
 
-    expect(texel).toEqual(matchValues([97, 168, 245], 2));
+    expect(texel).toEqual(matchValues([82, 189, 230], 2));
   });
 
   it('tilts the two sides of a dark joint towards each other', async () => {

@@ -10,18 +10,21 @@ import { bakeLayers, type BakeTarget } from './bakeLayers.js';
 import { fillGutters } from './extendPixels.js';
 import { prefilterPhoto } from './prefilterPhoto.js';
 import { removeBackground } from './removeBackground.js';
+import { sharpenPhoto } from './sharpenPhoto.js';
 
 export async function bakeBaseColor(
   target: BakeTarget,
   photos: CalibratedPhoto[],
   map: SourceMap,
-  correction: ColorCorrection
+  correction: ColorCorrection,
+  sharpeningAmount: number
 ): Promise<ByteRaster> {
   const texelsPerMeter = target.atlas.uvsPerMeter * target.texels.size;
   const photoLayers = await Promise.all(
-    photos.map(async (photo) =>
-      removeBackground(await prefilterPhoto(photo, texelsPerMeter), photo.crop)
-    )
+    photos.map(async (photo) => {
+      const layer = removeBackground(await prefilterPhoto(photo, texelsPerMeter), photo.crop);
+      return sharpenPhoto(layer, sharpeningAmount);
+    })
   );
   const layers = map.sources.map(({ photoIndex, mirrorPlane }) => {
     const { pixels, projection } = photoLayers[photoIndex];

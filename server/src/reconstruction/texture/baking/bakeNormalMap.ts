@@ -9,12 +9,10 @@ import { bakeLayers, type BakeTarget, type Layer } from './bakeLayers.js';
 import { fillGutters } from './extendPixels.js';
 import { measureGrooves } from './measureGrooves.js';
 
-/** Relative to the predicted normal, which is crisp but can be wrong. */
-const MESH_NORMAL_WEIGHT = 0.6;
 /** Keeps a normal in front of the surface. */
-const MIN_OUTWARD_COMPONENT = 0.8;
+const MIN_OUTWARD_COMPONENT = 0.6;
 /** Tilt per unit of groove depth. More makes joints sparkle under a glossy renderer. */
-const GROOVE_SLOPE = 3.5;
+const GROOVE_SLOPE = 2.4;
 
 /** Encodes a photo's predicted normals in the model frame. */
 function createNormalLayer(crop: CropMaps, mirrorPlane: MirrorPlane | null): Layer {
@@ -47,7 +45,7 @@ function convertToTangentSpace(
     let up = isInterior
       ? GROOVE_SLOPE * (grooveDepths[texel - size] - grooveDepths[texel + size])
       : 0;
-    let outward = MESH_NORMAL_WEIGHT;
+    let outward = 0;
     for (let axis = 0; axis < 3; axis++) {
       const predicted = data[3 * texel + axis] / NORMAL_BIAS - 1;
       const second = (axis + 1) % 3;
