@@ -109,7 +109,8 @@ export function createChain(count: number) {
 export function createPhoto(
   mesh: TriangleMesh,
   cameraPosition: Vector3,
-  getColor: (point: Vector3, normal: Vector3) => Vector3 = () => RED
+  getColor: (point: Vector3, normal: Vector3) => Vector3 = () => RED,
+  tableColor = TABLE_COLOR
 ): CalibratedPhoto {
   const forward = normalizeVector(subtractVectors([0, 0.05, 0], cameraPosition));
   const right = normalizeVector(crossVectors(forward, [0, 1, 0]));
@@ -128,7 +129,7 @@ export function createPhoto(
     );
   const projection = createCamera(PHOTO_SIZE / 2, PHOTO_SIZE / 2);
 
-  const pixels = createImage(PHOTO_SIZE, () => TABLE_COLOR);
+  const pixels = createImage(PHOTO_SIZE, () => tableColor);
   const [mask, depth, normal] = [1, 1, 3].map((channelCount) =>
     createFloatRaster(PHOTO_SIZE, PHOTO_SIZE, channelCount)
   );

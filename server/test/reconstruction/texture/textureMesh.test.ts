@@ -126,12 +126,15 @@ describe('hidden surfaces', () => {
   });
 
   it('does not mirror a wall that an oblique photo shows in another colour', async () => {
-    const model = await textureScene([[0.14, 0.05, 0.37], LEFT], (_, normal) =>
-      normal[0] < -0.9 ? BLUE : RED
+    const mesh = createCube();
+    // A black table leaves no reflection to remove.
+    const photos = [[0.14, 0.05, 0.37] as const, LEFT].map((position) =>
+      createPhoto(mesh, position, (_, normal) => (normal[0] < -0.9 ? BLUE : RED), [0, 0, 0])
     );
 
-    // The wall loses a little green, which is taken for a reflection of the table.
-    expect(readTexture(model, [0.05, 0.05, 0])).toEqual(matchValues(RED, 15));
+    const model = await textureMesh({ mesh, photos }, SETTINGS);
+
+    expect(readTexture(model, [0.05, 0.05, 0])).toEqual(RED);
   });
 
   it('mirrors a wall of which an oblique photo shows only a thin line in another colour', async () => {
