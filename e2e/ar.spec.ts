@@ -1,11 +1,11 @@
+import type { ShareLink } from '~/store/api';
+
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { dragFingers } from './support/touch';
-import { copyLink, installGlProbe, measureBrick, placeModel } from './support/viewer';
+import { installGlProbe, measureBrick, placeModel } from './support/viewer';
 
 const controls = { arSearchDurationMs: 0 };
-
-test.use({ permissions: ['clipboard-read', 'clipboard-write'] });
 
 test('acceptance 6: View in AR opens the Paywall for a Free user', async ({
   app,
@@ -21,7 +21,7 @@ test('acceptance 6: View in AR opens the Paywall for a Free user', async ({
   await expect(page.getByRole('button', { name: /^Subscribe/ })).toBeVisible();
 });
 
-test('AR leads from a denied camera to a placed, adjusted and shared model', async ({
+test('AR leads from a denied camera to a placed, adjusted and photographed model', async ({
   app,
   backend,
   page,
@@ -40,7 +40,7 @@ test('AR leads from a denied camera to a placed, adjusted and shared model', asy
     },
   });
 
-  await test.step('an unsupported device says so', async () => {
+  await test.step('an unsupported device shows a message', async () => {
     await getButton(page, 'View in AR').click();
     await expect(page.getByText('AR not available on this device')).toBeVisible();
     await getButton(page, 'Close').click();
@@ -100,14 +100,39 @@ test('AR leads from a denied camera to a placed, adjusted and shared model', asy
     await placeModel(page);
     await expect.poll(() => measureBrick(page)).toEqual(placed);
   });
+});
 
-  await test.step("a shared link opens in AR at the sender's scale", async () => {
-    await getButton(page, 'Scale, Life size · 100%').click();
+test("a link shared from AR opens at the sender's scale if the recipient's plan has AR", async ({
+  app,
+  backend,
+  page,
+}) => {
+  const sender = await backend.createUser({ plan: 'master' });
+  const recipient = await backend.createUser({ plan: 'builder' });
+  const build = await backend.createReadyBuild(sender);
+  const { url } = await backend.sendRequest<ShareLink>(
+    sender,
+    `POST /builds/${build.id}/share-link`
+  );
+  const linkPath = `${new URL(url).pathname}?ar=200`;
+
+  await test.step('the link carries the current scale', async () => {
+    await app.launch({ user: sender, path: `/b/${build.id}?ar=50`, controls });
+    await placeModel(page);
+    await getButton(page, 'Scale, 50%').click();
     await page.getByRole('radio', { name: /^200%/ }).click();
     await getButton(page, 'Share link').click();
-    const { pathname, search } = new URL(await copyLink(page));
-    const recipient = await backend.createUser({ plan: 'builder' });
-    await app.launch({ user: recipient, path: `${pathname}${search}`, controls });
+    await expect(getButton(page, 'Copy link')).toContainText(linkPath);
+  });
+
+  await test.step('a Builder lands in AR', async () => {
+    await app.launch({ user: recipient, path: linkPath, controls });
     await expect(getButton(page, 'Scale, 200%')).toBeVisible();
+  });
+
+  await test.step('a Free user lands on the build with AR locked', async () => {
+    await app.launch({ user: await backend.createUser({ plan: 'free' }), path: linkPath });
+    await expect(page.getByText('AR needs a paid plan.')).toBeVisible();
+    await expect(getButton(page, 'View in AR, locked')).toBeVisible();
   });
 });

@@ -5,7 +5,16 @@ import { signInWithPassword } from './support/signIn';
 
 const getExploreTab = (page: Page) => page.getByRole('tab', { name: 'Explore', selected: true });
 
-test('opens a link above the tabs after a sign-in through the OpenID pages', async ({
+test("signs in through the server's OpenID pages", async ({ app, backend, page }) => {
+  const user = await backend.createUser();
+  await app.launch();
+
+  await signInWithPassword(page, user);
+
+  await expect(getExploreTab(page)).toBeVisible();
+});
+
+test('opens a link above the tabs after the sign-in that it required', async ({
   app,
   backend,
   page,
@@ -16,6 +25,15 @@ test('opens a link above the tabs after a sign-in through the OpenID pages', asy
 
   await signInWithPassword(page, user);
   await page.getByRole('button', { name: 'Back', exact: true }).click();
+
+  await expect(getExploreTab(page)).toBeVisible();
+});
+
+test('opens the saved session after an offline cold start', async ({ app, backend, page }) => {
+  await app.launch({ user: await backend.createUser() });
+  await app.setControls({ isOnline: false });
+
+  await app.restart();
 
   await expect(getExploreTab(page)).toBeVisible();
 });

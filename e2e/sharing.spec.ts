@@ -1,6 +1,9 @@
 import type { Download } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
+import type { ShareLink } from '~/store/api';
+
+import type { Backend } from './support/Backend';
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
 import { signInWithPassword } from './support/signIn';
@@ -15,6 +18,16 @@ async function readModelHeight(download: Download): Promise<number> {
   const json = glb.subarray(GLB_JSON_OFFSET, GLB_JSON_OFFSET + glb.readUInt32LE(12));
   const { accessors, meshes } = JSON.parse(json.toString());
   return accessors[meshes[0].primitives[0].attributes.POSITION].max[1];
+}
+
+async function createSharedBuild(backend: Backend, title = 'Red Brick') {
+  const owner = await backend.createUser();
+  const build = await backend.createReadyBuild(owner, { title });
+  const { url } = await backend.sendRequest<ShareLink>(
+    owner,
+    `POST /builds/${build.id}/share-link`
+  );
+  return { owner, build, url, linkPath: new URL(url).pathname };
 }
 
 test('acceptance 7: Export GLB offers a Builder a .glb file, at the corrected size', async ({
@@ -37,47 +50,68 @@ test('acceptance 7: Export GLB offers a Builder a .glb file, at the corrected si
   expect(await readModelHeight(await download)).toBeCloseTo(0.125, 3);
 });
 
-test('an unlisted link opens in a browser and after sign-in, unless its owner turns it off', async ({
+test('the owner copies and shares an unlisted link', async ({ app, backend, page }) => {
+  const owner = await backend.createUser();
+  const build = await backend.createReadyBuild(owner);
+  await app.launch({ user: owner, path: `/b/${build.id}` });
+
+  await getButton(page, 'Share link').click();
+  await expect(page.getByRole('img', { name: 'QR code of the link' })).toBeVisible();
+  const copiedUrl = await copyLink(page);
+  await getButton(page.getByRole('dialog'), 'Share link').click();
+
+  await expect(app.getShareSheet()).toContainText(copiedUrl);
+  expect(new URL(copiedUrl).pathname).toMatch(/^\/s\//);
+});
+
+test('an unlisted link shows the textured model in a signed-out browser', async ({
+  backend,
+  page,
+}) => {
+  const { url } = await createSharedBuild(backend, '<i>Red</i> Brick');
+
+  await page.goto(url);
+
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('<i>Red</i> Brick');
+  await waitForWebModel(page);
+  const texture = `document.querySelector('model-viewer').model.materials[0]
+    .pbrMetallicRoughness.baseColorTexture.texture`;
+  expect(await page.evaluate(`Boolean(${texture})`)).toBe(true);
+});
+
+test('an unlisted link shows the model in the app after sign-in', async ({
   app,
   backend,
   page,
 }) => {
-  const owner = await backend.createUser();
-  const build = await backend.createReadyBuild(owner, { title: '<i>Red</i> Brick' });
+  const { linkPath } = await createSharedBuild(backend);
+  await app.launch({ path: linkPath });
+
+  await signInWithPassword(page, await backend.createUser());
+
+  await waitForModel(page);
+  await expect(page.getByRole('img', { name: /^3D model of Red Brick/ })).toBeVisible();
+});
+
+test('an unlisted link stops working when its owner turns it off', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const { owner, build, url, linkPath } = await createSharedBuild(backend);
   await app.launch({ user: owner, path: `/b/${build.id}` });
 
-  const revokedUrl = await test.step('the owner turns a link off', async () => {
+  await getButton(page, 'Share link').click();
+  await getButton(page, 'Turn off this link').click();
+  await getButton(page, 'Turn off link').click();
+  await expect(page.getByText('Link turned off')).toBeVisible();
+  await expect(page.getByText('Share this build')).toBeHidden();
+
+  await test.step('sharing again gives a working link', async () => {
     await getButton(page, 'Share link').click();
-    const copiedUrl = await copyLink(page);
-    await getButton(page, 'Turn off this link').click();
-    await getButton(page, 'Turn off link').click();
-    await expect(page.getByText('Link turned off')).toBeVisible();
-    await expect(page.getByText('Share this build')).toBeHidden();
-    return copiedUrl;
+    expect((await page.request.get(await copyLink(page))).status()).toBe(200);
   });
-
-  const url = await test.step('the owner shares a new link', async () => {
-    await getButton(page, 'Share link').click();
-    await expect(page.getByRole('img', { name: 'QR code of the link' })).toBeVisible();
-    const copiedUrl = await copyLink(page);
-    await getButton(page.getByRole('dialog'), 'Share link').click();
-    await expect(app.getShareSheet()).toContainText(copiedUrl);
-    return copiedUrl;
-  });
-
-  await test.step('a signed-out browser shows the textured model of the new link only', async () => {
-    expect((await page.goto(revokedUrl))?.status()).toBe(404);
-    await page.goto(url);
-    await expect(page.getByRole('heading', { level: 1 })).toHaveText('<i>Red</i> Brick');
-    await waitForWebModel(page);
-    const texture = `document.querySelector('model-viewer').model.materials[0]
-      .pbrMetallicRoughness.baseColorTexture.texture`;
-    expect(await page.evaluate(`Boolean(${texture})`)).toBe(true);
-  });
-
-  await test.step('a recipient signs in to the app and sees the model', async () => {
-    await app.launch({ path: new URL(url).pathname });
-    await signInWithPassword(page, await backend.createUser());
-    await waitForModel(page);
-  });
+  expect((await page.goto(url))?.status()).toBe(404);
+  await app.launch({ user: await backend.createUser(), path: linkPath });
+  await expect(page.getByText('This link no longer works')).toBeVisible();
 });

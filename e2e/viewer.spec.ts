@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/locators';
+import { SMALL_PHONE } from './support/phones';
 import { dragFingers } from './support/touch';
 import {
   countDrawCalls,
@@ -10,15 +11,15 @@ import {
   waitForModel,
 } from './support/viewer';
 
-test('the preview and the viewer follow touch gestures and draw only while the model moves', async ({
-  app,
-  backend,
-  page,
-}) => {
+test.beforeEach(async ({ app, backend, page }) => {
   const user = await backend.createUser();
   const build = await backend.createReadyBuild(user, { description: 'A red brick. '.repeat(35) });
   await installGlProbe(page);
   await app.launch({ user, path: `/b/${build.id}` });
+  await waitForModel(page);
+});
+
+test('the viewer follows touch gestures and draws only while the model moves', async ({ page }) => {
   await openViewer(page);
   const home = await measureBrick(page);
 
@@ -55,26 +56,34 @@ test('the preview and the viewer follow touch gestures and draw only while the m
     await getButton(page, 'Turntable').click();
     expect(await countDrawCalls(page)).toBeGreaterThan(0);
   });
+});
 
-  await test.step('closing the viewer frees its GL context', async () => {
+test('the viewer still draws after 20 visits and leaks no GL context', async ({ page }) => {
+  test.slow();
+  await page.setViewportSize(SMALL_PHONE.viewport);
+  for (let visitCount = 1; visitCount < 20; visitCount++) {
+    await openViewer(page);
     await getButton(page, 'Close').click();
-    await expect(getButton(page, 'Open viewer')).toBeVisible();
-    await waitForModel(page);
-    await expect.poll(() => countLiveGlContexts(page)).toBe(1);
-  });
+  }
 
-  await test.step('a horizontal drag rotates the preview', async () => {
-    const initialBounds = await measureBrick(page);
-    await dragFingers(page, { from: [100, 250], to: [215, 250] });
-    expect((await measureBrick(page)).width).toBeLessThan(0.75 * initialBounds.width);
-  });
+  await openViewer(page);
 
-  await test.step('a vertical drag on the preview only scrolls the page', async () => {
-    const preview = page.getByRole('img', { name: /^3D model of/ });
-    const initialTop = (await preview.boundingBox())?.y ?? 0;
-    const initialBounds = await measureBrick(page);
-    await dragFingers(page, { from: [195, 320], to: [195, 150] });
-    await expect.poll(async () => (await preview.boundingBox())?.y).toBeLessThan(initialTop);
-    expect(await measureBrick(page)).toEqual(initialBounds);
-  });
+  expect((await measureBrick(page)).width).toBeGreaterThan(200);
+  await expect.poll(() => countLiveGlContexts(page)).toBe(1);
+});
+
+test('the preview rotates on a horizontal drag and scrolls the page on a vertical one', async ({
+  page,
+}) => {
+  const preview = page.getByRole('img', { name: /^3D model of/ });
+  const initialTop = (await preview.boundingBox())?.y ?? 0;
+  const home = await measureBrick(page);
+
+  await dragFingers(page, { from: [100, 250], to: [215, 250] });
+  const rotated = await measureBrick(page);
+  await dragFingers(page, { from: [195, 320], to: [195, 150] });
+
+  expect(rotated.width).toBeLessThan(0.75 * home.width);
+  await expect.poll(async () => (await preview.boundingBox())?.y).toBeLessThan(initialTop);
+  expect(await measureBrick(page)).toEqual(rotated);
 });
