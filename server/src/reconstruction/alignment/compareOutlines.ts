@@ -3,7 +3,7 @@ import { transformVector, transposeMatrix } from '../math/matrix.js';
 import { computeMean } from '../math/statistics.js';
 import {
   addScaledVector,
-  addVectors,
+  computeCentroid,
   crossVectors,
   dotVectors,
   normalizeVector,
@@ -72,8 +72,7 @@ export function compareOutlines(
 }
 
 function createEpipolarFrame(source: PosedView, target: PosedView): EpipolarFrame {
-  const points = [...source.points, ...target.points];
-  const centroid = scaleVector(points.reduce(addVectors), 1 / points.length);
+  const centroid = computeCentroid([...source.points, ...target.points]);
   const baseline = normalizeVector(subtractVectors(target.position, source.position));
   const sideways = normalizeVector(
     crossVectors(baseline, subtractVectors(centroid, source.position))

@@ -16,12 +16,8 @@ export interface LatticeFit {
 }
 
 /** Corrects one view's rotation so that `lines` point at the lattice's vanishing points. */
-export function fitLatticeRotation(
-  lines: EdgeLine[],
-  estimate: RotationEstimate,
-  start: Vector3 = [0, 0, 0]
-): LatticeFit {
-  let fit: LatticeFit = { correction: start, cost: Infinity };
+export function fitLatticeRotation(lines: EdgeLine[], estimate: RotationEstimate): LatticeFit {
+  let fit: LatticeFit = { correction: [0, 0, 0], cost: Infinity };
   for (const tolerance of TOLERANCES) {
     const equations = createNormalEquations(fit.correction, estimate.deviations);
     const rotation = multiplyMatrices(createRotation(fit.correction), estimate.rotation);

@@ -18,6 +18,10 @@ export function addScaledVector(a: Vector3, b: Vector3, factor: number): Vector3
   return [a[0] + b[0] * factor, a[1] + b[1] * factor, a[2] + b[2] * factor];
 }
 
+export function computeCentroid(points: Vector3[]): Vector3 {
+  return scaleVector(points.reduce(addVectors), 1 / points.length);
+}
+
 export function dotVectors(a: Vector3, b: Vector3): number {
   return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
 }

@@ -1,5 +1,5 @@
 import { type Projection, projectPoint } from '../math/projection.js';
-import type { TriangleMesh } from '../mesh/triangleMesh.js';
+import { transformMesh, type TriangleMesh } from '../mesh/triangleMesh.js';
 
 export const NO_TRIANGLE = -1;
 
@@ -15,23 +15,9 @@ export interface Fragments {
   weights: Float32Array;
 }
 
-/** Returns the mesh in u, v and depth. Unlike `transformMesh`, it has no callback per vertex. */
-export function projectMesh(
-  { positions, indices }: TriangleMesh,
-  projection: Projection
-): TriangleMesh {
-  const projected = new Float32Array(positions.length);
-  for (let index = 0; index < positions.length; index += 3) {
-    const point = projectPoint(projection, [
-      positions[index],
-      positions[index + 1],
-      positions[index + 2],
-    ]);
-    projected[index] = point[0];
-    projected[index + 1] = point[1];
-    projected[index + 2] = point[2];
-  }
-  return { positions: projected, indices };
+/** Returns the mesh in u, v and depth. */
+export function projectMesh(mesh: TriangleMesh, projection: Projection): TriangleMesh {
+  return transformMesh(mesh, (point) => projectPoint(projection, point));
 }
 
 export function rasterizeProjection(

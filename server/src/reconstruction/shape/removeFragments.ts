@@ -13,7 +13,7 @@ const MIN_PART_FRACTION = 0.0003;
 const MAX_FRAGMENT_FRACTION = 0.04;
 /** A bridge crosses only voxels that the network is not sure are empty. */
 const BRIDGE_LIMITS = { maxVoxelCount: 14, minLogit: -4.5 };
-/** A large part in the air must have a support, however unlikely the network finds it. */
+/** For a large part that does not touch the table: it must have a support, even through low logits. */
 const SUPPORT_LIMITS = { maxVoxelCount: 28, minLogit: -9 };
 const BRIDGE_LOGIT = 0.7;
 /** A part this close to the lowest voxel of the main body stands on the table. */

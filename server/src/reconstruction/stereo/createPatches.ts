@@ -3,9 +3,9 @@ import { transformVector } from '../math/matrix.js';
 import { computeMean } from '../math/statistics.js';
 import {
   addVectors,
+  computeCentroid,
   normalizeVector,
   readVector,
-  scaleVector,
   type Vector3,
 } from '../math/vector.js';
 import { getPixelCoordinates, listMaskPixels } from '../views/mask.js';
@@ -45,7 +45,7 @@ function createPatch(view: PosedView, pixels: number[]): Patch {
   return {
     pixels,
     points,
-    center: scaleVector(points.reduce(addVectors), 1 / points.length),
+    center: computeCentroid(points),
     normal: normalizeVector(transformVector(view.rotation, normalSum)),
     depthError: computeMean(pixels.map((pixel) => depthError.data[pixel])),
   };
