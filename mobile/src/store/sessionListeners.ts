@@ -2,7 +2,7 @@ import { getAccountDirectory } from '~/services/files/accountDirectory';
 import { SHARED_FILE_DIRECTORY } from '~/services/sharing/SharingService';
 
 import { api } from './api';
-import { selectAccountId, sessionEnded } from './sessionSlice';
+import { selectAccountId, sessionEnded, shouldDeleteDrafts } from './sessionSlice';
 import type { AppStartListening } from './types';
 
 export function addSessionListeners(startListening: AppStartListening): void {
@@ -24,7 +24,7 @@ export function addSessionListeners(startListening: AppStartListening): void {
         files.clearImageCache(),
         files.cache.deleteDirectory(SHARED_FILE_DIRECTORY),
       ];
-      if (reason !== 'expired' && accountId) {
+      if (shouldDeleteDrafts(reason) && accountId) {
         deletions.push(files.documents.deleteDirectory(getAccountDirectory(accountId)));
       }
       await Promise.all(deletions);

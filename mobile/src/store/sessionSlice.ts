@@ -18,8 +18,12 @@ interface SessionState {
 
 interface SessionEnd {
   accountId: string | null;
-  /** After `expired` the user did not choose to leave, so the account's drafts must be kept. */
   reason: 'signedOut' | ExpiryReason;
+}
+
+/** After `expired` the user did not choose to leave, so the account's drafts must be kept. */
+export function shouldDeleteDrafts(reason: SessionEnd['reason']): boolean {
+  return reason !== 'expired';
 }
 
 const initialState: SessionState = {

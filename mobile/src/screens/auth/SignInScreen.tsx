@@ -7,6 +7,7 @@ import { AppText } from '~/atoms/AppText';
 import { Button } from '~/atoms/Button';
 import { Wordmark } from '~/atoms/brand/Wordmark';
 import { Screen } from '~/components/layout/Screen';
+import { ErrorNotice } from '~/components/states/ErrorNotice';
 import { Notice } from '~/components/states/Notice';
 import { useSignIn } from '~/hooks/session/useSignIn';
 import { useIsOnline } from '~/hooks/useIsOnline';
@@ -48,11 +49,7 @@ export function SignInScreen(): ReactElement {
             />
           )}
           {isOnline && notice === 'failed' && (
-            <Notice
-              tone="danger"
-              icon="alert-circle-outline"
-              message={t('errors:api.sign_in_failed')}
-            />
+            <ErrorNotice message={t('errors:api.sign_in_failed')} />
           )}
           <Button
             label={t('signIn.button')}

@@ -3,7 +3,7 @@ import { removeSliceBackups } from '~/services/storage/sliceBackups';
 import { selectDrafts } from './draftSelectors';
 import { draftCompleted, draftsSlice } from './draftsSlice';
 import { libraryPageReceived } from '../library/libraryApi';
-import { sessionEnded } from '../sessionSlice';
+import { sessionEnded, shouldDeleteDrafts } from '../sessionSlice';
 import type { AppStartListening, RootState } from '../types';
 
 function listPhotoFileNames({ drafts }: RootState): string[] {
@@ -29,7 +29,7 @@ export function addDraftListeners(startListening: AppStartListening): void {
   startListening({
     actionCreator: sessionEnded,
     effect: async ({ payload: { accountId, reason } }, { extra: { storage } }) => {
-      if (reason !== 'expired' && accountId) {
+      if (shouldDeleteDrafts(reason) && accountId) {
         await removeSliceBackups(storage, draftsSlice.name, (backup) => backup.includes(accountId));
       }
     },

@@ -11,7 +11,7 @@ import {
 } from './Draft';
 import type { Angle } from '../api';
 import type { StoredFormat } from '../parseStoredSlice';
-import { sessionEnded } from '../sessionSlice';
+import { sessionEnded, shouldDeleteDrafts } from '../sessionSlice';
 
 /** Holds every account's drafts. Read it through draftSelectors.ts, which filters by account. */
 interface DraftsState {
@@ -165,7 +165,7 @@ export const draftsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder.addCase(sessionEnded, (state, { payload }) => {
-      if (payload.reason !== 'expired') {
+      if (shouldDeleteDrafts(payload.reason)) {
         const isOfOtherAccount = ({ accountId }: Draft | QueuedDeletion): boolean =>
           accountId !== payload.accountId;
         state.items = state.items.filter(isOfOtherAccount);
