@@ -73,7 +73,7 @@ describe('export', () => {
     expect(screen.getByText('The builder has turned off export for this build.')).toBeOnTheScreen();
   });
 
-  test('says so when offline', async () => {
+  test('shows a message when offline', async () => {
     await renderActions('builder');
     act(() => setPreviewControls({ isOnline: false }));
 

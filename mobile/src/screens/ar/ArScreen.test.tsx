@@ -143,7 +143,7 @@ test('starts a new session after another screen has briefly covered it', async (
   expect(await screen.findByRole('button', { name: 'Place here' })).toBeVisible();
 });
 
-test('says so when the photo fails', async () => {
+test('shows an error when the photo fails', async () => {
   setPreviewControls({ arFailure: 'photo_failed' });
   await renderAr();
   await pressControl('Place here');

@@ -35,7 +35,7 @@ describe('when the draft cannot be written', () => {
     return { storage: services.storage, allowWrites: () => setItem.mockRestore() };
   }
 
-  test('says so', async () => {
+  test('shows an error notice', async () => {
     await typeUnsavedTitle();
 
     expect(screen.getByText(FAILURE_TEXT)).toBeOnTheScreen();

@@ -171,7 +171,7 @@ test.each([
   expect(openBrowserAsync).toHaveBeenLastCalledWith(expectedUrl);
 });
 
-test('About says so when no browser opens a page', async () => {
+test('About shows an error when no browser opens a page', async () => {
   openBrowserAsync.mockRejectedValueOnce(new Error('No matching browser activity found'));
   await renderRoute('About', AboutScreen, undefined, createFakeServices());
 
